@@ -1,0 +1,25 @@
+import auth from './auth.json';
+import clients from './clients.json';
+import common from './common.json';
+import errors from './errors.json';
+import evidence from './evidence.json';
+import home from './home.json';
+import navigation from './navigation.json';
+import pack from './pack.json';
+import sessions from './sessions.json';
+import settings from './settings.json';
+import terminology from './terminology.json';
+
+export const englishText = {
+  auth,
+  clients,
+  common,
+  errors,
+  evidence,
+  home,
+  navigation,
+  pack,
+  sessions,
+  settings,
+  terminology,
+};

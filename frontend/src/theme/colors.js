@@ -1,0 +1,55 @@
+const sharedColors = {
+  onHeader: '#FFFFFF',
+  headerCircle: 'rgba(255, 255, 255, 0.08)',
+  headerInset: 'rgba(15, 23, 42, 0.22)',
+  headerDivider: 'rgba(255, 255, 255, 0.24)',
+  backdrop: 'rgba(2, 6, 23, 0.6)',
+  transparent: 'transparent',
+  band: { strong: '#22C55E', fair: '#F59E0B', weak: '#EF4444' },
+  startPin: '#0F766E',
+  endPin: '#0284C7',
+};
+
+export const lightColors = Object.freeze({
+  ...sharedColors,
+  background: '#F8FAFC',
+  surface: '#FFFFFF',
+  border: '#E2E8F0',
+  controlBorder: '#7C8BA1',
+  text: '#0F172A',
+  secondaryText: '#475569',
+  primary: '#0F766E',
+  onPrimary: '#FFFFFF',
+  headerGradient: ['#0F766E', '#0369A1'],
+  shadow: 'rgba(15, 23, 42, 0.07)',
+  tones: {
+    brand: { fill: '#CCFBF1', text: '#115E59' },
+    neutral: { fill: '#F1F5F9', text: '#475569' },
+    success: { fill: '#DCFCE7', text: '#166534' },
+    warning: { fill: '#FEF3C7', text: '#92400E' },
+    error: { fill: '#FEE2E2', text: '#B91C1C' },
+    info: { fill: '#E0F2FE', text: '#075985' },
+  },
+});
+
+export const darkColors = Object.freeze({
+  ...sharedColors,
+  background: '#0F172A',
+  surface: '#1E293B',
+  border: '#334155',
+  controlBorder: '#6B7B93',
+  text: '#F1F5F9',
+  secondaryText: '#94A3B8',
+  primary: '#2DD4BF',
+  onPrimary: '#042F2E',
+  headerGradient: ['#134E4A', '#0C4A6E'],
+  shadow: 'rgba(2, 6, 23, 0.3)',
+  tones: {
+    brand: { fill: '#134E4A', text: '#5EEAD4' },
+    neutral: { fill: '#334155', text: '#CBD5E1' },
+    success: { fill: '#14532D', text: '#86EFAC' },
+    warning: { fill: '#451A03', text: '#FCD34D' },
+    error: { fill: '#450A0A', text: '#FCA5A5' },
+    info: { fill: '#082F49', text: '#7DD3FC' },
+  },
+});
