@@ -24,6 +24,7 @@ const sharedConfig = {
     '^@/(.*)$': '<rootDir>/frontend/src/$1',
     '^@test/(.*)$': '<rootDir>/frontend/test/$1',
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

@@ -1,0 +1,8 @@
+import { listAmendments, parseAmendment } from './amendments';
+
+/** Every file that a session references, once each, including replaced and amended invoices. */
+export function listStorageKeys(session) {
+  const amendedInvoices = listAmendments(session).map((item) => parseAmendment(item).invoice);
+  const files = [...session.photos, session.invoice, ...amendedInvoices].filter(Boolean);
+  return [...new Set(files.map((file) => file.storageKey))];
+}

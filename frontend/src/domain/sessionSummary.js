@@ -1,0 +1,52 @@
+import { applyAmendments, listAmendments } from './amendments';
+import { listFlags } from './flags';
+import { omitAbsentFields } from './objects';
+import { foldForSearch } from './text';
+import { getDurationMs, getLocalDate } from './time';
+
+/** The small row, with amended values, that every list and total uses. */
+export function summariseSession(session) {
+  const amended = applyAmendments(session);
+  return omitAbsentFields({
+    id: session.id,
+    status: session.status,
+    clientId: session.clientId,
+    clientName: session.client.name,
+    fundingType: session.client.fundingType,
+    workerId: session.workerId,
+    workerName: session.worker.name,
+    visitingWorkerName: session.visitingWorkerName,
+    serviceType: amended.serviceType,
+    localDate: getLocalDate(amended.startAt, amended.startUtcOffsetMin),
+    startAt: amended.startAt,
+    startUtcOffsetMin: amended.startUtcOffsetMin,
+    endAt: amended.endAt,
+    endUtcOffsetMin: amended.endUtcOffsetMin,
+    durationMs: amended.endAt ? getDurationMs(amended.startAt, amended.endAt) : 0,
+    proofScore: session.proofScore,
+    hasInvoice: Boolean(amended.invoice),
+    isAmended: listAmendments(session).length > 0,
+    isVoided: amended.isVoided,
+    isFlagged: listFlags(session).length > 0,
+    syncState: session.syncState,
+    syncErrorCode: session.syncErrorCode,
+  });
+}
+
+/** The folded text that history search matches: the client's name and the amended notes. */
+export function buildSearchText(session) {
+  return foldForSearch(`${session.client.name}\n${applyAmendments(session).notes}`);
+}
+
+/** Totals leave out voided, discarded and still active sessions. `averageScore` is null for none. */
+export function calculateTotals(summaries) {
+  const counted = summaries.filter(
+    ({ status, isVoided }) => !isVoided && (status === 'ended' || status === 'finalised'),
+  );
+  const sumField = (field) => counted.reduce((total, summary) => total + summary[field], 0);
+  return {
+    sessionCount: counted.length,
+    durationMs: sumField('durationMs'),
+    averageScore: counted.length > 0 ? Math.round(sumField('proofScore') / counted.length) : null,
+  };
+}
