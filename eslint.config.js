@@ -77,6 +77,10 @@ const entryPointZones = [
   },
 ];
 
+const browserBranchSyntax = {
+  selector: "Literal[value='web']",
+  message: 'The app has no browser branch.',
+};
 const iconRootImport = { name: 'lucide-react-native', message: 'Import icons/<name>.' };
 
 module.exports = defineConfig([
@@ -120,12 +124,23 @@ module.exports = defineConfig([
         'error',
         ...HERMES_MISSING_METHODS.map((property) => ({ property, message: 'Hermes lacks it.' })),
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: "Literal[value='web']", message: 'The app has no browser branch.' },
-      ],
+      'no-restricted-syntax': ['error', browserBranchSyntax],
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
+    },
+  },
+  {
+    files: ['frontend/src/{components,features,navigation}/**/*.js'],
+    ignores: ['**/*.test.js', 'frontend/src/features/pack/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        browserBranchSyntax,
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Use a theme colour.',
+        },
+      ],
     },
   },
   {

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Column } from './Stack';
+import { Text } from './Text';
+
+/** Shows a field's `error`, or else its `hint`, below the field. */
+export function FieldMessage({ error, hint, children }) {
+  return (
+    <Column gap="xs">
+      {children}
+      {Boolean(error || hint) && (
+        <Text variant="caption" color="secondaryText" tone={error ? 'error' : undefined} role={error ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+          {error || hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });

@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from './ConfirmProvider';
+
+/**
+ * Asks before the screen closes while `hasChanges` is true. Returns `allowLeaving()`, to call
+ * after a save and before navigating.
+ */
+export function useUnsavedChangesGuard(hasChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const shouldLeave =
+      isLeavingAllowed.current ||
+      (await requestConfirmation({
+        title: t('common.unsavedChanges.title'),
+        message: t('common.unsavedChanges.message'),
+        confirmLabel: t('common.unsavedChanges.confirm'),
+        cancelLabel: t('common.unsavedChanges.cancel'),
+        isDestructive: true,
+      }));
+    if (shouldLeave) navigation.dispatch(data.action);
+  });
+
+  return function allowLeaving() {
+    isLeavingAllowed.current = true;
+  };
+}
