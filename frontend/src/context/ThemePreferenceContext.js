@@ -1,9 +1,9 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { darkTheme, lightTheme, ThemeContext } from '@/theme';
-
 import { useServices } from './ServicesContext';
+
+import { darkTheme, lightTheme, ThemeContext } from '@/theme';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'];
 

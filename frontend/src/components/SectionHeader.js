@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+import { spacing } from '@/theme';
+
+/** A heading above cards, with a `detail` text or an `action` (`{label, onPress}`) at its end. */
+export function SectionHeader({ title, detail, action }) {
+  return (
+    <Row style={styles.header}>
+      <Text variant="subheading" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {detail && (
+        <Text variant="caption" color="secondaryText">
+          {detail}
+        </Text>
+      )}
+      {action && <Button variant="text" {...action} style={styles.action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: spacing.xs },
+  title: { flex: 1 },
+  action: { marginVertical: -spacing.md },
+});

@@ -1,0 +1,37 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { typography, useTheme } from '@/theme';
+
+/**
+ * `variant` is a key of `typography`. `color` is a key of the theme's colours; `tone` (a key of
+ * `colors.tones`) takes precedence over it.
+ */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tone,
+  isCentred,
+  isTabular,
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: tone ? colors.tones[tone].text : colors[color] },
+        isCentred && styles.centred,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { FieldMessage } from './FieldMessage';
+
+import { radius } from '@/theme';
+
+/** An outlined input, designed to sit on a Card. Other props go to the native TextInput. */
+export function TextField({ label, value, onChange, error, hint, multiline, ...inputProps }) {
+  return (
+    <FieldMessage error={error} hint={hint}>
+      <TextInput
+        {...inputProps}
+        mode="outlined"
+        label={label}
+        accessibilityLabel={label}
+        value={value}
+        onChangeText={onChange}
+        error={Boolean(error)}
+        multiline={multiline}
+        maxFontSizeMultiplier={2}
+        outlineStyle={styles.outline}
+        contentStyle={multiline && styles.multiline}
+      />
+    </FieldMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radius.control },
+  multiline: { minHeight: 112 },
+});

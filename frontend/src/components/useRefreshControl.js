@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+/** Returns the `refreshControl` of a list, which spins until `onRefresh()` settles. */
+export function useRefreshControl(onRefresh) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}
