@@ -1,0 +1,61 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from visitseal.body_limit import BodyLimitMiddleware
+from visitseal.database import Database
+from visitseal.errors import ErrorResponse, register_error_handlers
+from visitseal.modules.attestations.keyring import Keyring
+from visitseal.modules.attestations.routes import router as attestations_router
+from visitseal.modules.auth.routes import router as auth_router
+from visitseal.modules.health.routes import router as health_router
+from visitseal.modules.users.routes import router as users_router
+from visitseal.settings import Settings
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    users_router,
+    attestations_router,
+)
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    """Build the API from `settings`, which default to the environment's."""
+    settings = settings or Settings()
+    app = build_api()
+    app.state.settings = settings
+    app.state.database = Database(settings.database_url, settings.database_pool_size)
+    app.state.keyring = Keyring(
+        settings.attestation_signing_key.get_secret_value(),
+        settings.attestation_retired_public_keys,
+    )
+    return app
+
+
+def build_api() -> FastAPI:
+    """Build the routes without their state, which is enough to describe them in OpenAPI."""
+    app = FastAPI(
+        title="VisitSeal API",
+        version=version("visitseal"),
+        lifespan=_close_database_on_shutdown,
+        docs_url=None,
+        redoc_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.database.engine.dispose()

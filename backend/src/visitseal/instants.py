@@ -1,0 +1,10 @@
+from datetime import UTC, datetime
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def format_instant(instant: datetime) -> str:
+    """Format as UTC with milliseconds: `2027-01-11T22:02:00.000Z`."""
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")

@@ -1,0 +1,101 @@
+import hmac
+import secrets
+from datetime import timedelta
+from uuid import uuid4
+
+from visitseal.database import Database, Transaction
+from visitseal.instants import get_current_time
+from visitseal.mail import send_email
+from visitseal.modules.auth import repository
+from visitseal.modules.auth.errors import InvalidCodeError, InvalidTokenError
+from visitseal.modules.auth.models import AccessTokenRow
+from visitseal.modules.auth.schemas import CodeVerification, SignIn
+from visitseal.modules.auth.tokens import TokenClaims, encode_token
+from visitseal.modules.rate_limits.service import enforce_rate_limit
+from visitseal.modules.users import repository as users
+from visitseal.modules.users.models import UserRow
+from visitseal.modules.users.service import get_profile
+from visitseal.settings import Settings
+
+CODE_LIFETIME_MINUTES = 10
+MAX_ATTEMPTS_PER_CODE = 5
+TOKEN_LIFETIME = timedelta(days=90)
+
+
+async def send_code(database: Database, settings: Settings, email: str, client_ip: str) -> None:
+    """Commit first, so that the code works on arrival and slow SMTP holds no connection."""
+    code = await database.run_transaction(_issue_code, settings, email, client_ip)
+    await send_email(
+        settings,
+        recipient=email,
+        subject="Your VisitSeal sign-in code",
+        body=(
+            f"Your VisitSeal sign-in code is {code}\n\n"
+            f"It works once and expires in {CODE_LIFETIME_MINUTES} minutes.\n"
+            "If you did not ask for it, you can ignore this email.\n"
+        ),
+    )
+
+
+async def sign_in(
+    database: Database, settings: Settings, attempt: CodeVerification, client_ip: str
+) -> SignIn:
+    """Refuse only after the commit, so that a failed attempt counts."""
+    result = await database.run_transaction(_redeem_code, settings, attempt, client_ip)
+    if result is None:
+        raise InvalidCodeError("The code is wrong, expired, already used or out of attempts.")
+    return result
+
+
+def authenticate_user(db: Transaction, claims: TokenClaims) -> UserRow:
+    user = repository.find_token_user(db, claims)
+    if user is None:
+        raise InvalidTokenError
+    return user
+
+
+def sign_out(db: Transaction, claims: TokenClaims) -> None:
+    repository.delete_token(db, claims.token_id)
+
+
+def _issue_code(db: Transaction, settings: Settings, email: str, client_ip: str) -> str:
+    enforce_rate_limit(db, f"code-ip:{client_ip}", settings.sign_in_codes_per_ip_per_hour)
+    enforce_rate_limit(db, f"code-email:{email}", settings.sign_in_codes_per_email_per_hour)
+    code = f"{secrets.randbelow(1_000_000):06d}"
+    expires_at = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)
+    repository.replace_code(db, email, _hash_code(settings, email, code), expires_at)
+    return code
+
+
+def _redeem_code(
+    db: Transaction, settings: Settings, attempt: CodeVerification, client_ip: str
+) -> SignIn | None:
+    attempt_limit = settings.sign_in_codes_per_ip_per_hour * MAX_ATTEMPTS_PER_CODE
+    enforce_rate_limit(db, f"verify-ip:{client_ip}", attempt_limit)
+
+    stored = repository.lock_code(db, attempt.email)
+    if (
+        stored is None
+        or stored.expires_at <= get_current_time()
+        or stored.failed_attempt_count >= MAX_ATTEMPTS_PER_CODE
+    ):
+        return None
+    if not hmac.compare_digest(stored.code_hash, _hash_code(settings, attempt.email, attempt.code)):
+        stored.failed_attempt_count += 1
+        return None
+
+    db.delete(stored)
+    user = users.find_user_by_email(db, attempt.email) or users.create_user(db, attempt.email)
+    return SignIn(token=issue_token(db, settings, user), user=get_profile(db, user))
+
+
+def issue_token(db: Transaction, settings: Settings, user: UserRow) -> str:
+    claims = TokenClaims(token_id=uuid4(), user_id=user.id)
+    expires_at = get_current_time() + TOKEN_LIFETIME
+    db.add(AccessTokenRow(id=claims.token_id, user_id=user.id, expires_at=expires_at))
+    return encode_token(settings, claims, expires_at)
+
+
+def _hash_code(settings: Settings, email: str, code: str) -> str:
+    message = f"sign-in-code:{email}:{code}".encode()
+    return hmac.digest(settings.secret_key.get_secret_value().encode(), message, "sha256").hex()

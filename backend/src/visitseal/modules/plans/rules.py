@@ -1,0 +1,13 @@
+from datetime import datetime
+from enum import StrEnum
+
+
+class Plan(StrEnum):
+    FREE = "free"
+    PRO = "pro"
+    PROVIDER = "provider"
+
+
+def get_effective_plan(plan: str, ends_at: datetime | None, instant: datetime) -> Plan:
+    """Return `plan` if its paid period has not ended at `instant`, otherwise Free."""
+    return Plan(plan) if ends_at is not None and instant < ends_at else Plan.FREE

@@ -1,0 +1,25 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from visitseal.database import Base
+
+
+class UserRow(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str | None]
+    sector: Mapped[str | None]
+    role: Mapped[str | None]
+    business_name: Mapped[str | None]
+    abn: Mapped[str | None]
+    # The last paid plan and the end of its period; `get_effective_plan` gives the current plan.
+    plan: Mapped[str] = mapped_column(server_default="free")
+    plan_ends_at: Mapped[datetime | None]
+    provider_id: Mapped[UUID | None]
+    last_change_number: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
