@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+
+import { DateTimeDialog } from './DateTimeDialog';
+import { isMapAvailable, PinMap } from './PinMap';
+import { SignaturePad } from './SignaturePad';
+import { appSettings } from './appSettings';
+import { appState } from './appState';
+import { appearance } from './appearance';
+import { camera } from './camera';
+import { crypto } from './crypto';
+import { documentPicker } from './documentPicker';
+import { fileStore } from './fileStore';
+import { haptics } from './haptics';
+import { imageProcessor } from './imageProcessor';
+import { location } from './location';
+import { createNetwork } from './network';
+import { printer } from './printer';
+import { secureStore } from './secureStore';
+import { sharing } from './sharing';
+import { removeTemporaryFiles } from './temporaryFiles';
+
+/**
+ * Creates the `services` prop of `App`. Call it once, at launch: it also removes the temporary
+ * files of the previous run.
+ *
+ * @param {{apiUrl: string}} config
+ */
+export function createDeviceServices(config) {
+  removeTemporaryFiles();
+  return {
+    appearance,
+    appSettings,
+    appState,
+    camera,
+    config,
+    crypto,
+    DateTimeDialog,
+    documentPicker,
+    fileStore,
+    haptics,
+    httpClient: axios.create(),
+    imageProcessor,
+    keyValueStore: AsyncStorage,
+    location,
+    network: createNetwork(config.apiUrl),
+    PinMap: isMapAvailable() ? PinMap : null,
+    printer,
+    secureStore,
+    sharing,
+    SignaturePad,
+  };
+}
