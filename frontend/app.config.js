@@ -1,5 +1,4 @@
 const APPLICATION_ID = 'au.com.visitseal.app';
-const BRAND_COLOR = '#0F766E';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
@@ -10,7 +9,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: BRAND_COLOR,
+  primaryColor: '#0F766E',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -69,17 +68,9 @@ module.exports = {
     // ignores allowBackup.
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: { light: BRAND_COLOR, dark: '#2DD4BF' } },
-          timePicker: { numbersSelectorColor: { light: BRAND_COLOR, dark: '#2DD4BF' } },
-        },
-      },
-    ],
     [require.resolve('./plugins/withAsyncStorageSize'), { sizeMb: 2048 }],
     require.resolve('./plugins/withoutCleartextTraffic'),
     require.resolve('./plugins/withoutIcloudBackup'),
+    require.resolve('./plugins/withoutPushEntitlement'),
   ],
 };

@@ -46,6 +46,10 @@ describe('Info.plist', () => {
   });
 });
 
+it('has no iOS entitlement', () => {
+  expect(ios.entitlements).toEqual({});
+});
+
 describe('Android manifest', () => {
   function getApplication() {
     return android.manifest.manifest.application[0];
