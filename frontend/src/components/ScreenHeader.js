@@ -28,7 +28,7 @@ export function StackHeader({ title, action, color = 'text' }) {
       </View>
       <Text
         variant="heading"
-        role="heading"
+        role={title ? 'heading' : undefined}
         color={color}
         isCentred
         numberOfLines={2}

@@ -6,7 +6,16 @@ import { FieldMessage } from './FieldMessage';
 import { radius } from '@/theme';
 
 /** An outlined input, designed to sit on a Card. Other props go to the native TextInput. */
-export function TextField({ label, value, onChange, error, hint, multiline, ...inputProps }) {
+export function TextField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  multiline,
+  contentStyle,
+  ...inputProps
+}) {
   return (
     <FieldMessage error={error} hint={hint}>
       <TextInput
@@ -20,7 +29,7 @@ export function TextField({ label, value, onChange, error, hint, multiline, ...i
         multiline={multiline}
         maxFontSizeMultiplier={2}
         outlineStyle={styles.outline}
-        contentStyle={multiline && styles.multiline}
+        contentStyle={[multiline && styles.multiline, contentStyle]}
       />
     </FieldMessage>
   );

@@ -1,0 +1,103 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { useOnboarding } from '../hooks/useOnboarding';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormField } from '@/components/FormField';
+import { GradientHeader } from '@/components/GradientHeader';
+import { RoleField } from '@/components/RoleField';
+import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SectorField } from '@/components/SectorField';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useAuth } from '@/context/AuthContext';
+import { MAX_LENGTH } from '@/domain/limits';
+import { buildTextSchema } from '@/domain/textSchema';
+
+
+const onboardingSchema = object({
+  name: buildTextSchema(MAX_LENGTH.name).required('auth.onboarding.nameRequired'),
+  sector: string().required('auth.onboarding.sectorRequired'),
+  role: string().required('auth.onboarding.roleRequired'),
+  supportedName: buildTextSchema(MAX_LENGTH.name),
+});
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { signOut } = useAuth();
+  const onboarding = useOnboarding();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(onboardingSchema),
+    defaultValues: { name: '', sector: '', role: '', supportedName: '' },
+  });
+  const role = useWatch({ control, name: 'role' });
+
+  const hero = (
+    <GradientHeader isOverlapped>
+      <Column gap="xs">
+        <Text variant="title" role="heading" color="onHeader">
+          {t('auth.onboarding.title')}
+        </Text>
+        <Text color="onHeader">{t('auth.onboarding.message')}</Text>
+      </Column>
+    </GradientHeader>
+  );
+
+  const footer = (
+    <>
+      {onboarding.error && <ErrorBanner error={onboarding.error} />}
+      <Button
+        label={t('auth.onboarding.submit')}
+        isLoading={onboarding.isPending}
+        onPress={handleSubmit((values) => onboarding.mutate(values))}
+      />
+    </>
+  );
+
+  return (
+    <Screen hero={hero} footer={footer}>
+      <Card>
+        <FormField
+          control={control}
+          name="name"
+          label={t('auth.onboarding.name')}
+          hint={t('auth.onboarding.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+      </Card>
+      <SectionHeader title={t('auth.onboarding.sectorTitle')} />
+      <FormField
+        control={control}
+        name="sector"
+        component={SectorField}
+        label={t('auth.onboarding.sectorTitle')}
+      />
+      <SectionHeader title={t('auth.onboarding.roleTitle')} />
+      <FormField
+        control={control}
+        name="role"
+        component={RoleField}
+        label={t('auth.onboarding.roleTitle')}
+      />
+      {role === 'recipient' && (
+        <Card>
+          <FormField
+            control={control}
+            name="supportedName"
+            label={t('auth.onboarding.supportedName')}
+            hint={t('auth.onboarding.supportedNameHint')}
+            autoCapitalize="words"
+          />
+        </Card>
+      )}
+      <Button variant="text" label={t('auth.onboarding.switchAccount')} onPress={signOut} />
+    </Screen>
+  );
+}

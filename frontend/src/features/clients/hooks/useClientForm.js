@@ -1,0 +1,91 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { useConfirmation } from '@/components/ConfirmProvider';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
+import { useLatestSessionByClient, useOpenSessions } from '@/context/useSessions';
+import { getDefaultFundingType } from '@/domain/fundingTypes';
+import { MAX_LENGTH } from '@/domain/limits';
+import { buildTextSchema } from '@/domain/textSchema';
+
+const clientSchema = object({
+  name: buildTextSchema(MAX_LENGTH.name).required('clients.form.nameRequired'),
+  dob: string(),
+  fundingType: string(),
+  fundingRef: buildTextSchema(MAX_LENGTH.fundingRef),
+  address: buildTextSchema(MAX_LENGTH.address),
+  notes: buildTextSchema(MAX_LENGTH.clientNotes),
+});
+
+function buildFormValues({
+  name = '',
+  dob = '',
+  fundingType,
+  fundingRef = '',
+  address = '',
+  notes = '',
+}) {
+  return { name, dob, fundingType, fundingRef, address, notes };
+}
+
+/** The form and the actions for `client`, or for a new client when it is absent. */
+export function useClientForm(client) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const { user } = useAuth();
+  const { clientStore } = useAccount();
+
+  const baseClient = client ?? {
+    fundingType: getDefaultFundingType(user.sector),
+    isSelf: user.role === 'recipient',
+  };
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(clientSchema),
+    defaultValues: buildFormValues(baseClient),
+  });
+  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+
+  const change = useMutation({
+    mutationFn: (writeChange) => writeChange(),
+    onSuccess: () => {
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+
+  const { data: latestSessions = {} } = useLatestSessionByClient();
+  const { data: openSessions = [] } = useOpenSessions();
+  const hasSessions =
+    baseClient.id in latestSessions ||
+    openSessions.some(({ clientId }) => clientId === baseClient.id);
+  const removalKind = hasSessions ? 'archive' : 'delete';
+
+  async function removeClient() {
+    const isConfirmed = await requestConfirmation({
+      title: t(`clients.${removalKind}.title`, { name: client.name }),
+      message: t(`clients.${removalKind}.message`),
+      confirmLabel: t(`clients.${removalKind}.confirm`),
+      isDestructive: true,
+    });
+    if (isConfirmed) change.mutate(() => clientStore.deleteClient(client.id));
+  }
+
+  return {
+    control,
+    error: change.error,
+    isSaving: change.isPending,
+    saveClient: handleSubmit((values) =>
+      change.mutate(() => clientStore.saveClient({ ...baseClient, ...values })),
+    ),
+    restoreClient: () => change.mutate(() => clientStore.restoreClient(client.id)),
+    removalKind,
+    removeClient,
+  };
+}

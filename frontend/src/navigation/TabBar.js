@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { createThemedStyles, fonts, radius, spacing, useTheme } from '@/theme';
+
+function TabButton({ label, renderIcon, isSelected, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = isSelected ? 'primary' : 'secondaryText';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={styles.icon}>
+        {isSelected && <View style={styles.pill} />}
+        <View>{renderIcon({ color: colors[color], size: 22 })}</View>
+      </View>
+      <Text
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          label={descriptors[route.key].options.title}
+          renderIcon={descriptors[route.key].options.tabBarIcon}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  icon: { width: 56, height: 32, alignItems: 'center', justifyContent: 'center' },
+  pill: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.control,
+    backgroundColor: colors.tones.brand.fill,
+  },
+  label: { fontFamily: fonts.medium },
+}));
