@@ -24,6 +24,7 @@ export function summariseSession(session) {
     endUtcOffsetMin: amended.endUtcOffsetMin,
     durationMs: amended.endAt ? getDurationMs(amended.startAt, amended.endAt) : 0,
     proofScore: session.proofScore,
+    contentHash: session.contentHash,
     hasInvoice: Boolean(amended.invoice),
     isAmended: listAmendments(session).length > 0,
     isVoided: amended.isVoided,

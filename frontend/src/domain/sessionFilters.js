@@ -1,0 +1,47 @@
+import { isDateInRange } from './dateRanges';
+import { getScoreBand } from './proofScore';
+import { createSearchMatcher } from './text';
+
+export const HISTORY_STATUSES = Object.freeze(['active', 'ended', 'finalised', 'voided']);
+
+function isSelected(selectedValues, value) {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}
+
+export function getHistoryStatus(summary) {
+  return summary.isVoided ? 'voided' : summary.status;
+}
+
+/**
+ * Keeps the summaries that pass every filter; an absent or empty filter passes all. Dates are the
+ * session's own local start date. `searchTexts` maps a session id to its `buildSearchText`, and is
+ * read only when there is a `query`.
+ */
+export function filterSummaries(summaries, filters, searchTexts) {
+  const { clientIds = [], fundingTypes = [], statuses = [], bands = [], query = '' } = filters;
+  const hasQuery = query.trim() !== '';
+  const matchesQuery = createSearchMatcher(query);
+  return summaries.filter(
+    (summary) =>
+      summary.status !== 'discarded' &&
+      isDateInRange(summary.localDate, filters) &&
+      isSelected(clientIds, summary.clientId) &&
+      isSelected(fundingTypes, summary.fundingType) &&
+      isSelected(statuses, getHistoryStatus(summary)) &&
+      isSelected(bands, getScoreBand(summary.proofScore)) &&
+      (!hasQuery || matchesQuery(searchTexts.get(summary.id) ?? '')),
+  );
+}
+
+/** Returns `{localDate, summaries}` groups, latest date first, keeping the order within a date. */
+export function groupSummariesByDate(summaries) {
+  const groups = new Map();
+  for (const summary of summaries) {
+    const { localDate } = summary;
+    if (!groups.has(localDate)) groups.set(localDate, { localDate, summaries: [] });
+    groups.get(localDate).summaries.push(summary);
+  }
+  return [...groups.values()].sort((first, second) =>
+    first.localDate < second.localDate ? 1 : -1,
+  );
+}

@@ -1,0 +1,115 @@
+import { DomainError } from '@/domain/errors';
+import { serialiseEvidenceRecord } from '@/domain/evidenceRecord';
+import {
+  buildActiveSession,
+  buildEndChanges,
+  buildFinaliseChanges,
+  buildTombstone,
+  copyOpenSession,
+  parseNotes,
+  reviseSession,
+} from '@/domain/openSession';
+import { listStorageKeys } from '@/domain/sessionFiles';
+
+import { createAmendments } from './createAmendments';
+
+const SALT_BYTE_COUNT = 16;
+
+export function createLifecycleActions(dependencies) {
+  const { services, sessionStore, clientStore, deviceId, getUser } = dependencies;
+  const { editSession, updateOwnSession, captureLocation, evidenceFiles } = dependencies;
+  const { crypto } = services;
+
+  function captureInBackground(id, edge) {
+    // A fix that cannot be saved shows as unavailable, with Try again.
+    captureLocation(id, edge).catch(() => {});
+  }
+
+  /** Resolves once the session is saved; its start fix follows in the background. */
+  async function startSession({ clientId, ...details }) {
+    const client = await clientStore.getClient(clientId);
+    if (!client) throw new DomainError('client_missing');
+    const id = crypto.createUuid();
+    const session = await sessionStore.createSession(
+      buildActiveSession({ id, deviceId, user: getUser(), client, details, nowMs: Date.now() }),
+    );
+    captureInBackground(id, 'start');
+    return session;
+  }
+
+  async function saveNotes(id, text) {
+    const notes = parseNotes(text);
+    return editSession(id, (session) => (session.notes === notes ? null : { notes }));
+  }
+
+  /** Resolves once the end time is saved; the end fix follows in the background. */
+  async function endSession(id) {
+    let wasActive = false;
+    const endedSession = await editSession(id, (session) => {
+      wasActive = session.status === 'active';
+      return wasActive ? buildEndChanges(session, Date.now()) : null;
+    });
+    if (wasActive) captureInBackground(id, 'end');
+    return endedSession;
+  }
+
+  async function sealSession(session, client) {
+    const nowMs = Date.now();
+    const changes = buildFinaliseChanges(session, {
+      user: getUser(),
+      client,
+      salt: crypto.createRandomHex(SALT_BYTE_COUNT),
+      prevHash: await sessionStore.getLastContentHash(),
+      nowMs,
+    });
+    const sealed = reviseSession(session, changes, nowMs);
+    return { ...sealed, contentHash: await crypto.hashText(serialiseEvidenceRecord(sealed)) };
+  }
+
+  async function amendFinishTime(session, { finishedAt, reason }) {
+    const request = { changes: { endAt: finishedAt }, reason };
+    const amendments = await createAmendments(session, request, { crypto, user: getUser() });
+    return { ...session, amendments };
+  }
+
+  /**
+   * Locks the record. `correction` (`{finishedAt, reason}`) becomes an amendment in the same write.
+   * The store runs one updater at a time, so each `prevHash` is the previous finalisation's hash.
+   */
+  async function finaliseSession(id, correction) {
+    const stored = await sessionStore.getSession(id);
+    const client = stored && (await clientStore.getClient(stored.clientId));
+    return updateOwnSession(id, async (session) => {
+      const sealed = await sealSession(session, client);
+      return correction ? amendFinishTime(sealed, correction) : sealed;
+    });
+  }
+
+  /** Any of the account's devices may discard an open session. */
+  async function discardSession(id) {
+    let storageKeys = [];
+    const tombstone = await sessionStore.updateSession(id, (session) => {
+      storageKeys = listStorageKeys(session);
+      return buildTombstone(session);
+    });
+    evidenceFiles.releaseFiles(storageKeys);
+    return tombstone;
+  }
+
+  /** Resolves with a copy of another device's open session, and discards the original. */
+  function continueOnThisDevice(id) {
+    return sessionStore.replaceSession(id, (session) => ({
+      copy: copyOpenSession(session, { deviceId, createUuid: crypto.createUuid }),
+      tombstone: buildTombstone(session),
+    }));
+  }
+
+  return {
+    startSession,
+    saveNotes,
+    endSession,
+    finaliseSession,
+    discardSession,
+    continueOnThisDevice,
+  };
+}
