@@ -1,0 +1,8 @@
+export const sharing = {
+  async shareBytes({ fileName, mimeType, bytes }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
+};
