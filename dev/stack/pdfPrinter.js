@@ -1,0 +1,43 @@
+import { chromium } from 'playwright-core';
+
+import { findChromiumPath } from './chromium';
+
+const POINTS_PER_INCH = 72;
+
+function formatInches(points) {
+  return `${points / POINTS_PER_INCH}in`;
+}
+
+/** Prints HTML as the phone's print service would. Chromium starts with the first document. */
+export function createPdfPrinter() {
+  let browserPromise = null;
+
+  return {
+    async printToPdf(html, { width, height, margins }) {
+      browserPromise ??= chromium.launch({
+        executablePath: findChromiumPath(),
+        handleSIGINT: false,
+      });
+      const page = await (
+        await browserPromise
+      ).newPage({ offline: true, javaScriptEnabled: false });
+      try {
+        await page.setContent(html);
+        return await page.pdf({
+          width: formatInches(width),
+          height: formatInches(height),
+          margin: Object.fromEntries(
+            Object.entries(margins).map(([side, points]) => [side, formatInches(points)]),
+          ),
+          printBackground: true,
+        });
+      } finally {
+        await page.close();
+      }
+    },
+
+    async stop() {
+      if (browserPromise) await (await browserPromise).close();
+    },
+  };
+}
