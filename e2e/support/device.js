@@ -1,0 +1,97 @@
+import { buffer } from 'node:stream/consumers';
+
+import { extractText } from 'unpdf';
+
+import { receiveSignInCode } from '../../dev/seed/apiClient';
+import { SIGNATURE_STROKES } from '../../dev/seed/evidenceFiles';
+
+const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
+const SIGNATURE_CANVAS = { width: 320, height: 180 };
+
+/** Makes `page` a phone that talks to `stack`, and returns its controls. */
+export async function connectDevice(page, stack) {
+  const { apiUrl, devToolsUrl, mailSink } = stack;
+  const uncaughtErrors = [];
+  page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+  await page.addInitScript(
+    (addresses) => {
+      window.visitsealAddresses = addresses;
+    },
+    { apiUrl, devToolsUrl },
+  );
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await page.goto(devToolsUrl);
+
+  /** Sends the sign-in form and returns the emailed code. */
+  async function requestCode(email) {
+    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+    return receiveSignInCode(mailSink, email.trim().toLowerCase(), () =>
+      page.getByRole('button', { name: 'Send code' }).click(),
+    );
+  }
+
+  const codeField = page.getByRole('textbox', { name: /code/i });
+
+  /** Runs `action` and returns the file that it hands to the share sheet. */
+  async function captureSharedFile(action) {
+    const [download] = await Promise.all([
+      page.waitForEvent('download', { timeout: 60_000 }),
+      action(),
+    ]);
+    const bytes = await buffer(await download.createReadStream());
+    return { fileName: download.suggestedFilename(), bytes };
+  }
+
+  return {
+    page,
+    uncaughtErrors,
+    requestCode,
+    enterCode: (code) => codeField.fill(code),
+    captureSharedFile,
+
+    async signIn(email) {
+      await codeField.fill(await requestCode(email));
+      await codeField.waitFor({ state: 'hidden' });
+    },
+
+    /** Takes `location`, `network` and `camera`; see dev/browser/deviceSettings.js. */
+    updateSettings: (changes) =>
+      page.evaluate((settings) => window.visitsealDev.updateDeviceSettings(settings), changes),
+
+    /** Calls a method of the app's key-value store, such as `getAllKeys` or `setItem`. */
+    callStore: (...call) =>
+      page.evaluate(
+        ([method, ...values]) => window.visitsealDev.services.keyValueStore[method](...values),
+        call,
+      ),
+
+    /** As captureSharedFile, with each page's text in `pages` and all of it in `text`. */
+    async captureSharedPdf(action) {
+      const file = await captureSharedFile(action);
+      const { text } = await extractText(new Uint8Array(file.bytes));
+      const pages = text.map((pageText) => pageText.replace(/\s+/g, ' '));
+      return { ...file, pages, text: pages.join(' ') };
+    },
+
+    /** Runs `action` and answers the document picker with `{name, mimeType, buffer}`. */
+    async pickFile(action, file) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
+      await fileChooser.setFiles(file);
+    },
+
+    async drawSignature(strokeCount = SIGNATURE_STROKES.length) {
+      const pad = page.getByTestId('signature-pad');
+      await pad.hover();
+      const { x: left, y: top, width, height } = await pad.boundingBox();
+      const scale = Math.min(width / SIGNATURE_CANVAS.width, height / SIGNATURE_CANVAS.height);
+      const moveTo = ({ x, y }) => page.mouse.move(left + x * scale, top + y * scale);
+      for (const [firstPoint, ...points] of SIGNATURE_STROKES.slice(0, strokeCount)) {
+        await moveTo(firstPoint);
+        await page.mouse.down();
+        for (const point of points) await moveTo(point);
+        await page.mouse.up();
+      }
+    },
+  };
+}

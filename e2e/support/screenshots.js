@@ -1,0 +1,70 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { REPOSITORY_DIRECTORY } from '../../dev/stack/paths';
+
+const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
+const VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+];
+const MAX_FULL_HEIGHT_PX = 4000;
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+const SETTLE_TIME_MS = 200;
+
+// Layout follows a resize through ResizeObserver and React renders, which raise no event.
+async function applyViewport(page, viewport) {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(SETTLE_TIME_MS);
+}
+
+/** How many pixels of content the scroll views on screen cannot show at once. */
+function measureOverflowPx(page) {
+  return page.evaluate(() => {
+    const overflows = [...document.querySelectorAll('div')]
+      .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
+  });
+}
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}
+
+/**
+ * Writes `screenshots/<spec file>/<name>-<scheme>-<width>.png` for both colour schemes and widths,
+ * with a `-full` copy of a screen that scrolls. A serious axe finding fails the test at its end.
+ */
+export async function captureScreen(page, testInfo, name) {
+  const directory = path.join(SCREENSHOT_DIRECTORY, path.basename(testInfo.file, '.spec.js'));
+
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      const basePath = path.join(directory, `${name}-${colorScheme}-${viewport.width}`);
+      await applyViewport(page, viewport);
+      await page.screenshot({ path: `${basePath}.png` });
+
+      const overflowPx = await measureOverflowPx(page);
+      if (overflowPx > 1) {
+        const height = Math.min(viewport.height + overflowPx, MAX_FULL_HEIGHT_PX);
+        await applyViewport(page, { ...viewport, height });
+        await page.screenshot({ path: `${basePath}-full.png` });
+      }
+    }
+    expect.soft(await listSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
+  }
+  await applyViewport(page, VIEWPORTS.at(-1));
+}
