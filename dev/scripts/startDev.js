@@ -1,14 +1,9 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { seedDemoAccounts } from '../demo/seedDemoAccounts';
 import { DEFAULT_API_PORT, getDevToolsPort } from '../ports';
 import { startProcess } from '../stack/childProcess';
 import { getDatabaseUrl } from '../stack/database';
-import { DEV_DIRECTORY, LOCAL_STATE_DIRECTORY, REPOSITORY_DIRECTORY } from '../stack/paths';
+import { DEV_DIRECTORY, LOCAL_STATE_DIRECTORY } from '../stack/paths';
 import { startStack } from '../stack/startStack';
-
-const ENV_FILE_PATH = path.join(REPOSITORY_DIRECTORY, '.env');
 
 function waitForStopSignal() {
   return new Promise((resolve) => {
@@ -29,7 +24,6 @@ function startExpo(apiPort) {
 }
 
 async function runDevEnvironment({ withExpo }) {
-  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
   const apiPort = Number(process.env.API_PORT ?? DEFAULT_API_PORT);
   let isSeeding = true;
 

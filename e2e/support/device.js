@@ -31,7 +31,12 @@ export async function connectDevice(page, stack) {
     );
   }
 
-  const codeField = page.getByRole('textbox', { name: /code/i });
+  const codeField = page.getByRole('textbox', { name: 'Code' });
+
+  async function enterCode(code) {
+    await codeField.fill(code);
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  }
 
   /** Runs `action` and returns the file that it hands to the share sheet. */
   async function captureSharedFile(action) {
@@ -47,11 +52,11 @@ export async function connectDevice(page, stack) {
     page,
     uncaughtErrors,
     requestCode,
-    enterCode: (code) => codeField.fill(code),
+    enterCode,
     captureSharedFile,
 
     async signIn(email) {
-      await codeField.fill(await requestCode(email));
+      await enterCode(await requestCode(email));
       await codeField.waitFor({ state: 'hidden' });
     },
 
