@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useState } from 'react';
+
+import { useAuth } from './AuthContext';
+import { useServices } from './ServicesContext';
+
+import { createAccountQueryClient, connectQueryClient } from '@/services/account/accountQueries';
+import { openAccount } from '@/services/account/openAccount';
+
+
+const AccountContext = createContext(null);
+
+/** Remounts `children` when the account changes, so that no state passes between accounts. */
+export function AccountProvider({ children }) {
+  const { identity } = useAuth();
+  if (!identity) return children;
+  return (
+    <OpenAccountProvider key={identity.userId} identity={identity}>
+      {children}
+    </OpenAccountProvider>
+  );
+}
+
+function OpenAccountProvider({ identity, children }) {
+  const services = useServices();
+  const [account] = useState(() => openAccount(services, identity));
+  const [queryClient] = useState(createAccountQueryClient);
+
+  useEffect(() => {
+    const disconnect = connectQueryClient(queryClient, account);
+    account.syncEngine.start();
+    return () => {
+      account.syncEngine.stop();
+      disconnect();
+    };
+  }, [account, queryClient]);
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+/** Returns what `openAccount` built for the signed-in user. */
+export function useAccount() {
+  return useContext(AccountContext);
+}

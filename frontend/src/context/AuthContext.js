@@ -1,0 +1,41 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+
+import { useServices } from './ServicesContext';
+
+import { createAuthStore } from '@/services/auth/authStore';
+
+
+const AuthContext = createContext(null);
+
+export function AuthProvider({ children }) {
+  const services = useServices();
+  const [authStore] = useState(() => createAuthStore(services));
+  const [restoreError, setRestoreError] = useState(null);
+  const state = useSyncExternalStore(authStore.subscribe, authStore.getState);
+
+  useEffect(() => {
+    authStore.restoreSignIn().catch(setRestoreError);
+  }, [authStore]);
+
+  const auth = useMemo(() => {
+    const { requestCode, verifyCode, updateProfile, signOut } = authStore;
+    return { ...state, requestCode, verifyCode, updateProfile, signOut };
+  }, [authStore, state]);
+
+  // Unreadable storage goes to the error boundary: showing sign-in would hide the user's records.
+  if (restoreError) throw restoreError;
+
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}
+
+/** `status` is `loading`, `signedOut` or `signedIn`. With `needsSignIn`, only sync is paused. */
+export function useAuth() {
+  return useContext(AuthContext);
+}

@@ -1,0 +1,41 @@
+import { createClientStore } from '../clients/clientStore';
+import { createAccountFiles } from '../files/accountFiles';
+import { createRecorder } from '../recording/createRecorder';
+import { createSessionStore } from '../sessions/sessionStore';
+import { createSyncEngine } from '../sync/syncEngine';
+import { createVerifier } from '../verification/createVerifier';
+
+import { createAttestationKeys } from './attestationKeys';
+
+/**
+ * Builds the stores and services of the account that `identity` (from the auth store) names.
+ * It reads and sends nothing; sync begins with `syncEngine.start()`.
+ */
+export function openAccount(services, identity) {
+  const { userId, deviceId, storage, api, profileStore } = identity;
+  const sessionStore = createSessionStore(storage);
+  const clientStore = createClientStore({
+    storage,
+    userId,
+    createUuid: services.crypto.createUuid,
+    hasClientSessions: sessionStore.hasClientSessions,
+  });
+  const account = {
+    userId,
+    deviceId,
+    storage,
+    api,
+    profileStore,
+    sessionStore,
+    clientStore,
+    files: createAccountFiles({ fileStore: services.fileStore.forAccount(userId), api }),
+    attestationKeys: createAttestationKeys({ storage, api }),
+  };
+
+  return {
+    ...account,
+    syncEngine: createSyncEngine({ ...account, services, identity }),
+    recorder: createRecorder({ ...account, services, getUser: profileStore.getUser }),
+    verifier: createVerifier({ ...account, services }),
+  };
+}

@@ -1,0 +1,131 @@
+
+import { createApi } from '../api/createApi';
+import { createEmitter } from '../createEmitter';
+import { createAccountStorage, createJsonStorage } from '../storage/jsonStorage';
+
+import { openProfileStore } from './profileStore';
+import { createTokenStore } from './tokenStore';
+
+import { normaliseEmail, normaliseSignInCode } from '@/domain/credentials';
+
+const DEVICE_ID_KEY = 'id';
+const SIGNED_IN_KEY = 'signedInAccount';
+
+const SIGNED_OUT_STATE = { status: 'signedOut', user: null, needsSignIn: false, identity: null };
+
+/**
+ * Knows who is signed in on this installation. Signing out, or losing the token, never touches an
+ * account's records. `identity` is what `openAccount` takes; it is stable while the user stays.
+ */
+export function createAuthStore({ config, httpClient, keyValueStore, secureStore, crypto }) {
+  const deviceStorage = createJsonStorage(keyValueStore, 'device/');
+  const tokenStore = createTokenStore(secureStore);
+  const publicApi = createApi({ httpClient, apiUrl: config.apiUrl });
+  const { subscribe, emit } = createEmitter();
+
+  let state = { ...SIGNED_OUT_STATE, status: 'loading' };
+  let identity = null;
+  let token = null;
+
+  function getState() {
+    return state;
+  }
+
+  function publishState() {
+    state = identity
+      ? { status: 'signedIn', user: identity.profileStore.getUser(), needsSignIn: !token, identity }
+      : SIGNED_OUT_STATE;
+    emit();
+  }
+
+  async function loadDeviceId() {
+    const storedId = await deviceStorage.read(DEVICE_ID_KEY);
+    if (storedId) return storedId;
+    const deviceId = crypto.createUuid();
+    await deviceStorage.write(DEVICE_ID_KEY, deviceId);
+    return deviceId;
+  }
+
+  function handleTokenRejected(rejectedToken) {
+    if (rejectedToken !== token) return;
+    token = null;
+    publishState();
+  }
+
+  async function openIdentity(userId) {
+    const storage = createAccountStorage(keyValueStore, userId);
+    const profileStore = await openProfileStore(storage);
+    profileStore.subscribe(publishState);
+    const getToken = () => (identity?.userId === userId ? token : null);
+    return {
+      userId,
+      deviceId: await loadDeviceId(),
+      storage,
+      profileStore,
+      api: createApi({
+        httpClient,
+        apiUrl: config.apiUrl,
+        getToken,
+        onTokenRejected: handleTokenRejected,
+      }),
+      getToken,
+      subscribe,
+    };
+  }
+
+  async function restoreSignIn() {
+    const userId = await deviceStorage.read(SIGNED_IN_KEY);
+    if (userId) {
+      token = await tokenStore.readToken(userId);
+      identity = await openIdentity(userId);
+    } else {
+      // The iOS keychain outlives an uninstall.
+      await tokenStore.removeToken();
+    }
+    publishState();
+  }
+
+  /** Stores the response of `POST /auth/verify`. */
+  async function saveSignIn({ token: newToken, user }) {
+    const nextIdentity = identity?.userId === user.id ? identity : await openIdentity(user.id);
+    await nextIdentity.profileStore.saveSignIn(user);
+    await tokenStore.writeToken(user.id, newToken);
+    await deviceStorage.write(SIGNED_IN_KEY, user.id);
+    identity = nextIdentity;
+    token = newToken;
+    publishState();
+  }
+
+  function requestCode(email) {
+    return publicApi.requestCode(normaliseEmail(email));
+  }
+
+  async function verifyCode(email, code) {
+    await saveSignIn(await publicApi.verifyCode(normaliseEmail(email), normaliseSignInCode(code)));
+  }
+
+  function updateProfile(changes) {
+    return identity.profileStore.saveChanges(changes);
+  }
+
+  async function signOut() {
+    await deviceStorage.remove(SIGNED_IN_KEY);
+    // Signing out must work offline; the device's only copy of the token is removed regardless.
+    identity.api.revokeToken().catch(() => {});
+    identity = null;
+    token = null;
+    publishState();
+    await tokenStore.removeToken();
+  }
+
+  return {
+    getState,
+    subscribe,
+    restoreSignIn,
+    saveSignIn,
+    requestCode,
+    verifyCode,
+    updateProfile,
+    signOut,
+  };
+}

@@ -1,0 +1,76 @@
+import { markLocal } from '../storage/syncState';
+
+import { createClientSync } from './clientSync';
+import { createPull } from './pullChanges';
+import { createPush } from './pushChanges';
+import { createSessionMerger } from './sessionMerger';
+import { createSessionPush } from './sessionPush';
+
+// Autosaves push every few seconds; without this, each would also make the pull's four requests.
+const MIN_PULL_INTERVAL_MS = 60_000;
+
+const REQUEUE_KEY = 'requeuedFor';
+
+function queueIfFailed(record) {
+  return record?.syncState === 'failed' ? markLocal(record) : record;
+}
+
+/** One pass of sync: push, then pull. */
+export function createSyncPass(dependencies) {
+  const { storage, profileStore, clientStore, sessionStore, onProgress } = dependencies;
+  const clientSync = createClientSync(dependencies);
+  const merger = createSessionMerger(dependencies);
+  const pushSession = createSessionPush({ ...dependencies, clientSync, merger });
+  const pushChanges = createPush({ ...dependencies, clientSync, pushSession });
+  const pull = createPull({ ...dependencies, clientSync, merger });
+  let nextPullAtMs = -Infinity;
+
+  function requestPull() {
+    nextPullAtMs = -Infinity;
+  }
+
+  function requeueSession(id) {
+    return sessionStore.mergeSessions([id], queueIfFailed);
+  }
+
+  async function requeueFailedRecords() {
+    const getIds = (records) => records.map(({ id }) => id);
+    await clientStore.mergeClients(getIds(await clientStore.listStoredClients()), queueIfFailed);
+    const sessionIds = getIds(await sessionStore.listUnsyncedSummaries());
+    await sessionStore.mergeSessions(sessionIds, queueIfFailed);
+  }
+
+  /** A new sign-in or plan can undo a refusal. Returns whether either has changed. */
+  async function requeueAfterAccountChange() {
+    const { plan, planEndsAt, providerId } = profileStore.getUser();
+    const accountState = [profileStore.getSignInCount(), plan, planEndsAt, providerId].join();
+    if (accountState === (await storage.read(REQUEUE_KEY))) return false;
+    await requeueFailedRecords();
+    await storage.write(REQUEUE_KEY, accountState);
+    return true;
+  }
+
+  async function pullIfDue() {
+    if (performance.now() < nextPullAtMs) return;
+    nextPullAtMs = performance.now() + MIN_PULL_INTERVAL_MS;
+    await pull.pullChanges().catch((error) => {
+      requestPull();
+      throw error;
+    });
+  }
+
+  async function runPass() {
+    await pull.reportRestoreProgress();
+    await requeueAfterAccountChange();
+    let recordErrors = await pushChanges();
+    await pullIfDue();
+
+    while ((await requeueAfterAccountChange()) || (await pull.queueNextResendBatch())) {
+      recordErrors = await pushChanges();
+    }
+    if (recordErrors.length > 0) throw recordErrors[0];
+    onProgress({ lastSyncedAt: new Date().toISOString() });
+  }
+
+  return { runPass, requestPull, requeueSession, requeueFailedRecords };
+}

@@ -1,0 +1,60 @@
+import { createEmitter } from '../createEmitter';
+import { createLock } from '../storage/createLock';
+import { isSynced } from '../storage/syncState';
+
+function toClientItem({ id, name, syncState, syncErrorCode }) {
+  return { type: 'client', id, clientName: name, syncState, syncErrorCode };
+}
+
+/**
+ * The status is `{isOnline, isSyncing, errorCode?, nextRetryAt?, lastSyncedAt?, restore, items,
+ * unsyncedCount, failedCount}`. `restore` is `{restoredCount, totalCount}` or `null`. An item is
+ * `{type: profile|client|session, id, syncState, syncErrorCode?}`, with a session's summary or a
+ * client's `clientName`.
+ */
+export function createSyncStatus({ profileStore, clientStore, sessionStore }) {
+  const { subscribe, emit } = createEmitter();
+  const runExclusive = createLock();
+  let progress = { isOnline: true, isSyncing: false, restore: null };
+  let queuedItems = [];
+  let status = buildStatus();
+
+  function listProfileItems(syncErrorCode) {
+    if (!profileStore.getPendingChanges()) return [];
+    const syncState = syncErrorCode ? 'failed' : 'local';
+    return [{ type: 'profile', id: 'profile', syncState, syncErrorCode }];
+  }
+
+  function buildStatus() {
+    const { uploadingSessionId, profileErrorCode, ...publicProgress } = progress;
+    const items = [...listProfileItems(profileErrorCode), ...queuedItems].map((item) =>
+      item.id === uploadingSessionId ? { ...item, syncState: 'syncing' } : item,
+    );
+    const failedCount = items.filter(({ syncState }) => syncState === 'failed').length;
+    return { ...publicProgress, items, unsyncedCount: items.length, failedCount };
+  }
+
+  function updateProgress(changes) {
+    progress = { ...progress, ...changes };
+    const nextStatus = buildStatus();
+    if (JSON.stringify(nextStatus) === JSON.stringify(status)) return;
+    status = nextStatus;
+    emit();
+  }
+
+  /** Reads the queue from the stores, and resolves with the new status. */
+  function refreshStatus() {
+    return runExclusive(async () => {
+      const clients = await clientStore.listStoredClients();
+      const summaries = await sessionStore.listUnsyncedSummaries();
+      queuedItems = [
+        ...clients.filter((client) => !isSynced(client)).map(toClientItem),
+        ...summaries.map((summary) => ({ ...summary, type: 'session' })),
+      ];
+      updateProgress({});
+      return status;
+    });
+  }
+
+  return { getStatus: () => status, subscribe, updateProgress, refreshStatus };
+}

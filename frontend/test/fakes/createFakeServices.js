@@ -1,0 +1,86 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+
+import { computeSha256 } from '../factories';
+
+import { createFakeViewfinder, DateTimeDialog, PinMap, SignaturePad } from './fakeComponents';
+import { createFakeConnection } from './fakeConnection';
+import { createFakeFileStore } from './fakeFileStore';
+import { createFakeServer } from './fakeServer';
+import { createFakeKeyValueStore, createFakeSecureStore } from './fakeStorage';
+
+import { createEmitter } from '@/services/createEmitter';
+
+const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xe0];
+
+/** A different JPEG-typed file on each call. */
+export function createJpegBytes() {
+  return Uint8Array.from([...JPEG_HEADER, ...randomBytes(16)]);
+}
+
+async function getCurrentFix() {
+  const position = { lat: -33.883, lng: 151.157, accuracyM: 8 };
+  return { ...position, timestampMs: Date.now(), isMocked: false, isApproximate: false };
+}
+
+async function printToPdf() {
+  const { PDFDocument } = require('@cantoo/pdf-lib');
+  const document = await PDFDocument.create();
+  document.addPage().drawLine({ start: { x: 0, y: 0 }, end: { x: 1, y: 1 } });
+  return document.save({ objectsPerTick: Infinity });
+}
+
+/**
+ * One device in memory, with a fake `server` behind `httpClient`. Native calls are `jest.fn`s.
+ * Tests also get `network.setOnline` and `appState.setForeground`.
+ */
+export function createFakeServices({
+  server = createFakeServer(),
+  isOnline = true,
+  ...overrides
+} = {}) {
+  const { network, httpClient, sendRequest } = createFakeConnection({ server, isOnline });
+  const fileStore = createFakeFileStore(sendRequest);
+  const appStateEvents = createEmitter();
+  const takePhoto = jest.fn(async () => fileStore.createTemporaryFile(createJpegBytes()));
+
+  return {
+    server,
+    config: { apiUrl: 'https://api.example.com' },
+    httpClient,
+    network,
+    fileStore,
+    keyValueStore: createFakeKeyValueStore(),
+    secureStore: createFakeSecureStore(),
+    appState: { subscribe: appStateEvents.subscribe, setForeground: appStateEvents.emit },
+    crypto: {
+      createUuid: () => randomUUID(),
+      createRandomHex: (byteCount) => randomBytes(byteCount).toString('hex'),
+      hashText: async (text) => computeSha256(text),
+      hashBytes: async (bytes) => computeSha256(bytes),
+    },
+    location: {
+      requestPermission: jest.fn(async () => true),
+      getCurrentFix: jest.fn(getCurrentFix),
+    },
+    printer: { printToPdf: jest.fn(printToPdf) },
+    sharing: { shareBytes: jest.fn(async () => {}) },
+    haptics: { signalImpact: jest.fn(), signalSuccess: jest.fn() },
+    appSettings: { open: jest.fn() },
+    appearance: { setColorScheme: jest.fn() },
+    imageProcessor: {
+      scalePhoto: jest.fn(async (uri) => uri),
+      createThumbnail: jest.fn(async () => 'data:image/jpeg;base64,/9j/4A=='),
+    },
+    documentPicker: { pickInvoice: jest.fn(async () => null) },
+    camera: {
+      requestPermission: jest.fn(async () => true),
+      Viewfinder: createFakeViewfinder(takePhoto),
+      takePhoto,
+    },
+    PinMap,
+    DateTimeDialog,
+    SignaturePad,
+    ...overrides,
+  };
+}
