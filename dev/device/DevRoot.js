@@ -1,9 +1,9 @@
+import { App } from '@/App';
 import { createDeviceServices } from '@/platform/createDeviceServices';
 import Constants from 'expo-constants';
 
 import { API_PORT } from '../ports';
 
-import { App } from '@/App';
 
 // The API runs on the computer that serves the bundle.
 const [expoHostname] = Constants.expoConfig.hostUri.split(':');

@@ -8,6 +8,10 @@ import { getDateDaysAgo } from './localTime';
 
 const PLAN_LENGTH_DAYS = 365;
 
+export function createUniqueEmail() {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
 export function grantPlan(stack, email, plan) {
   return stack.runCli('grant-plan', email, plan, '--until', getDateDaysAgo(-PLAN_LENGTH_DAYS));
 }
@@ -35,13 +39,7 @@ export async function addClient(account, fields) {
  */
 export async function createAccount(
   stack,
-  {
-    email = `user-${randomUUID().slice(0, 8)}@example.com`,
-    plan = 'pro',
-    clients = [],
-    sessions = [],
-    ...profile
-  } = {},
+  { email = createUniqueEmail(), plan = 'pro', clients = [], sessions = [], ...profile } = {},
 ) {
   const { token, api } = await signInThroughApi(stack, email);
   if (plan !== 'free') await grantPlan(stack, email, plan);

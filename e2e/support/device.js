@@ -5,6 +5,8 @@ import { extractText } from 'unpdf';
 import { receiveSignInCode } from '../../dev/seed/apiClient';
 import { SIGNATURE_STROKES } from '../../dev/seed/evidenceFiles';
 
+import { normaliseEmail } from '@/domain/credentials';
+
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 const SIGNATURE_CANVAS = { width: 320, height: 180 };
 
@@ -23,12 +25,14 @@ export async function connectDevice(page, stack) {
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(devToolsUrl);
 
-  /** Sends the sign-in form and returns the emailed code. */
-  async function requestCode(email) {
+  async function submitEmail(email) {
     await page.getByRole('textbox', { name: 'Email' }).fill(email);
-    return receiveSignInCode(mailSink, email.trim().toLowerCase(), () =>
-      page.getByRole('button', { name: 'Send code' }).click(),
-    );
+    await page.getByRole('button', { name: 'Send code' }).click();
+  }
+
+  /** Sends the sign-in form and returns the emailed code. */
+  function requestCode(email) {
+    return receiveSignInCode(mailSink, normaliseEmail(email), () => submitEmail(email));
   }
 
   const codeField = page.getByRole('textbox', { name: 'Code' });
@@ -51,6 +55,7 @@ export async function connectDevice(page, stack) {
   return {
     page,
     uncaughtErrors,
+    submitEmail,
     requestCode,
     enterCode,
     captureSharedFile,
