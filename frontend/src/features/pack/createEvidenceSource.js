@@ -1,0 +1,31 @@
+/**
+ * @typedef {object} EvidenceSource
+ * @property {(session: object, photo: object, maxSidePx: number) => Promise<string | null>} loadThumbnail
+ *   Resolves to a JPEG data URI, or to `null` for a photo that the pack shows as a placeholder.
+ * @property {(session: object) => Promise<{status: string}>} verifySession
+ */
+
+/**
+ * Reads evidence from this device, and downloads the photos that it lacks into the account's file
+ * store. Create one for each export.
+ *
+ * @returns {EvidenceSource}
+ */
+export function createEvidenceSource({ files, verifier }, imageProcessor) {
+  // After one download gets no response, the others would each wait for the same timeout.
+  let isServerReachable = true;
+
+  async function loadThumbnail(session, { storageKey }, maxSidePx) {
+    if (!isServerReachable && !(await files.hasFile(storageKey))) return null;
+    try {
+      const uri = await files.ensureFile(session.id, storageKey);
+      return await imageProcessor.createThumbnail(uri, maxSidePx);
+    } catch (error) {
+      if (error.code === 'forbidden') throw error;
+      if (error.code === 'network_unavailable') isServerReachable = false;
+      return null;
+    }
+  }
+
+  return { loadThumbnail, verifySession: (session) => verifier.verifyLocalCopy(session) };
+}

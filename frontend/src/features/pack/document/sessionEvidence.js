@@ -1,0 +1,77 @@
+import { renderMuted, renderSection } from './elements';
+import { html } from './html';
+import { formatSessionInstant, listInvoiceDetails, translate } from './wording';
+
+import { getScoreBreakdown } from '@/domain/proofScore';
+
+// The size in CSS pixels at which a signature prints.
+const SIGNATURE_BOX = { width: 200, height: 60, strokeWidth: 1.5 };
+
+export function renderPhotos(session, thumbnails) {
+  if (session.photos.length === 0) return null;
+  const figures = session.photos.map((photo, index) => {
+    const picture = thumbnails[index]
+      ? html`<img src="${thumbnails[index]}" alt="" />`
+      : html`<p class="placeholder muted small">
+          ${translate('session.photoMissing', { number: index + 1 })}
+        </p>`;
+    return html`<div class="photo">
+      ${picture}
+      <p class="timestamp">${formatSessionInstant(photo.takenAt, session)}</p>
+    </div>`;
+  });
+  const heading = translate('session.photos', { total: figures.length });
+  return renderSection(heading, html`<div class="photos">${figures}</div>`);
+}
+
+// The pad fills the screen, so the drawing is cropped to its strokes to print at a readable size.
+function renderDrawing(svgPath) {
+  const coordinates = Array.from(svgPath.matchAll(/-?[\d.]+/g), ([digits]) => Number(digits));
+  const xs = coordinates.filter((_, index) => index % 2 === 0);
+  const ys = coordinates.filter((_, index) => index % 2 === 1);
+  const [left, top] = [Math.min(...xs), Math.min(...ys)];
+  const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
+  const scale = Math.max(width / SIGNATURE_BOX.width, height / SIGNATURE_BOX.height, 1);
+  const stroke = SIGNATURE_BOX.strokeWidth * scale;
+  const viewBox = [left - stroke, top - stroke, width + 2 * stroke, height + 2 * stroke].join(' ');
+  return html`<svg class="signature" viewBox="${viewBox}" preserveAspectRatio="xMinYMid">
+    <path d="${svgPath}" stroke-width="${stroke}" />
+  </svg>`;
+}
+
+export function renderSignature(session) {
+  const { signature, unsignedReason } = session;
+  if (!signature) {
+    return html`${renderMuted(translate('session.notSigned'))}
+    ${unsignedReason && html`<p>${unsignedReason}</p>`}`;
+  }
+  return html`${renderDrawing(signature.svgPath)}
+    <p class="strong">${signature.signerName}</p>
+    <p class="muted small">
+      ${translate(`session.signerRoles.${signature.signerRole}`)} ·
+      ${formatSessionInstant(signature.signedAt, session)}
+    </p>`;
+}
+
+export function renderInvoice(invoice) {
+  if (!invoice) return renderMuted(translate('session.noInvoice'));
+  return html`${listInvoiceDetails(invoice).map((detail) => html`<p>${detail}</p>`)}
+    <p class="muted small">${translate('session.invoiceHash')}</p>
+    <p class="hash muted">${invoice.storageKey}</p>`;
+}
+
+function renderScoreRow(label, points, maxPoints, className) {
+  return html`<tr class="${className}">
+    <td>${label}</td>
+    <td class="number">${translate('session.points', { points, maxPoints })}</td>
+  </tr>`;
+}
+
+export function renderScore(session) {
+  const rows = getScoreBreakdown(session).map(({ key, points, maxPoints }) =>
+    renderScoreRow(translate(`session.scoreItems.${key}`), points, maxPoints),
+  );
+  return html`<table class="score">
+    ${rows} ${renderScoreRow(translate('session.scoreTotal'), session.proofScore, 100, 'total')}
+  </table>`;
+}

@@ -1,0 +1,38 @@
+import { appendAmendment, buildFinalisedSession } from '@test/factories';
+import { printTestPack } from '@test/printTestPack';
+
+describe('the support log', () => {
+  it.each([
+    ['2027-01-11T22:50:00.000Z', '2 h 30 min'],
+    ['2027-01-11T22:50:20.000Z', '2 h 31 min'],
+  ])('sums three sessions that end at %s before it rounds', async (endAt, expected) => {
+    const sessions = [1, 2, 3].map(() => buildFinalisedSession({ endAt }));
+
+    const { frontText } = await printTestPack(sessions);
+
+    expect(frontText).toContain(`Total for 3 sessions ${expected}`);
+  });
+
+  it('totals amended times and leaves out a void session', async () => {
+    const sessions = [
+      { field: 'endAt', newValue: '2027-01-12T10:15:00.000+11:00' },
+      { field: 'void', newValue: 'true' },
+    ].map((amendment) => appendAmendment(buildFinalisedSession(), amendment));
+
+    const { frontText } = await printTestPack(sessions);
+
+    expect(frontText).toContain('Total for 1 session 1 h 15 min');
+  });
+
+  it.each([
+    ['namesakes', { clientId: 'other' }],
+    [
+      'a client whose funding changed',
+      { client: { name: 'Margaret Wilson', fundingType: 'ndis' } },
+    ],
+  ])('gives %s separate tables', async (_, overrides) => {
+    const { frontText } = await printTestPack([{}, overrides].map(buildFinalisedSession));
+
+    expect(frontText.match(/Total for 1 session/g)).toHaveLength(2);
+  });
+});
