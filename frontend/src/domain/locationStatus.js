@@ -38,8 +38,7 @@ export function getLocationStatus(session, edge, attempt = 'idle') {
 
 /** The changes that store a device fix, or `null` when the stored one is at least as good. */
 export function buildFixChanges(session, edge, fix) {
-  // iOS reports an invalid accuracy as a negative number.
-  const accuracyM = fix.accuracyM === null || fix.accuracyM < 0 ? null : Math.ceil(fix.accuracyM);
+  const accuracyM = fix.accuracyM === null ? null : Math.ceil(fix.accuracyM);
   const storedFix = getFix(session, edge);
   const isImprovement = !storedFix || (accuracyM ?? Infinity) < (storedFix.accuracyM ?? Infinity);
   if (hasFinalFix(session, edge) || !isImprovement) return null;

@@ -35,10 +35,6 @@ const TOMBSTONE_FIELDS = [
   'syncState',
 ];
 
-export function isSessionOpen({ status }) {
-  return status === 'active' || status === 'ended';
-}
-
 export function parseServiceType(text) {
   return parseRequiredText(text, MAX_LENGTH.serviceType, 'service_type_required');
 }

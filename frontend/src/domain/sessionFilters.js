@@ -1,6 +1,5 @@
 import { isDateInRange } from './dateRanges';
 import { getScoreBand } from './proofScore';
-import { createSearchMatcher } from './text';
 
 export const HISTORY_STATUSES = Object.freeze(['active', 'ended', 'finalised', 'voided']);
 
@@ -14,13 +13,10 @@ export function getHistoryStatus(summary) {
 
 /**
  * Keeps the summaries that pass every filter; an absent or empty filter passes all. Dates are the
- * session's own local start date. `searchTexts` maps a session id to its `buildSearchText`, and is
- * read only when there is a `query`.
+ * session's own local start date.
  */
-export function filterSummaries(summaries, filters, searchTexts) {
-  const { clientIds = [], fundingTypes = [], statuses = [], bands = [], query = '' } = filters;
-  const hasQuery = query.trim() !== '';
-  const matchesQuery = createSearchMatcher(query);
+export function filterSummaries(summaries, filters) {
+  const { clientIds = [], fundingTypes = [], statuses = [], bands = [] } = filters;
   return summaries.filter(
     (summary) =>
       summary.status !== 'discarded' &&
@@ -28,8 +24,7 @@ export function filterSummaries(summaries, filters, searchTexts) {
       isSelected(clientIds, summary.clientId) &&
       isSelected(fundingTypes, summary.fundingType) &&
       isSelected(statuses, getHistoryStatus(summary)) &&
-      isSelected(bands, getScoreBand(summary.proofScore)) &&
-      (!hasQuery || matchesQuery(searchTexts.get(summary.id) ?? '')),
+      isSelected(bands, getScoreBand(summary.proofScore)),
   );
 }
 
