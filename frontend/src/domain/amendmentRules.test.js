@@ -1,3 +1,5 @@
+import { planAmendments } from './amendmentRules';
+
 import {
   appendAmendment,
   buildAmendment,
@@ -5,7 +7,6 @@ import {
   buildFinalisedSession,
 } from '@test/factories';
 
-import { planAmendments } from './amendmentRules';
 
 const NOW_MS = Date.parse('2027-01-14T00:00:00.000Z');
 const session = buildFinalisedSession();

@@ -1,12 +1,13 @@
+
+import { filterSummaries, groupSummariesByDate } from './sessionFilters';
+import { summariseSession } from './sessionSummary';
+
 import {
   appendAmendment,
   buildEndedSession,
   buildFinalisedSession,
   buildSignature,
 } from '@test/factories';
-
-import { filterSummaries, groupSummariesByDate } from './sessionFilters';
-import { summariseSession } from './sessionSummary';
 
 const sessions = [
   buildEndedSession({

@@ -1,13 +1,14 @@
+
+import { listFlags } from './flags';
+import { buildSearchText, calculateTotals, summariseSession } from './sessionSummary';
+import { HOUR_MS } from './time';
+
 import {
   appendAmendment,
   attestSession,
   buildFinalisedSession,
   buildSession,
 } from '@test/factories';
-
-import { listFlags } from './flags';
-import { buildSearchText, calculateTotals, summariseSession } from './sessionSummary';
-import { HOUR_MS } from './time';
 
 it('dates an overnight session by its local start', () => {
   const session = buildFinalisedSession({

@@ -1,4 +1,3 @@
-import { computeSha256, createAttestationSigner } from '@test/factories';
 
 import applicationVectors from '../../../vectors/amendment-application.json';
 import amendmentVectors from '../../../vectors/amendment-hash.json';
@@ -19,6 +18,8 @@ import {
   parseOffsetTime,
   splitDuration,
 } from './time';
+
+import { computeSha256, createAttestationSigner } from '@test/factories';
 
 it.each(scoreVectors)('scores and bands: $name', ({ session, proofScore, band }) => {
   expect(calculateProofScore(session)).toBe(proofScore);

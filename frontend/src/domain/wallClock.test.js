@@ -1,7 +1,8 @@
-import { buildFinalisedSession } from '@test/factories';
 
 import { getDeviceTimeZone, getDeviceUtcOffsetMin, parseOffsetTime } from './time';
 import { fromPickerDate, toPickerDate } from './wallClock';
+
+import { buildFinalisedSession } from '@test/factories';
 
 const session = buildFinalisedSession({
   timeZone: 'Australia/Eucla',

@@ -1,11 +1,13 @@
+import { createLock } from '../storage/createLock';
+
+import { createAmendments } from './createAmendments';
+
 import { applyAmendments } from '@/domain/amendments';
 import { DomainError } from '@/domain/errors';
 import { serialiseInvoice } from '@/domain/evidenceRecord';
 import { isSameInvoice, parseInvoice } from '@/domain/invoices';
 
-import { createLock } from '../storage/createLock';
 
-import { createAmendments } from './createAmendments';
 
 function hasInvoice(session, invoice) {
   const currentInvoice = applyAmendments(session).invoice;

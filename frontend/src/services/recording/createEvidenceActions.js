@@ -1,3 +1,5 @@
+import { runStorageOperation } from '../storage/jsonStorage';
+
 import { DomainError } from '@/domain/errors';
 import { parseInvoice } from '@/domain/invoices';
 import { MAX_LENGTH, MAX_PHOTO_COUNT } from '@/domain/limits';
@@ -6,7 +8,6 @@ import { buildSignatureDrawing } from '@/domain/signature';
 import { parseRequiredText } from '@/domain/textFields';
 import { toInstant } from '@/domain/time';
 
-import { runStorageOperation } from '../storage/jsonStorage';
 
 /** Adds evidence to an open session, and removes it. */
 export function createEvidenceActions({ services, editSession, evidenceFiles }) {

@@ -1,7 +1,8 @@
-import { listStorageKeys } from '@/domain/sessionFiles';
 
 import { createLock } from '../storage/createLock';
 import { runStorageOperation } from '../storage/jsonStorage';
+
+import { listStorageKeys } from '@/domain/sessionFiles';
 
 /** Imports and removes evidence files. Equal bytes share one file, so records can share it too. */
 export function createEvidenceFiles({ files, sessionStore }) {

@@ -1,7 +1,8 @@
+import { runStorageOperation } from '../storage/jsonStorage';
+
 import { detectInvoiceMime, normaliseInvoiceFileName, requireInvoiceSize } from '@/domain/invoices';
 import { getDeviceLocalDate } from '@/domain/time';
 
-import { runStorageOperation } from '../storage/jsonStorage';
 
 /** Checks and stores an invoice's file, before its details are typed and it joins any session. */
 export function createInvoiceImporter({ services, evidenceFiles }) {

@@ -1,3 +1,5 @@
+import { createAmendments } from './createAmendments';
+
 import { DomainError } from '@/domain/errors';
 import { serialiseEvidenceRecord } from '@/domain/evidenceRecord';
 import {
@@ -11,7 +13,6 @@ import {
 } from '@/domain/openSession';
 import { listStorageKeys } from '@/domain/sessionFiles';
 
-import { createAmendments } from './createAmendments';
 
 const SALT_BYTE_COUNT = 16;
 
@@ -28,7 +29,7 @@ export function createLifecycleActions(dependencies) {
   /** Resolves once the session is saved; its start fix follows in the background. */
   async function startSession({ clientId, ...details }) {
     const client = await clientStore.getClient(clientId);
-    if (!client) throw new DomainError('client_missing');
+    if (!client) throw new DomainError('client_not_found');
     const id = crypto.createUuid();
     const session = await sessionStore.createSession(
       buildActiveSession({ id, deviceId, user: getUser(), client, details, nowMs: Date.now() }),
@@ -67,6 +68,7 @@ export function createLifecycleActions(dependencies) {
   }
 
   async function amendFinishTime(session, { finishedAt, reason }) {
+    if (Date.parse(finishedAt) === Date.parse(session.endAt)) return session;
     const request = { changes: { endAt: finishedAt }, reason };
     const amendments = await createAmendments(session, request, { crypto, user: getUser() });
     return { ...session, amendments };

@@ -1,12 +1,13 @@
+
+import { createEmitter } from '../createEmitter';
+
+import { FIX_TIMEOUT_MS, requestFix } from './requestFix';
+
 import {
   buildFixChanges,
   buildLocationErrorChanges,
   isWithinCaptureWindow,
 } from '@/domain/locationStatus';
-
-import { createEmitter } from '../createEmitter';
-
-import { FIX_TIMEOUT_MS, requestFix } from './requestFix';
 
 const CLOSED_SESSION_CODES = ['session_locked', 'session_discarded'];
 

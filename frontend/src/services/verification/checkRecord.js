@@ -1,10 +1,11 @@
+import { checkAttestationSignature } from './checkAttestationSignature';
+import { findContentProblems } from './findContentProblems';
+
 import { listAmendments } from '@/domain/amendments';
 import { isAttestationForSession } from '@/domain/attestation';
 import { FORMAT_VERSION } from '@/domain/evidenceRecord';
 import { buildMismatch, UNCHECKED, UPDATE_REQUIRED, VERIFIED } from '@/domain/verification';
 
-import { checkAttestationSignature } from './checkAttestationSignature';
-import { findContentProblems } from './findContentProblems';
 
 function findAttestationProblems(session, isFullyAttested) {
   const { attestation } = session;

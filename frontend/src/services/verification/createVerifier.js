@@ -1,9 +1,10 @@
+import { checkRecord } from './checkRecord';
+import { hasAlteredFile } from './findContentProblems';
+
 import { addDays } from '@/domain/dateRanges';
 import { getLocalDate } from '@/domain/time';
 import { buildMismatch, UNCHECKED } from '@/domain/verification';
 
-import { checkRecord } from './checkRecord';
-import { hasAlteredFile } from './findContentProblems';
 
 const RECORD_ABSENT_CODES = ['not_found', 'forbidden'];
 const RECENT_DAY_COUNT = 31;
