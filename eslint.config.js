@@ -152,7 +152,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'frontend/plugins/**', 'dev/**', 'e2e/**', 'bench/**'],
+    files: ['**/*.config.js', 'frontend/{plugins,scripts}/**', 'dev/**', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

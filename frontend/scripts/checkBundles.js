@@ -37,5 +37,7 @@ for (const platform of PLATFORMS) {
 }
 
 if (!process.env.EXPO_PUBLIC_API_URL) {
-  console.warn('A release needs EXPO_PUBLIC_API_URL; without it the app stops at launch.');
+  console.warn(
+    'EXPO_PUBLIC_API_URL is unset. Unless frontend/.env sets it, the app stops at launch.',
+  );
 }
