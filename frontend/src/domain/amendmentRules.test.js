@@ -7,7 +7,6 @@ import {
   buildFinalisedSession,
 } from '@test/factories';
 
-
 const NOW_MS = Date.parse('2027-01-14T00:00:00.000Z');
 const session = buildFinalisedSession();
 const nearlyFullSession = { ...session, amendments: Array(99).fill(buildAmendment(session)) };

@@ -4,13 +4,15 @@ import { omitAbsentFields, pickPresentFields } from './objects';
 import { cleanText, truncateText } from './text';
 import { parseOptionalText } from './textFields';
 
+// PDF readers accept other bytes before the header, and some invoicing software writes them, so
+// that pattern is unanchored and is tried last.
 export const INVOICE_FORMATS = Object.freeze({
-  pdf: { header: '%PDF-', extension: 'pdf', mediaType: 'application/pdf' },
-  jpeg: { header: '\xFF\xD8\xFF', extension: 'jpg', mediaType: 'image/jpeg' },
-  png: { header: '\x89PNG\r\n\x1A\n', extension: 'png', mediaType: 'image/png' },
+  jpeg: { header: /^\xFF\xD8\xFF/, extension: 'jpg', mediaType: 'image/jpeg' },
+  png: { header: /^\x89PNG\r\n\x1A\n/, extension: 'png', mediaType: 'image/png' },
+  pdf: { header: /%PDF-/, extension: 'pdf', mediaType: 'application/pdf' },
 });
 
-const HEIC_HEADER = /^[^]{4}ftyp(?:hei[cxms]|hev[cx]|m[is]f1)/;
+const HEIC_HEADER = /^[\s\S]{4}ftyp(?:hei[cxms]|hev[cx]|m[is]f1)/;
 
 export function requireInvoiceSize(sizeBytes) {
   if (sizeBytes === 0) throw new DomainError('file_empty');
@@ -20,9 +22,7 @@ export function requireInvoiceSize(sizeBytes) {
 /** Returns `pdf`, `jpeg` or `png` from a file's first bytes; a picker's name and type can be wrong. */
 export function detectInvoiceMime(headerBytes) {
   const header = String.fromCharCode(...headerBytes);
-  const mime = Object.keys(INVOICE_FORMATS).find((key) =>
-    header.startsWith(INVOICE_FORMATS[key].header),
-  );
+  const mime = Object.keys(INVOICE_FORMATS).find((key) => INVOICE_FORMATS[key].header.test(header));
   if (mime) return mime;
   throw new DomainError(HEIC_HEADER.test(header) ? 'file_is_heic' : 'unsupported_file_type');
 }

@@ -1,4 +1,3 @@
-
 import { filterSummaries, groupSummariesByDate } from './sessionFilters';
 import { summariseSession } from './sessionSummary';
 

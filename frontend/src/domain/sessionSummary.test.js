@@ -1,4 +1,3 @@
-
 import { listFlags } from './flags';
 import { buildSearchText, calculateTotals, summariseSession } from './sessionSummary';
 import { HOUR_MS } from './time';

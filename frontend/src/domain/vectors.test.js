@@ -1,4 +1,3 @@
-
 import applicationVectors from '../../../vectors/amendment-application.json';
 import amendmentVectors from '../../../vectors/amendment-hash.json';
 import attestationVectors from '../../../vectors/attestation.json';

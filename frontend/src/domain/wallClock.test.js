@@ -1,4 +1,3 @@
-
 import { getDeviceTimeZone, getDeviceUtcOffsetMin, parseOffsetTime } from './time';
 import { fromPickerDate, toPickerDate } from './wallClock';
 

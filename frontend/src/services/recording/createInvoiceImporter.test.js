@@ -22,6 +22,7 @@ async function openImporter() {
 
 it.each([
   ['INVOICE.PDF', '%PDF-1.7', 'pdf'],
+  ['exported.pdf', '\xEF\xBB\xBF\r\n%PDF-1.4', 'pdf'],
   ['scan.pdf', '\xFF\xD8\xFF\xE0', 'jpeg'],
   ['scan', '\x89PNG\r\n\x1A\n', 'png'],
 ])('reads the type of %s from its bytes', async (fileName, header, mime) => {
