@@ -88,6 +88,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: {
+      'import/internal-regex': '^@(test)?/',
       'import/resolver': { typescript: { project: path.join(__dirname, 'jsconfig.json') } },
     },
     rules: {

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -36,7 +36,8 @@ function UserProviders({ children }) {
   const [signedOutQueryClient] = useState(createAccountQueryClient);
   const sector = user?.sector;
 
-  useLayoutEffect(() => {
+  // Not a layout effect: screens that mount in the same commit must have subscribed first.
+  useEffect(() => {
     if (sector) applySectorTerminology(sector);
   }, [sector]);
 

@@ -5,20 +5,31 @@ import { TextField } from './TextField';
 
 /**
  * Binds a field component to react-hook-form. A validation message is a locale key, or
- * `{key, values}` when its text has parameters.
+ * `{key, values}` when its text has parameters. `onChanged(value)` runs after the form has the value.
  */
-export function FormField({ control, name, component: Field = TextField, ...fieldProps }) {
+export function FormField({
+  control,
+  name,
+  component: Field = TextField,
+  onChanged,
+  ...fieldProps
+}) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const message = fieldState.error?.message;
+
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    onChanged?.(nextValue);
+  }
 
   return (
     <Field
       {...fieldProps}
       ref={ref}
       value={value}
-      onChange={onChange}
+      onChange={changeValue}
       onBlur={onBlur}
       error={message && t(message.key ?? message, message.values)}
     />

@@ -6,7 +6,6 @@ import { ChoiceField } from './ChoiceField';
 
 import { SECTORS } from '@/domain/fundingTypes';
 
-
 const SECTOR_ICONS = { aged_care: HouseHeart, ndis: Accessibility };
 
 export function SectorField(fieldProps) {

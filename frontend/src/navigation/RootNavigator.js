@@ -7,7 +7,6 @@ import { listStackScreens } from './stackScreens';
 import { useAuth } from '@/context/AuthContext';
 import { useTheme } from '@/theme';
 
-
 const Stack = createNativeStackNavigator();
 
 export function RootNavigator({ initialState }) {

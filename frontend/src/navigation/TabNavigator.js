@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-
 import { TabBar } from './TabBar';
 import { renderScreenLayout } from './renderScreenLayout';
 import { listTabs } from './tabs';

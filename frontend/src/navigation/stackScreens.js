@@ -6,7 +6,6 @@ import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
 import { ClientFormScreen } from '@/features/clients/screens/ClientFormScreen';
 
-
 const SIGN_IN_SCREENS = [
   { name: ROUTES.SIGN_IN, component: SignInScreen },
   { name: ROUTES.VERIFY_CODE, component: VerifyCodeScreen },

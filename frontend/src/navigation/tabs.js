@@ -6,7 +6,6 @@ import { ROUTES } from './routes';
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 
-
 const CLIENTS_TAB = {
   name: ROUTES.CLIENTS,
   component: ClientsScreen,

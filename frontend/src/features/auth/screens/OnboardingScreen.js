@@ -20,7 +20,6 @@ import { useAuth } from '@/context/AuthContext';
 import { MAX_LENGTH } from '@/domain/limits';
 import { buildTextSchema } from '@/domain/textSchema';
 
-
 const onboardingSchema = object({
   name: buildTextSchema(MAX_LENGTH.name).required('auth.onboarding.nameRequired'),
   sector: string().required('auth.onboarding.sectorRequired'),

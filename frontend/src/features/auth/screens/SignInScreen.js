@@ -14,7 +14,6 @@ import { useAuth } from '@/context/AuthContext';
 import { emailSchema } from '@/domain/textSchema';
 import { ROUTES } from '@/navigation/routes';
 
-
 const signInSchema = object({ email: emailSchema });
 
 export function SignInScreen({ navigation }) {

@@ -15,7 +15,6 @@ import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
 import { normaliseSignInCode, SIGN_IN_CODE_LENGTH } from '@/domain/credentials';
 
-
 const codeSchema = object({
   code: string()
     .transform(normaliseSignInCode)
@@ -42,6 +41,10 @@ export function VerifyCodeScreen({ route }) {
     verification.mutate(values);
   });
 
+  function submitCompleteCode(text) {
+    if (normaliseSignInCode(text).length === SIGN_IN_CODE_LENGTH) submitForm();
+  }
+
   function resendCode() {
     verification.reset();
     codeRequest.mutate();
@@ -56,6 +59,7 @@ export function VerifyCodeScreen({ route }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        onChanged={submitCompleteCode}
         onSubmitEditing={submitForm}
         contentStyle={styles.code}
       />

@@ -14,7 +14,6 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { useAccount } from '@/context/AccountContext';
 import { createSearchMatcher, foldForSearch } from '@/domain/text';
 
-
 export function ClientList({ clients, emptyState, onOpenClient }) {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();

@@ -11,7 +11,6 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { useClients } from '@/context/useClients';
 
-
 function ClientForm({ client }) {
   const { t } = useTranslation();
   const { control, error, isSaving, saveClient, restoreClient, removalKind, removeClient } =

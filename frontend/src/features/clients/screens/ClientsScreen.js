@@ -14,7 +14,6 @@ import { useAuth } from '@/context/AuthContext';
 import { useClients } from '@/context/useClients';
 import { ROUTES } from '@/navigation/routes';
 
-
 export function ClientsScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useAuth();

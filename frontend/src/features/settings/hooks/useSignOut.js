@@ -21,7 +21,7 @@ export function useSignOut() {
           hasUnsyncedWork ? 'settings.signOut.unsyncedMessage' : 'settings.signOut.message',
           { count: unsyncedCount, email: user.email },
         ),
-        confirmLabel: t('settings.signOut.action'),
+        confirmLabel: t('settings.signOut.confirm'),
         isDestructive: hasUnsyncedWork,
       });
       if (isConfirmed) await signOut();

@@ -18,7 +18,6 @@ import { SectorField } from '@/components/SectorField';
 import { useAuth } from '@/context/AuthContext';
 import { THEME_PREFERENCES, useThemePreference } from '@/context/ThemePreferenceContext';
 
-
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 
 export function SettingsScreen() {

@@ -1,0 +1,42 @@
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import '@/locales';
+import { SelectField } from './SelectField';
+
+import { darkTheme, ThemeContext } from '@/theme';
+
+const options = [
+  { value: 'ndis', label: 'NDIS' },
+  { value: 'private', label: 'Private' },
+];
+
+function renderOpenPicker(props) {
+  render(
+    <ThemeContext value={darkTheme}>
+      <SelectField label="Funding type" options={options} value="ndis" {...props} />
+    </ThemeContext>,
+  );
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button'));
+  return screen.UNSAFE_getByType(Picker);
+}
+
+it('gives every item the text and surface colours of the dark theme', () => {
+  const picker = renderOpenPicker();
+
+  const expectedProps = {
+    color: darkTheme.colors.text,
+    style: { backgroundColor: darkTheme.colors.surface },
+  };
+  expect(picker.props.children).toMatchObject([{ props: expectedProps }, { props: expectedProps }]);
+});
+
+it('reports the picked value', () => {
+  const onChange = jest.fn();
+  const picker = renderOpenPicker({ onChange });
+
+  fireEvent(picker, 'valueChange', 'private', 1);
+
+  expect(onChange).toHaveBeenCalledWith('private');
+});
