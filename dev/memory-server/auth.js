@@ -1,20 +1,26 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { normaliseEmail, normaliseSignInCode, SIGN_IN_CODE_LENGTH } from '@/domain/credentials';
-import { MINUTE_MS } from '@/domain/time';
 import { Router } from 'express';
 import { object, string } from 'yup';
 
 import { ApiError, parseInput } from './apiError';
 
+import { normaliseEmail, normaliseSignInCode, SIGN_IN_CODE_LENGTH } from '@/domain/credentials';
+import { MINUTE_MS } from '@/domain/time';
+
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-const emailSchema = string().required().transform(normaliseEmail).email();
+const emailSchema = string()
+  .required()
+  .transform((email) => email && normaliseEmail(email))
+  .email();
 const codeRequestSchema = object({ email: emailSchema });
 const verificationSchema = object({
   email: emailSchema,
-  code: string().defined().transform(normaliseSignInCode),
+  code: string()
+    .defined()
+    .transform((code) => code && normaliseSignInCode(code)),
 });
 
 /** The sign-in routes. Every request that passes this router has `request.user`. */

@@ -1,9 +1,11 @@
-import { detectInvoiceMime } from '@/domain/invoices';
-import { MAX_INVOICE_BYTES } from '@/domain/limits';
-import { computeSha256 } from '@test/factories';
 import express from 'express';
 
 import { ApiError } from './apiError';
+
+import { detectInvoiceMime } from '@/domain/invoices';
+import { MAX_INVOICE_BYTES } from '@/domain/limits';
+import { computeSha256 } from '@test/factories';
+
 
 const HEADER_BYTE_COUNT = 16;
 

@@ -1,9 +1,10 @@
+import { ApiError } from './apiError';
+
 import { FORMAT_VERSION, serialiseEvidenceRecord } from '@/domain/evidenceRecord';
 import { calculateProofScore } from '@/domain/proofScore';
 import { isDiscarded, isOpen } from '@/services/sessions/sessionStatus';
 import { computeSha256 } from '@test/factories';
 
-import { ApiError } from './apiError';
 
 export const STATUSES_IN_ORDER = ['active', 'ended', 'discarded', 'finalised'];
 

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { Router } from 'express';
+import { array, number, object, string } from 'yup';
+
+import { ApiError, parseInput } from './apiError';
+import { checkDevice, checkFinalisedContent, isNewer, STATUSES_IN_ORDER } from './sessionRules';
+
 import { listFlags } from '@/domain/flags';
 import { MAX_LENGTH } from '@/domain/limits';
 import { omitAbsentFields } from '@/domain/objects';
@@ -7,11 +13,7 @@ import { listStorageKeys } from '@/domain/sessionFiles';
 import { countCodePoints } from '@/domain/text';
 import { MINUTE_MS } from '@/domain/time';
 import { attestationSigner } from '@test/factories';
-import { Router } from 'express';
-import { array, number, object, string } from 'yup';
 
-import { ApiError, parseInput } from './apiError';
-import { checkDevice, checkFinalisedContent, isNewer, STATUSES_IN_ORDER } from './sessionRules';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
