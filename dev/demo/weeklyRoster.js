@@ -1,6 +1,7 @@
+import { getDateDaysAgo, getInstant } from '../seed/localTime';
+
 import { MINUTE_MS } from '@/domain/time';
 
-import { getDateDaysAgo, getInstant } from '../seed/localTime';
 
 /**
  * Repeats weekly visits over the last `dayCount` days, oldest first, leaving out any that has not

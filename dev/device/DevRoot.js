@@ -1,8 +1,10 @@
-import { App } from '@/App';
-import { createDeviceServices } from '@/platform/createDeviceServices';
 import Constants from 'expo-constants';
 
 import { API_PORT } from '../ports';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/platform/createDeviceServices';
+
 
 
 // The API runs on the computer that serves the bundle.

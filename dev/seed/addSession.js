@@ -1,13 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { SIGNATURE_SVG_PATH, uploadInvoice, uploadPhoto } from './evidenceFiles';
+import { addMinutes, getDateDaysAgo, getInstant, getUtcOffsetMin, TIME_ZONE } from './localTime';
+
 import { FORMAT_VERSION, serialiseEvidenceRecord } from '@/domain/evidenceRecord';
 import { pickPresentFields } from '@/domain/objects';
 import { calculateProofScore } from '@/domain/proofScore';
 import { listServiceTypes } from '@/domain/serviceTypes';
 import { buildAmendment, buildSignature, computeSha256 } from '@test/factories';
-
-import { SIGNATURE_SVG_PATH, uploadInvoice, uploadPhoto } from './evidenceFiles';
-import { addMinutes, getDateDaysAgo, getInstant, getUtcOffsetMin, TIME_ZONE } from './localTime';
 
 const DEFAULT_NOTES = 'Assisted with shower and dressing. Steady with the walking frame today.';
 const POSITIONS = { start: [-33.883012, 151.157043], end: [-33.882921, 151.157338] };

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getDefaultFundingType } from '@/domain/fundingTypes';
-
 import { addSession } from './addSession';
 import { signInThroughApi } from './apiClient';
 import { getDateDaysAgo } from './localTime';
+
+import { getDefaultFundingType } from '@/domain/fundingTypes';
 
 const PLAN_LENGTH_DAYS = 365;
 

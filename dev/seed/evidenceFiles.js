@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { formatCents } from '@/domain/money';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { buildInvoice, buildPhoto, computeSha256 } from '@test/factories';
 
 import { DEV_DIRECTORY } from '../stack/paths';
+
+import { formatCents } from '@/domain/money';
+import { buildInvoice, buildPhoto, computeSha256 } from '@test/factories';
 
 /** Two handwriting-like strokes on a 320 by 180 canvas, as lists of points. */
 export const SIGNATURE_STROKES = [30, 175].map((left, strokeIndex) =>

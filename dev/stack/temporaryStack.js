@@ -14,7 +14,10 @@ import { startStack } from './startStack';
  */
 export async function startTemporaryStack(options) {
   const databaseName = `visitseal_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
+  const databaseUrl = replaceDatabaseName(
+    process.env.TEST_DATABASE_URL ?? getDatabaseUrl(),
+    databaseName,
+  );
   const stateDirectory = mkdtempSync(path.join(tmpdir(), 'visitseal-'));
   const logPath = path.join(stateDirectory, 'server.log');
   const logDescriptor = openSync(logPath, 'a');

@@ -37,10 +37,8 @@ export async function connectDevice(page, stack) {
 
   const codeField = page.getByRole('textbox', { name: 'Code' });
 
-  async function enterCode(code) {
-    await codeField.fill(code);
-    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  }
+  // The form submits itself at the sixth digit.
+  const enterCode = (code) => codeField.fill(code);
 
   /** Runs `action` and returns the file that it hands to the share sheet. */
   async function captureSharedFile(action) {

@@ -1,9 +1,10 @@
-import { createPlatformError } from '@/platform/platformError';
 import { createStore, del, get, set } from 'idb-keyval';
 
 import { fetchBlob, readBlobBytes } from './blobs';
 import { crypto } from './crypto';
 import { createHttpClient } from './network';
+
+import { createPlatformError } from '@/platform/platformError';
 
 const HEADER_BYTE_COUNT = 1024;
 

@@ -1,6 +1,6 @@
-import { createPlatformError } from '@/platform/platformError';
-
 import { getDeviceSetting } from '../deviceSettings';
+
+import { createPlatformError } from '@/platform/platformError';
 
 // Two points about 30 m apart in Sydney, so that a session's two pins do not coincide.
 const POSITIONS = [
