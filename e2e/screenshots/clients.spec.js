@@ -1,0 +1,33 @@
+import { expect, test } from '../support/fixtures';
+
+const CLIENTS = [
+  { name: 'Kirra Walker', fundingType: 'ndis', address: '12 Wattle Street, Marrickville NSW' },
+  { name: 'Margaret O’Connell', fundingType: 'hcp', address: '4/88 Crown Road, Ashfield NSW' },
+  { name: 'Maria Guadalupe Papadopoulos-Wickramasinghe de la Cruz Smith', fundingType: 'private' },
+  { name: 'Thanh Nguyễn', archived: true },
+];
+
+test('first client', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ sector: 'ndis', plan: 'free' });
+  await page.getByRole('tab', { name: 'Participants' }).click();
+  await expect(page.getByText('No participants yet')).toBeVisible();
+  await captureScreen('empty');
+
+  await page.getByRole('button', { name: 'Add Participant' }).click();
+  await page.getByRole('textbox', { name: /NDIS number/ }).fill('12 345');
+  await page.getByRole('button', { name: 'Save Participant' }).click();
+  await captureScreen('form-invalid');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen('form-unsaved');
+});
+
+test('client list', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: CLIENTS });
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await expect(page.getByRole('radio', { name: 'Archived' })).toBeVisible();
+  await captureScreen('list');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen('no-results');
+});
