@@ -6,12 +6,18 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from visitseal.body_limit import BodyLimitMiddleware
+from visitseal.cache_control import NoStoreMiddleware
 from visitseal.database import Database
 from visitseal.errors import ErrorResponse, register_error_handlers
+from visitseal.modules.amendments.routes import router as amendments_router
 from visitseal.modules.attestations.keyring import Keyring
 from visitseal.modules.attestations.routes import router as attestations_router
 from visitseal.modules.auth.routes import router as auth_router
+from visitseal.modules.clients.routes import router as clients_router
+from visitseal.modules.files.routes import router as files_router
+from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.health.routes import router as health_router
+from visitseal.modules.sessions.routes import router as sessions_router
 from visitseal.modules.users.routes import router as users_router
 from visitseal.settings import Settings
 
@@ -19,6 +25,10 @@ ROUTERS = (
     health_router,
     auth_router,
     users_router,
+    clients_router,
+    sessions_router,
+    amendments_router,
+    files_router,
     attestations_router,
 )
 
@@ -29,6 +39,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = build_api()
     app.state.settings = settings
     app.state.database = Database(settings.database_url, settings.database_pool_size)
+    app.state.storage = FileStorage(settings.storage_directory)
     app.state.keyring = Keyring(
         settings.attestation_signing_key.get_secret_value(),
         settings.attestation_retired_public_keys,
@@ -42,13 +53,13 @@ def build_api() -> FastAPI:
         title="VisitSeal API",
         version=version("visitseal"),
         lifespan=_close_database_on_shutdown,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,6 +1,4 @@
 import json
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from typing import Annotated
@@ -8,12 +6,13 @@ from typing import Annotated
 import typer
 
 from visitseal.app import build_api
-from visitseal.database import Database, Transaction
+from visitseal.database import begin_standalone_transaction
 from visitseal.errors import NotFoundError
 from visitseal.migrations import upgrade_database
 from visitseal.modules.attestations.keyring import Keyring, generate_private_key
 from visitseal.modules.plans import service as plans
 from visitseal.modules.plans.rules import Plan
+from visitseal.modules.sessions import changes
 from visitseal.settings import DatabaseSettings
 
 app = typer.Typer(
@@ -24,20 +23,10 @@ app = typer.Typer(
 )
 
 
-@contextmanager
-def _begin_transaction() -> Iterator[Transaction]:
-    database = Database(DatabaseSettings().database_url)
-    try:
-        with database.begin() as db:
-            yield db
-    finally:
-        database.engine.dispose()
-
-
 @app.command()
 def migrate() -> None:
     """Upgrade the database at DATABASE_URL to the current schema."""
-    with _begin_transaction() as db:
+    with begin_standalone_transaction(DatabaseSettings().database_url) as db:
         upgrade_database(db.connection())
 
 
@@ -50,7 +39,7 @@ def grant_plan(
     """Give an existing account a plan without a store purchase."""
     ends_at = until.replace(tzinfo=UTC) + timedelta(days=1)
     try:
-        with _begin_transaction() as db:
+        with begin_standalone_transaction(DatabaseSettings().database_url) as db:
             plans.grant_plan(db, email, plan, ends_at)
     except NotFoundError as error:
         raise typer.BadParameter(error.detail, param_hint="EMAIL") from None
@@ -64,6 +53,13 @@ def generate_signing_key() -> None:
     keyring = Keyring(private_key)
     typer.echo(f"ATTESTATION_SIGNING_KEY={private_key}")
     typer.echo(f"Public key: {keyring.public_keys[keyring.key_id]}", err=True)
+
+
+@app.command()
+def rotate_sync_epoch() -> None:
+    """Run after restoring a backup: every device then uploads its records again."""
+    with begin_standalone_transaction(DatabaseSettings().database_url) as db:
+        typer.echo(f"Sync epoch: {changes.rotate_epoch(db)}")
 
 
 @app.command()

@@ -1,6 +1,6 @@
 import asyncio
-from collections.abc import AsyncIterator, Callable
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 from typing import Concatenate, ParamSpec, TypeVar
 
@@ -11,7 +11,7 @@ from sqlalchemy.orm import DeclarativeBase, sessionmaker
 from sqlalchemy.orm import Session as Transaction
 
 # "Session" is a care visit in this code base, so SQLAlchemy's is exported as Transaction.
-__all__ = ["Base", "Database", "Transaction", "build_driver_url"]
+__all__ = ["Base", "Database", "Transaction", "begin_standalone_transaction", "build_driver_url"]
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -67,3 +67,14 @@ class Database:
         """Run `function` and commit, for a route that must not hold a connection throughout."""
         async with self.begin_async() as db:
             return await run_in_threadpool(function, db, *args, **kwargs)
+
+
+@contextmanager
+def begin_standalone_transaction(database_url: str) -> Iterator[Transaction]:
+    """Begin a transaction on a connection of its own, for a command or a task."""
+    database = Database(database_url)
+    try:
+        with database.begin() as db:
+            yield db
+    finally:
+        database.engine.dispose()

@@ -7,6 +7,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from visitseal.schemas import ApiModel
 
@@ -81,6 +82,10 @@ def register_error_handlers(app: FastAPI) -> None:
             for item in error.errors()[:MAX_REPORTED_FIELDS]
         ]
         return render_error(InvalidRequestError("; ".join(messages)))
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        return render_error(HTTPException(400, "The connection closed before the body ended."))
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:

@@ -1,5 +1,8 @@
 import hashlib
 import json
+from collections.abc import Iterable
+
+from visitseal.schemas import JsonObject
 
 
 def serialise_canonically(value: object) -> str:
@@ -9,3 +12,7 @@ def serialise_canonically(value: object) -> str:
 
 def hash_text(text: str) -> str:
     return hashlib.sha256(text.encode()).hexdigest()
+
+
+def pick_present_fields(source: JsonObject, fields: Iterable[str]) -> JsonObject:
+    return {field: source[field] for field in fields if source.get(field) is not None}

@@ -2,7 +2,7 @@ import base64
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr, field_validator
+from pydantic import AfterValidator, Field, HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 PLACEHOLDER_MARKERS = ("change-me", "changeme", "change_me", "placeholder", "example")
@@ -46,6 +46,7 @@ class Settings(DatabaseSettings):
     attestation_signing_key: Secret
     attestation_retired_public_keys: Annotated[list[PublicKey], NoDecode] = []
 
+    public_base_url: HttpUrl
     storage_directory: Path
     database_pool_size: PositiveInt = 10
     celery_broker_url: str | None = Field(default=None, repr=False)

@@ -7,7 +7,12 @@ from visitseal.settings import DatabaseSettings
 
 
 def run_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=Base.metadata)
+    context.configure(
+        connection=connection,
+        target_metadata=Base.metadata,
+        # Celery's broker creates its own tables in the same database.
+        include_name=lambda name, _type, _parents: not str(name).startswith("kombu_"),
+    )
     with context.begin_transaction():
         context.run_migrations()
 

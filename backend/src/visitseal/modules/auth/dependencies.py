@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from visitseal.dependencies import SettingsDep, TransactionDep
+from visitseal.dependencies import DatabaseDep, SettingsDep, TransactionDep
 from visitseal.modules.auth import service
 from visitseal.modules.auth.errors import InvalidTokenError
 from visitseal.modules.auth.tokens import TokenClaims, decode_token
@@ -26,4 +26,10 @@ def get_current_user(claims: TokenClaimsDep, db: TransactionDep) -> UserRow:
     return service.authenticate_user(db, claims)
 
 
+async def get_detached_user(claims: TokenClaimsDep, database: DatabaseDep) -> UserRow:
+    return await database.run_transaction(service.authenticate_user, claims)
+
+
 CurrentUser = Annotated[UserRow, Depends(get_current_user)]
+# For a slow route, such as an upload: it holds no database connection afterwards.
+DetachedUser = Annotated[UserRow, Depends(get_detached_user)]

@@ -86,7 +86,7 @@ def _redeem_code(
 
     db.delete(stored)
     user = users.find_user_by_email(db, attempt.email) or users.create_user(db, attempt.email)
-    return SignIn(token=issue_token(db, settings, user), user=get_profile(db, user))
+    return SignIn(token=issue_token(db, settings, user), user=get_profile(db, settings, user))
 
 
 def issue_token(db: Transaction, settings: Settings, user: UserRow) -> str:

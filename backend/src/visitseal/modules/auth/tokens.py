@@ -16,16 +16,20 @@ class TokenClaims:
     user_id: UUID
 
 
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, claims: TokenClaims, expires_at: datetime) -> str:
     payload = {"jti": str(claims.token_id), "sub": str(claims.user_id), "exp": expires_at}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _load_key(settings), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            _load_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["jti", "sub", "exp"]},
         )

@@ -2,7 +2,6 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from visitseal.dependencies import TransactionDep
-from visitseal.modules.users.models import UserRow
 from visitseal.schemas import ApiModel
 
 router = APIRouter(prefix="/health", tags=["health"])
@@ -19,6 +18,6 @@ async def check_liveness() -> Health:
 
 @router.get("/ready")
 def check_readiness(db: TransactionDep) -> Health:
-    """Succeeds when the database is reachable and has been migrated."""
-    db.execute(select(UserRow.id).limit(1))
+    """Succeeds when the database is reachable."""
+    db.execute(select(1))
     return Health()

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from visitseal.dependencies import TransactionDep
+from visitseal.dependencies import SettingsDep, TransactionDep
 from visitseal.modules.auth.dependencies import CurrentUser
 from visitseal.modules.users import service
 from visitseal.modules.users.schemas import ProfileUpdate, User
@@ -9,10 +9,12 @@ router = APIRouter(prefix="/me", tags=["users"])
 
 
 @router.get("", response_model_exclude_none=True)
-def get_profile(user: CurrentUser, db: TransactionDep) -> User:
-    return service.get_profile(db, user)
+def get_profile(user: CurrentUser, db: TransactionDep, settings: SettingsDep) -> User:
+    return service.get_profile(db, settings, user)
 
 
 @router.patch("", response_model_exclude_none=True)
-def update_profile(changes: ProfileUpdate, user: CurrentUser, db: TransactionDep) -> User:
-    return service.update_profile(db, user, changes)
+def update_profile(
+    changes: ProfileUpdate, user: CurrentUser, db: TransactionDep, settings: SettingsDep
+) -> User:
+    return service.update_profile(db, settings, user, changes)

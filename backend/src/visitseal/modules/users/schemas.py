@@ -70,5 +70,6 @@ class User(ApiModel):
     plan: Plan = Field(description="The plan in effect now.")
     plan_ends_at: Instant | None = None
     provider_id: UUID | None = None
-    session_count: int = Field(default=0, description="Every session except discarded ones.")
+    session_count: int = Field(description="Every session except discarded ones.")
+    verification_base_url: str = Field(description="The base of the QR codes in packs.")
     created_at: Instant

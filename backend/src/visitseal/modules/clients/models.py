@@ -1,0 +1,24 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from visitseal.database import Base
+
+
+class ClientRow(Base):
+    __tablename__ = "clients"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    provider_id: Mapped[UUID | None] = mapped_column(index=True)
+    name: Mapped[str]
+    dob: Mapped[date | None]
+    funding_type: Mapped[str]
+    funding_ref: Mapped[str | None]
+    address: Mapped[str | None]
+    notes: Mapped[str | None]
+    is_self: Mapped[bool]
+    archived: Mapped[bool]
+    updated_at: Mapped[datetime]

@@ -1,0 +1,58 @@
+"""Tracks which sessions use which files. Downloads and the clean-up both depend on it."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, func, update
+from sqlalchemy.dialects.postgresql import insert
+
+from visitseal.database import Transaction
+from visitseal.modules.files.errors import FilesMissingError
+from visitseal.modules.files.models import FileReferenceRow, FileRow
+from visitseal.modules.files.storage import FileStorage
+
+
+def require_files(
+    db: Transaction, storage: FileStorage, owner_id: UUID, storage_keys: set[str]
+) -> None:
+    """Raise unless every file is stored. The files stay locked against the clean-up."""
+    present_keys = {
+        storage_key
+        for storage_key in _mark_files_used(db, owner_id, storage_keys)
+        if storage.get_path(owner_id, storage_key).exists()
+    }
+    if missing_keys := sorted(storage_keys - present_keys):
+        raise FilesMissingError(
+            "Upload the files in details.storageKeys first.", details={"storageKeys": missing_keys}
+        )
+
+
+def add_references(
+    db: Transaction, session_id: UUID, owner_id: UUID, storage_keys: set[str]
+) -> None:
+    rows = [
+        {"session_id": session_id, "owner_id": owner_id, "storage_key": key} for key in storage_keys
+    ]
+    if rows:
+        db.execute(insert(FileReferenceRow).values(rows).on_conflict_do_nothing())
+
+
+def remove_references(db: Transaction, session_id: UUID, owner_id: UUID) -> None:
+    storage_keys = db.scalars(
+        delete(FileReferenceRow)
+        .where(FileReferenceRow.session_id == session_id)
+        .returning(FileReferenceRow.storage_key)
+    )
+    _mark_files_used(db, owner_id, set(storage_keys))
+
+
+def _mark_files_used(db: Transaction, owner_id: UUID, storage_keys: set[str]) -> set[str]:
+    """Restart the retention period of each file, and return the keys that have a row."""
+    if not storage_keys:
+        return set()
+    statement = (
+        update(FileRow)
+        .where(FileRow.owner_id == owner_id, FileRow.storage_key.in_(storage_keys))
+        .values(last_used_at=func.now())
+        .returning(FileRow.storage_key)
+    )
+    return set(db.connection().scalars(statement))

@@ -1,0 +1,58 @@
+"""The change feed: an account's own sessions in commit order, after a cursor `EPOCH.NUMBER`."""
+
+import json
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, select, update
+
+from visitseal.database import Transaction
+from visitseal.modules.sessions.document import DOCUMENT_TEXT
+from visitseal.modules.sessions.models import SessionRow, SyncEpochRow
+from visitseal.modules.users.models import UserRow
+
+CURSOR_PATTERN = r"^([0-9a-f-]{36}\.[0-9]{1,18})?$"
+
+_INCREMENT_CHANGE_NUMBER = (
+    update(UserRow)
+    .where(UserRow.id == bindparam("user_id"))
+    .values(last_change_number=UserRow.last_change_number + 1)
+    .returning(UserRow.last_change_number)
+)
+
+
+def allocate_change_number(db: Transaction, user_id: UUID) -> int:
+    """Return the account's next change number, and lock the account until the commit.
+
+    The lock serialises the account's writes, so numbers commit in order and a pull skips none.
+    Call this before reading anything that the write depends on.
+    """
+    return db.connection().execute(_INCREMENT_CHANGE_NUMBER, {"user_id": user_id}).scalar_one()
+
+
+def list_changes(db: Transaction, user: UserRow, cursor: str, limit: int) -> str:
+    """Return a `SessionChangePage` as JSON text."""
+    epoch = str(db.execute(select(SyncEpochRow.id)).scalar_one())
+    cursor_epoch, _, cursor_number = cursor.partition(".")
+    last_number = int(cursor_number) if cursor_epoch == epoch else 0
+
+    query = (
+        select(SessionRow.change_number, DOCUMENT_TEXT.label("document"))
+        .where(SessionRow.worker_id == user.id, SessionRow.change_number > last_number)
+        .order_by(SessionRow.change_number)
+        .limit(limit + 1)
+    )
+    rows = db.connection().execute(query).all()
+    page = rows[:limit]
+
+    items = ",".join(document for _, document in page)
+    next_cursor = f"{epoch}.{page[-1].change_number if page else last_number}"
+    has_more = json.dumps(len(rows) > limit)
+    return (
+        f'{{"items":[{items}],"nextCursor":"{next_cursor}","hasMore":{has_more},"epoch":"{epoch}"}}'
+    )
+
+
+def rotate_epoch(db: Transaction) -> UUID:
+    epoch = uuid4()
+    db.execute(update(SyncEpochRow).values(id=epoch))
+    return epoch

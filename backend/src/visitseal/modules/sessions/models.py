@@ -1,0 +1,67 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, SmallInteger, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from visitseal.database import Base
+from visitseal.schemas import JsonObject
+
+
+class SessionRow(Base):
+    """Each field is stored once: in its own column if queries need it, otherwise in `details`."""
+
+    __tablename__ = "sessions"
+    __table_args__ = (
+        CheckConstraint("jsonb_typeof(details) = 'object'", name="details_is_object"),
+        Index(None, "worker_id", "change_number", unique=True),
+        Index(None, "worker_id", "start_at"),
+        Index(None, "client_id", "local_start_date", "start_at"),
+        Index(
+            None,
+            "provider_id",
+            "local_start_date",
+            "start_at",
+            postgresql_include=["worker_id", "status", "proof_score", "is_voided"],
+            postgresql_where=text("provider_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_sessions_one_active",
+            "worker_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    worker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # No foreign key: a tombstone outlives its client.
+    client_id: Mapped[UUID]
+    provider_id: Mapped[UUID | None]
+    device_id: Mapped[UUID]
+    status: Mapped[str]
+    revision: Mapped[int]
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime | None]
+    proof_score: Mapped[int] = mapped_column(SmallInteger)
+    notes: Mapped[str]
+    content_hash: Mapped[str | None]
+    details: Mapped[JsonObject] = mapped_column(JSONB)
+    attestation: Mapped[JsonObject | None] = mapped_column(JSONB(none_as_null=True))
+
+    # Derived, with amendments applied. They serve filters and are never returned as evidence.
+    local_start_date: Mapped[date]
+    is_voided: Mapped[bool] = mapped_column(server_default="false")
+
+    change_number: Mapped[int] = mapped_column(BigInteger)
+    first_seen_at: Mapped[datetime]
+    has_clock_skew: Mapped[bool]
+
+
+class SyncEpochRow(Base):
+    """One row. Its id is part of every cursor and changes when a backup is restored."""
+
+    __tablename__ = "sync_epoch"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)

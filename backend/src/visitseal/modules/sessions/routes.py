@@ -1,0 +1,67 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Header, Query
+from fastapi.responses import JSONResponse
+
+from visitseal.dependencies import TransactionDep
+from visitseal.modules.attestations.dependencies import KeyringDep
+from visitseal.modules.auth.dependencies import CurrentUser
+from visitseal.modules.files.dependencies import StorageDep
+from visitseal.modules.sessions import changes, service, upload
+from visitseal.modules.sessions.schemas import (
+    Session,
+    SessionChangePage,
+    SessionDetail,
+    SessionUpload,
+)
+from visitseal.responses import JsonTextResponse
+from visitseal.schemas import Instant
+
+router = APIRouter(prefix="/sessions", tags=["sessions"])
+
+
+@router.get("", response_model=SessionChangePage)
+def list_session_changes(
+    user: CurrentUser,
+    db: TransactionDep,
+    since: Annotated[str, Query(pattern=changes.CURSOR_PATTERN)] = "",
+    limit: Annotated[int, Query(ge=1, le=1000)] = 500,
+) -> JsonTextResponse:
+    """The caller's own sessions that changed after the cursor `since`, tombstones included.
+
+    `nextCursor` is always set. A cursor of another `epoch` restarts from the beginning.
+    """
+    return JsonTextResponse(changes.list_changes(db, user, since, limit))
+
+
+@router.get("/{session_id}", response_model=SessionDetail)
+def get_session(
+    session_id: UUID,
+    user: CurrentUser,
+    db: TransactionDep,
+    keyring: KeyringDep,
+    storage: StorageDep,
+) -> JSONResponse:
+    """The session as stored, even if tampered with, and the result of the server's own checks."""
+    return JSONResponse(service.get_session_detail(db, keyring, storage, user, session_id))
+
+
+@router.put("/{session_id}", response_model=Session)
+def save_session(
+    session_id: UUID,
+    body: SessionUpload,
+    user: CurrentUser,
+    db: TransactionDep,
+    keyring: KeyringDep,
+    storage: StorageDep,
+    device_time: Annotated[Instant | None, Header(alias="X-Device-Time")] = None,
+) -> JsonTextResponse:
+    """Idempotent upsert. A stale upload gets the newer stored copy back.
+
+    409: `client_missing`, `files_missing`, `session_locked`, `active_session_exists`,
+    `wrong_device`. 422: `hash_mismatch`, `score_mismatch`, `unsupported_format`.
+    """
+    return JsonTextResponse(
+        upload.save_session(db, keyring, storage, user, session_id, body, device_time)
+    )

@@ -1,0 +1,63 @@
+from fastapi.testclient import TestClient
+
+from tests.support.factories import build_client, create_id, hash_bytes
+
+
+def get_error(response) -> tuple[int, str]:
+    return response.status_code, response.json().get("code")
+
+
+class Account:
+    """A signed-in device with one client. `put_*` returns the response; `save_*` requires 200."""
+
+    def __init__(self, api: TestClient, user_id: str, email: str, token: str) -> None:
+        self.api = api
+        self.id = user_id
+        self.email = email
+        self.token = token
+        self.device_id = create_id()
+        self.client_id = create_id()
+        self.put_client(self.client_id, build_client()).raise_for_status()
+
+    def send(self, method: str, path: str, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
+        return self.api.request(method, path, headers=headers, **options)
+
+    def get(self, path: str, **params):
+        return self.send("GET", path, params=params)
+
+    def put_client(self, client_id, client):
+        return self.send("PUT", f"/clients/{client_id}", json=client)
+
+    def put_session(self, session, device_time=None):
+        headers = {"X-Device-Time": device_time} if device_time else {}
+        return self.send("PUT", f"/sessions/{session['id']}", headers, json=session)
+
+    def save_session(self, session, device_time=None):
+        return _require_success(self.put_session(session, device_time))
+
+    def get_session(self, session_id):
+        return _require_success(self.get(f"/sessions/{session_id}"))
+
+    def pull_changes(self, **params):
+        return _require_success(self.get("/sessions", **params))
+
+    def put_amendment(self, amendment):
+        path = f"/sessions/{amendment['sessionId']}/amendments/{amendment['id']}"
+        return self.send("PUT", path, json=amendment)
+
+    def save_amendment(self, amendment):
+        return _require_success(self.put_amendment(amendment))
+
+    def put_file(self, content: bytes, storage_key=None, name="upload", media_type="image/jpeg"):
+        path = f"/files/{storage_key or hash_bytes(content)}"
+        return self.send("PUT", path, files={"file": (name, content, media_type)})
+
+    def save_file(self, content: bytes) -> bytes:
+        _require_success(self.put_file(content))
+        return content
+
+
+def _require_success(response):
+    assert response.status_code == 200, response.text
+    return response.json()
