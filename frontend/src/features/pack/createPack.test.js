@@ -48,7 +48,7 @@ describe('createPack', () => {
       events.push('end');
     }
 
-    await printTestPack(buildSessions(30), { onPrint });
+    await printTestPack(buildSessions(51), { onPrint });
 
     expect(events).toEqual(['start', 'end', 'start', 'end', 'start', 'end']);
   });
@@ -58,7 +58,7 @@ describe('createPack', () => {
 
     const { documents } = await printTestPack(buildSessions(7, { photos }));
 
-    expect(documents.map((document) => document.split('<img').length - 1)).toEqual([60, 60, 20, 0]);
+    expect(documents.map((document) => document.split('<img').length - 1)).toEqual([100, 40, 0]);
   });
 
   it('reports progress after each session', async () => {
@@ -79,7 +79,7 @@ describe('createPack', () => {
       const onPart = jest.fn();
       const onPrint = jest.fn(() => onPrint.mock.calls.length === jobNumber && controller.abort());
 
-      const result = printTestPack(buildSessions(30), {
+      const result = printTestPack(buildSessions(51), {
         onPrint,
         onPart,
         signal: controller.signal,

@@ -11,8 +11,8 @@ import { PAGE_SETUP } from './pdf/pageSetup';
 import { i18n } from '@/locales';
 import { createAppError } from '@/services/errors';
 
-// A batch closes at either limit, which bounds the images that the print web view decodes at once.
-const BATCH_LIMITS = { sessionCount: 25, photoCount: 50 };
+// A batch closes at either limit, which keeps the print web view's decoded images near 60 MB.
+const BATCH_LIMITS = { sessionCount: 50, photoCount: 100 };
 
 // Photos are sharper when there are few; either way a typical pack fits in an email.
 const MAX_LARGE_THUMBNAIL_COUNT = 20;

@@ -10,10 +10,6 @@ export function renderDocument(sheets) {
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
           <meta name="format-detection" content="telephone=no" />
-          <meta
-            http-equiv="Content-Security-Policy"
-            content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
-          />
           <style>
             ${STYLES}
           </style>

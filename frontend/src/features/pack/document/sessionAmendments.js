@@ -39,7 +39,7 @@ function renderAmendment(session, amendments, index) {
   const { field, authorName, at, utcOffsetMin, reason, hash } = amendments[index];
   const isReceived = session.attestation?.amendmentHashes.includes(hash);
   return html`<div class="amendment">
-    <p class="amendment-heading">
+    <p>
       <b>${index + 1}. ${translate([`amendments.fields.${field}`, 'amendments.fields.unknown'])}</b>
       <span class="muted"
         >· <bdi>${authorName}</bdi> · ${formatZonedDateTime(at, utcOffsetMin)}</span

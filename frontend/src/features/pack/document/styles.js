@@ -53,6 +53,7 @@ h3 { margin-bottom: 6px; padding-bottom: 3px; border-bottom: 1px solid ${colors.
 .log thead { page-break-after: avoid; page-break-inside: avoid; }
 .log .log-heading { padding: 16px 0 6px; border: 0; }
 .log-heading .strong { font-size: 14px; }
+.log .total { page-break-before: avoid; }
 .log .total td { font-weight: bold; border-top: 1.5px solid ${colors.text}; border-bottom: 0; }
 .log .entry { border-bottom: 1px solid ${colors.border}; page-break-inside: avoid; }
 .log .entry td { border: 0; }
@@ -79,8 +80,7 @@ ${Object.entries(tones).map(([tone, { fill, text }]) => css`.${tone} { backgroun
 .score { font-size: 10.5px; }
 .score .number { width: 56px; }
 .score .total { font-weight: bold; border-top: 1px solid ${colors.text}; }
-.amendment { margin-top: 8px; padding-left: 10px; border-left: 2px solid ${colors.controlBorder}; }
-.amendment-heading { page-break-after: avoid; }
+.amendment { margin-top: 8px; page-break-inside: avoid; padding-left: 10px; border-left: 2px solid ${colors.controlBorder}; }
 .change { margin: 2px 0 0 88px; }
 .change-label { float: left; margin-left: -88px; }
 .integrity { display: flex; align-items: center; margin-top: 14px; padding: 2px 10px 2px 2px; border: 1px solid ${colors.controlBorder}; page-break-inside: avoid; }

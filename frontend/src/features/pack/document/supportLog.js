@@ -65,12 +65,14 @@ function renderTotalRow(entries) {
   const cells = LOG_COLUMNS.slice(FIRST_TOTAL_INDEX).map(
     ({ className, renderTotal }) => html`<td class="${className}">${renderTotal?.(totals)}</td>`,
   );
-  return html`<tr class="total">
-    <td colspan="${FIRST_TOTAL_INDEX}">
-      ${translate('log.total', { count: totals.sessionCount })}
-    </td>
-    ${cells}
-  </tr>`;
+  return html`<tbody class="total">
+    <tr>
+      <td colspan="${FIRST_TOTAL_INDEX}">
+        ${translate('log.total', { count: totals.sessionCount })}
+      </td>
+      ${cells}
+    </tr>
+  </tbody>`;
 }
 
 function renderClientTable(entries) {
