@@ -6,9 +6,12 @@ import { useServices } from './ServicesContext';
 
 import { createAccountQueryClient, connectQueryClient } from '@/services/account/accountQueries';
 import { openAccount } from '@/services/account/openAccount';
-
+import { memoiseByKey } from '@/services/memoiseByKey';
 
 const AccountContext = createContext(null);
+
+// An upload can outlast a sign-out, so signing in again must reuse the stores that it writes to.
+const getAccount = memoiseByKey((identity, services) => openAccount(services, identity));
 
 /** Remounts `children` when the account changes, so that no state passes between accounts. */
 export function AccountProvider({ children }) {
@@ -23,7 +26,7 @@ export function AccountProvider({ children }) {
 
 function OpenAccountProvider({ identity, children }) {
   const services = useServices();
-  const [account] = useState(() => openAccount(services, identity));
+  const account = getAccount(identity, services);
   const [queryClient] = useState(createAccountQueryClient);
 
   useEffect(() => {

@@ -10,13 +10,16 @@ import {
 import { useServices } from './ServicesContext';
 
 import { createAuthStore } from '@/services/auth/authStore';
-
+import { memoiseByKey } from '@/services/memoiseByKey';
 
 const AuthContext = createContext(null);
 
+// It outlives a remount, because the previous tree's writes and requests may still be running.
+const getAuthStore = memoiseByKey(createAuthStore);
+
 export function AuthProvider({ children }) {
   const services = useServices();
-  const [authStore] = useState(() => createAuthStore(services));
+  const authStore = getAuthStore(services);
   const [restoreError, setRestoreError] = useState(null);
   const state = useSyncExternalStore(authStore.subscribe, authStore.getState);
 

@@ -1,4 +1,3 @@
-
 import { attestationSigner, buildUser, computeSha256, DEVICE_ID } from '../factories';
 
 import { createFakeServices } from './createFakeServices';
@@ -37,6 +36,7 @@ export async function createSignedInServices({
 
   const { storage, clientStore, sessionStore } = await openSignedInAccount(services);
   const storedClients = clients.map((client) => (client.syncState ? client : markSynced(client)));
+  await storage.write('syncCheckpoint', { isRestored: true });
   await storage.write('attestationKeys', [attestationSigner.key]);
   await clientStore.mergeClients(getIds(clients), (_, id) =>
     storedClients.find((client) => client.id === id),

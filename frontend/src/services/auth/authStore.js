@@ -1,6 +1,6 @@
-
 import { createApi } from '../api/createApi';
 import { createEmitter } from '../createEmitter';
+import { createLazyValue } from '../storage/createLazyValue';
 import { createAccountStorage, createJsonStorage } from '../storage/jsonStorage';
 
 import { openProfileStore } from './profileStore';
@@ -23,6 +23,7 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
   const publicApi = createApi({ httpClient, apiUrl: config.apiUrl });
   const { subscribe, emit } = createEmitter();
 
+  const identityByUserId = new Map();
   let state = { ...SIGNED_OUT_STATE, status: 'loading' };
   let identity = null;
   let token = null;
@@ -73,21 +74,27 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
     };
   }
 
-  async function restoreSignIn() {
+  /** Signing in again reuses the identity: two stores open on the same keys would conflict. */
+  async function getIdentity(userId) {
+    if (!identityByUserId.has(userId)) identityByUserId.set(userId, await openIdentity(userId));
+    return identityByUserId.get(userId);
+  }
+
+  async function loadSignIn() {
     const userId = await deviceStorage.read(SIGNED_IN_KEY);
     if (userId) {
       token = await tokenStore.readToken(userId);
-      identity = await openIdentity(userId);
+      identity = await getIdentity(userId);
     } else {
-      // The iOS keychain outlives an uninstall.
-      await tokenStore.removeToken();
+      // The iOS keychain outlives an uninstall. The token is unused even if removing it fails.
+      await tokenStore.removeToken().catch(() => {});
     }
     publishState();
   }
 
   /** Stores the response of `POST /auth/verify`. */
   async function saveSignIn({ token: newToken, user }) {
-    const nextIdentity = identity?.userId === user.id ? identity : await openIdentity(user.id);
+    const nextIdentity = await getIdentity(user.id);
     await nextIdentity.profileStore.saveSignIn(user);
     await tokenStore.writeToken(user.id, newToken);
     await deviceStorage.write(SIGNED_IN_KEY, user.id);
@@ -121,7 +128,7 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
   return {
     getState,
     subscribe,
-    restoreSignIn,
+    restoreSignIn: createLazyValue(loadSignIn).get,
     saveSignIn,
     requestCode,
     verifyCode,

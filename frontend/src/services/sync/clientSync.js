@@ -49,12 +49,15 @@ export function createClientSync({ api, clientStore, sessionStore }) {
     });
   }
 
-  /** Replaces the stored clients with the server's, except those that unsynced work depends on. */
+  /** Replaces the stored clients with the server's, but keeps those that unfinished work needs. */
   async function replaceClients(remoteClients) {
     const remoteById = new Map(remoteClients.map((client) => [client.id, client]));
     const storedIds = (await clientStore.listStoredClients()).map(({ id }) => id);
-    const unsyncedSummaries = await sessionStore.listUnsyncedSummaries();
-    const requiredIds = new Set(unsyncedSummaries.map(({ clientId }) => clientId));
+    const unfinishedSessions = [
+      ...(await sessionStore.listUnsyncedSummaries()),
+      ...(await sessionStore.listOpenSessions()),
+    ];
+    const requiredIds = new Set(unfinishedSessions.map(({ clientId }) => clientId));
 
     await clientStore.mergeClients(
       [...new Set([...storedIds, ...remoteById.keys()])],

@@ -29,7 +29,7 @@ export function createPull({ api, storage, profileStore, attestationKeys, ...dep
     await updateCheckpoint({ epoch, resendAfterId: '' });
   }
 
-  /** Queues in batches, to keep the unsynced index small. Returns whether it queued any. */
+  /** Queues in batches, to keep the unsynced index small. Returns whether a resend is on. */
   async function queueNextResendBatch() {
     const { resendAfterId } = await readCheckpoint();
     if (resendAfterId === undefined) return false;
@@ -37,7 +37,7 @@ export function createPull({ api, storage, profileStore, attestationKeys, ...dep
     const batchIds = remainingIds.sort().slice(0, RESEND_BATCH_SIZE);
     await sessionStore.mergeSessions(batchIds, queueIfSynced);
     await updateCheckpoint({ resendAfterId: batchIds[batchIds.length - 1] });
-    return batchIds.length > 0;
+    return true;
   }
 
   async function fetchPage(cursor) {

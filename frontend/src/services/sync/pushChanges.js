@@ -5,7 +5,7 @@ function isQueued(record) {
 }
 
 /** Whether `error` would stop any other request too, rather than being caused by one record. */
-export function isConnectionFailure(error) {
+function isConnectionFailure(error) {
   return (
     ['network_unavailable', 'rate_limited', 'invalid_token'].includes(error.code) ||
     error.status > 500
@@ -14,7 +14,7 @@ export function isConnectionFailure(error) {
 
 /** Returns `pushChanges()`, which sends the profile, then queued clients, then queued sessions. */
 export function createPush({ api, profileStore, clientStore, sessionStore, ...steps }) {
-  const { clientSync, pushSession, onProgress } = steps;
+  const { clientSync, sessionPush, onProgress } = steps;
   let interruptedSessionId = null;
 
   async function pushProfile() {
@@ -46,7 +46,7 @@ export function createPush({ api, profileStore, clientStore, sessionStore, ...st
     onProgress({ uploadingSessionId: id });
     interruptedSessionId = id;
     try {
-      await pushSession(id);
+      await sessionPush.pushSession(id);
       interruptedSessionId = null;
     } finally {
       onProgress({ uploadingSessionId: undefined });

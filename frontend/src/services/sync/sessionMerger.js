@@ -3,6 +3,17 @@ import { checkRecord } from '../verification/checkRecord';
 
 import { extendsAttestation, mergeAttestation, mergeEcho, mergePulled } from './mergeRules';
 
+import { summariseSession } from '@/domain/sessionSummary';
+
+/** A row that was corrupted on the server must not stop the pull of every row after it. */
+function isIndexable(session) {
+  try {
+    return Boolean(summariseSession(session));
+  } catch {
+    return false;
+  }
+}
+
 /** Applies the server's copies of sessions to the store, by the rules in mergeRules.js. */
 export function createSessionMerger({ services, sessionStore, attestationKeys, deviceId }) {
   // A merge holds the store's write lock, so it must never wait for the network.
@@ -33,7 +44,8 @@ export function createSessionMerger({ services, sessionStore, attestationKeys, d
     );
   }
 
-  async function savePulled(remoteSessions) {
+  async function savePulled(pulledSessions) {
+    const remoteSessions = pulledSessions.filter(isIndexable);
     await fetchUnknownKeys(remoteSessions);
     const ids = remoteSessions.map(({ id }) => id);
     await sessionStore.mergeSessions(ids, async (local, position) => {

@@ -1,4 +1,3 @@
-
 import { isRefusal } from '../api/apiErrors';
 import { isDiscarded, isFinalised } from '../sessions/sessionStatus';
 import { markFailed, omitSyncState } from '../storage/syncState';
@@ -14,7 +13,7 @@ function toRequestBody(session) {
   return fields;
 }
 
-/** Returns `pushSession(id)`, which sends a session's files, the session, then its amendments. */
+/** `pushSession(id)` sends a session's files, the session, then its amendments. */
 export function createSessionPush({ api, storage, files, sessionStore, clientSync, merger }) {
   /** A restored session's files may exist only on the server. */
   async function uploadHeldFiles(storageKeys) {
@@ -63,7 +62,11 @@ export function createSessionPush({ api, storage, files, sessionStore, clientSyn
     }
   }
 
-  return async function pushSession(id) {
+  async function forgetUploads(session) {
+    await storage.writeMany(listStorageKeys(session).map((key) => [UPLOADED_PREFIX + key, false]));
+  }
+
+  async function pushSession(id) {
     const session = await sessionStore.getSession(id);
     try {
       await sendSession(session);
@@ -74,5 +77,7 @@ export function createSessionPush({ api, storage, files, sessionStore, clientSyn
         local.revision === session.revision ? markFailed(local, error.code) : local,
       );
     }
-  };
+  }
+
+  return { pushSession, forgetUploads };
 }

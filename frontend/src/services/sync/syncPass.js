@@ -1,4 +1,4 @@
-import { markLocal } from '../storage/syncState';
+import { isSynced, markLocal } from '../storage/syncState';
 
 import { createClientSync } from './clientSync';
 import { createPull } from './pullChanges';
@@ -9,7 +9,7 @@ import { createSessionPush } from './sessionPush';
 // Autosaves push every few seconds; without this, each would also make the pull's four requests.
 const MIN_PULL_INTERVAL_MS = 60_000;
 
-const REQUEUE_KEY = 'requeuedFor';
+const ACCOUNT_STATE_KEY = 'syncAccountState';
 
 function queueIfFailed(record) {
   return record?.syncState === 'failed' ? markLocal(record) : record;
@@ -20,8 +20,8 @@ export function createSyncPass(dependencies) {
   const { storage, profileStore, clientStore, sessionStore, onProgress } = dependencies;
   const clientSync = createClientSync(dependencies);
   const merger = createSessionMerger(dependencies);
-  const pushSession = createSessionPush({ ...dependencies, clientSync, merger });
-  const pushChanges = createPush({ ...dependencies, clientSync, pushSession });
+  const sessionPush = createSessionPush({ ...dependencies, clientSync, merger });
+  const pushChanges = createPush({ ...dependencies, clientSync, sessionPush });
   const pull = createPull({ ...dependencies, clientSync, merger });
   let nextPullAtMs = -Infinity;
 
@@ -29,8 +29,11 @@ export function createSyncPass(dependencies) {
     nextPullAtMs = -Infinity;
   }
 
-  function requeueSession(id) {
-    return sessionStore.mergeSessions([id], queueIfFailed);
+  /** A synced session is sent again with its files, which repairs a server that has lost them. */
+  async function requeueSession(id) {
+    const session = await sessionStore.getSession(id);
+    if (isSynced(session)) await sessionPush.forgetUploads(session);
+    await sessionStore.mergeSessions([id], markLocal);
   }
 
   async function requeueFailedRecords() {
@@ -44,9 +47,10 @@ export function createSyncPass(dependencies) {
   async function requeueAfterAccountChange() {
     const { plan, planEndsAt, providerId } = profileStore.getUser();
     const accountState = [profileStore.getSignInCount(), plan, planEndsAt, providerId].join();
-    if (accountState === (await storage.read(REQUEUE_KEY))) return false;
-    await requeueFailedRecords();
-    await storage.write(REQUEUE_KEY, accountState);
+    const previousState = await storage.read(ACCOUNT_STATE_KEY);
+    if (accountState === previousState) return false;
+    if (previousState) await requeueFailedRecords();
+    await storage.write(ACCOUNT_STATE_KEY, accountState);
     return true;
   }
 
