@@ -4,13 +4,7 @@ import { attestationSigner, computeSha256 } from '../factories';
 import { respondWith, respondWithError, respondWithList } from './fakeResponses';
 
 import { listStorageKeys } from '@/domain/sessionFiles';
-
-const STATUS_ORDER = ['active', 'ended', 'discarded', 'finalised'];
-
-function isStale(session, stored) {
-  const statusStep = STATUS_ORDER.indexOf(session.status) - STATUS_ORDER.indexOf(stored.status);
-  return (statusStep || session.revision - stored.revision) <= 0;
-}
+import { isNewer } from '@/services/sync/mergeRules';
 
 /** Stores `session` at the end of `database.sessions`, whose order is the order of changes. */
 export function storeSession(database, session) {
@@ -35,8 +29,10 @@ export function createSessionRoutes(database) {
     if (stored?.contentHash && body.contentHash && stored.contentHash !== body.contentHash) {
       return respondWithError(409, 'session_locked');
     }
-    if (stored && isStale(body, stored)) return respondWith(stored);
-    if (!database.clients.has(body.clientId)) return respondWithError(409, 'client_missing');
+    if (stored && !isNewer(body, stored)) return respondWith(stored);
+    if (body.status !== 'discarded' && !database.clients.has(body.clientId)) {
+return respondWithError(409, 'client_missing');
+}
     const hasOtherActiveSession = [...database.sessions.values()].some(
       ({ id, workerId, status }) =>
         id !== body.id && workerId === body.workerId && status === 'active',

@@ -140,6 +140,14 @@ describe('the profile', () => {
     expect((await restartAuth(services)).getState().user.sector).toBe('ndis');
   });
 
+  it('removes characters that cannot be hashed', async () => {
+    const { authStore } = await createDevice();
+
+    await authStore.updateProfile({ name: ' Pri\0ya\uD800 ' });
+
+    expect(authStore.getState().user.name).toBe('Priya');
+  });
+
   it('clears a field on the server', async () => {
     const { authStore, syncEngine, server } = await createDevice({
       user: buildUser({ businessName: 'Priya Care' }),

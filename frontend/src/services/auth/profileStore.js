@@ -1,5 +1,6 @@
 
 import { createEmitter } from '../createEmitter';
+import { cleanFields } from '../storage/cleanFields';
 import { createLock } from '../storage/createLock';
 
 import { omitAbsentFields } from '@/domain/objects';
@@ -35,7 +36,7 @@ export async function openProfileStore(storage) {
 
   function saveChanges(changes) {
     const definedChanges = Object.fromEntries(
-      Object.entries(changes).filter(([, value]) => value !== undefined),
+      Object.entries(cleanFields(changes)).filter(([, value]) => value !== undefined),
     );
     const getChanges = () => ({ pendingChanges: { ...profile.pendingChanges, ...definedChanges } });
     return updateProfile(getChanges, { isLocalEdit: true });

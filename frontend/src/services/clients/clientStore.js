@@ -1,6 +1,7 @@
 
 import { createEmitter } from '../createEmitter';
 import { createAppError } from '../errors';
+import { cleanFields } from '../storage/cleanFields';
 import { createLazyValue } from '../storage/createLazyValue';
 import { createLock } from '../storage/createLock';
 import { markLocal } from '../storage/syncState';
@@ -8,16 +9,7 @@ import { markLocal } from '../storage/syncState';
 import { openClientRecords } from './clientRecords';
 
 import { omitAbsentFields } from '@/domain/objects';
-import { cleanText, foldForSearch } from '@/domain/text';
-
-function cleanFields(fields) {
-  return Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      typeof value === 'string' ? cleanText(value) || null : value,
-    ]),
-  );
-}
+import { foldForSearch } from '@/domain/text';
 
 /** The server keeps the copy with the later `updatedAt`, so it must increase despite the clock. */
 function createNextVersion(stored, changes) {

@@ -14,7 +14,7 @@ function adoptRemote(remote) {
   return markSynced({ ...remote, amendments: listAmendments(remote) });
 }
 
-function isNewer(remote, local) {
+export function isNewer(remote, local) {
   const rankDifference = STATUS_RANKS[remote.status] - STATUS_RANKS[local.status];
   return (rankDifference || remote.revision - local.revision) > 0;
 }

@@ -1,5 +1,5 @@
 import { isRefusal } from '../api/apiErrors';
-import { isDiscarded, isFinalised } from '../sessions/sessionStatus';
+import { isFinalised } from '../sessions/sessionStatus';
 import { markFailed, omitSyncState } from '../storage/syncState';
 
 import { listUnsentAmendments } from './mergeRules';
@@ -40,8 +40,6 @@ export function createSessionPush({ api, storage, files, sessionStore, clientSyn
         const { storageKeys } = error.details;
         await uploadHeldFiles(listStorageKeys(session).filter((key) => storageKeys.includes(key)));
       } else if (error.code === 'client_missing') {
-        // Without the client the server has no such session, so there is nothing to discard.
-        if (isDiscarded(session)) return session;
         await clientSync.resendClient(session);
       } else {
         throw error;
