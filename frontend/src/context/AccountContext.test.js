@@ -1,15 +1,15 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { buildClient, buildSession, buildUser } from '@test/factories';
-import { createSignedInServices } from '@test/fakes/createSignedInServices';
-import { SIGN_IN_CODE } from '@test/fakes/fakeAccountRoutes';
-
 import { AccountProvider, useAccount } from './AccountContext';
 import { AuthProvider, useAuth } from './AuthContext';
 import { ServicesContext } from './ServicesContext';
 import { useClients } from './useClients';
 import { useSession, useSessionSummaries } from './useSessions';
 import { useSyncStatus } from './useSyncStatus';
+
+import { buildClient, buildSession, buildUser } from '@test/factories';
+import { createSignedInServices } from '@test/fakes/createSignedInServices';
+import { SIGN_IN_CODE } from '@test/fakes/fakeAccountRoutes';
 
 const session = buildSession({ syncState: 'synced' });
 
@@ -18,7 +18,11 @@ function SignedInGate({ children }) {
 }
 
 async function renderAccountHook(useValue, options) {
-  const services = await createSignedInServices({ clients: [buildClient()], sessions: [session], ...options });
+  const services = await createSignedInServices({
+    clients: [buildClient()],
+    sessions: [session],
+    ...options,
+  });
   function Providers({ children }) {
     return (
       <ServicesContext value={services}>
@@ -30,7 +34,10 @@ async function renderAccountHook(useValue, options) {
       </ServicesContext>
     );
   }
-  const { result } = renderHook(() => ({ value: useValue(), account: useAccount(), auth: useAuth() }), { wrapper: Providers });
+  const { result } = renderHook(
+    () => ({ value: useValue(), account: useAccount(), auth: useAuth() }),
+    { wrapper: Providers },
+  );
   await waitFor(() => expect(result.current).not.toBeNull());
   return result;
 }

@@ -1,4 +1,3 @@
-
 import { attestationSigner, computeSha256 } from '../factories';
 
 import { respondWith, respondWithError, respondWithList } from './fakeResponses';
@@ -31,8 +30,8 @@ export function createSessionRoutes(database) {
     }
     if (stored && !isNewer(body, stored)) return respondWith(stored);
     if (body.status !== 'discarded' && !database.clients.has(body.clientId)) {
-return respondWithError(409, 'client_missing');
-}
+      return respondWithError(409, 'client_missing');
+    }
     const hasOtherActiveSession = [...database.sessions.values()].some(
       ({ id, workerId, status }) =>
         id !== body.id && workerId === body.workerId && status === 'active',

@@ -1,4 +1,3 @@
-
 import { createEmitter } from '../createEmitter';
 import { cleanFields } from '../storage/cleanFields';
 import { createLock } from '../storage/createLock';

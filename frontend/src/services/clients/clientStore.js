@@ -1,4 +1,3 @@
-
 import { createEmitter } from '../createEmitter';
 import { createAppError } from '../errors';
 import { cleanFields } from '../storage/cleanFields';

@@ -1,4 +1,3 @@
-
 import { isDiscarded, isFinalised, isOpen } from '../sessions/sessionStatus';
 import { isSynced, markFailed, markSynced } from '../storage/syncState';
 
