@@ -5,6 +5,10 @@ import { OnboardingScreen } from '@/features/auth/screens/OnboardingScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
 import { ClientFormScreen } from '@/features/clients/screens/ClientFormScreen';
+import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
+import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
+import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
+import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
 
 const SIGN_IN_SCREENS = [
   { name: ROUTES.SIGN_IN, component: SignInScreen },
@@ -16,6 +20,10 @@ const ONBOARDING_SCREENS = [{ name: ROUTES.ONBOARDING, component: OnboardingScre
 const ACCOUNT_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.CLIENT_FORM, component: ClientFormScreen },
+  { name: ROUTES.START_SESSION, component: StartSessionScreen },
+  { name: ROUTES.LIVE_SESSION, component: LiveSessionScreen },
+  { name: ROUTES.REVIEW_SESSION, component: ReviewSessionScreen },
+  { name: ROUTES.SESSION_DETAIL, component: SessionDetailScreen },
 ];
 
 /** Lists the screens that the user can reach. The first one is the initial screen. */

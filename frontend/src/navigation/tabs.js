@@ -1,11 +1,19 @@
+import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 
 import { ROUTES } from './routes';
 
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 
+const HOME_TAB = {
+  name: ROUTES.HOME,
+  component: HomeScreen,
+  titleKey: 'navigation.home',
+  icon: House,
+};
 const CLIENTS_TAB = {
   name: ROUTES.CLIENTS,
   component: ClientsScreen,
@@ -19,7 +27,7 @@ const SETTINGS_TAB = {
   icon: Settings,
 };
 
-const RECORDER_TABS = [CLIENTS_TAB, SETTINGS_TAB];
+const RECORDER_TABS = [HOME_TAB, CLIENTS_TAB, SETTINGS_TAB];
 const VIEWER_TABS = [SETTINGS_TAB];
 
 export function listTabs(user) {

@@ -1,0 +1,1 @@
+export const FREE_SESSION_LIMIT = 10;

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { ActiveSessionCard } from './ActiveSessionCard';
+import { RecentClientsCard } from './RecentClientsCard';
+import { SessionSections } from './SessionSections';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { getSessionRoute } from '@/features/sessions/sessionRoutes';
+import { ROUTES } from '@/navigation/routes';
+
+export function HomeContent({ home, today }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasActiveSession = home.activeSummaries.length > 0;
+
+  function openSession(summary) {
+    navigation.navigate(...getSessionRoute(summary));
+  }
+
+  function openStartSession(clientId) {
+    navigation.navigate(ROUTES.START_SESSION, { clientId });
+  }
+
+  if (home.isEmpty) {
+    return (
+      <EmptyState
+        icon={ClipboardList}
+        title={t('home.empty')}
+        action={{
+          label: t('sessions.addClient'),
+          icon: Plus,
+          onPress: () => navigation.navigate(ROUTES.CLIENT_FORM),
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {home.activeSummaries.map((summary) => (
+        <ActiveSessionCard key={summary.id} summary={summary} onOpen={openSession} />
+      ))}
+      {!hasActiveSession && home.clients.length > 0 && (
+        <RecentClientsCard clients={home.clients} onSelect={openStartSession} />
+      )}
+      <SessionSections home={home} today={today} onOpen={openSession} />
+      {hasActiveSession && (
+        <Button
+          label={t('sessions.start.title')}
+          icon={Play}
+          variant="secondary"
+          onPress={openStartSession}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderPill } from '@/components/GradientHeader';
+import { useAccount } from '@/context/AccountContext';
+import { useSyncStatus } from '@/context/useSyncStatus';
+
+function describeStatus({ isOnline, isSyncing, errorCode, restore, unsyncedCount, failedCount }) {
+  if (failedCount > 0) return { key: 'failed', count: failedCount, icon: CircleAlert };
+  if (isOnline && isSyncing && (unsyncedCount > 0 || restore)) {
+    return { key: 'syncing', icon: RefreshCw };
+  }
+  if (unsyncedCount > 0) return { key: 'waiting', count: unsyncedCount, icon: CloudOff };
+  if (!isOnline || errorCode) return { key: 'offline', icon: CloudOff };
+  return { key: 'synced', icon: CloudCheck };
+}
+
+export function SyncPill() {
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  const { key, count, icon } = describeStatus(useSyncStatus());
+
+  return (
+    <HeaderPill
+      icon={icon}
+      label={t(`home.sync.${key}`, { count })}
+      onPress={() => syncEngine.retryAll()}
+    />
+  );
+}

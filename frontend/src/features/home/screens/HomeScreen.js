@@ -1,0 +1,60 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+
+import { HomeContent } from '../components/HomeContent';
+import { HomeHeader } from '../components/HomeHeader';
+import { useHomeData } from '../hooks/useHomeData';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
+import { getDeviceLocalDate, MINUTE_MS } from '@/domain/time';
+import { useNow } from '@/features/sessions/hooks/useNow';
+import { ROUTES } from '@/navigation/routes';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { needsSignIn } = useAuth();
+  const { syncEngine } = useAccount();
+  const nowMs = useNow(MINUTE_MS);
+  const today = getDeviceLocalDate(nowMs);
+  const query = useHomeData(today);
+
+  const home = query.data;
+  const hasActiveSession = home?.activeSummaries.length > 0;
+  const startsWithCard = home ? hasActiveSession || home.clients.length > 0 : !query.isError;
+  // While a session runs, opening it is the primary action.
+  const footer = home && !home.isEmpty && !hasActiveSession && (
+    <Button
+      label={t('sessions.start.title')}
+      icon={Play}
+      onPress={() => navigation.navigate(ROUTES.START_SESSION)}
+    />
+  );
+
+  return (
+    <Screen
+      hero={<HomeHeader nowMs={nowMs} home={home} isOverlapped={startsWithCard} />}
+      footer={footer}
+      onRefresh={syncEngine.syncNow}
+    >
+      {needsSignIn && (
+        <Banner
+          tone="warning"
+          icon={LogIn}
+          title={t('home.signIn.title')}
+          message={t('home.signIn.message')}
+          action={{
+            label: t('home.signIn.action'),
+            onPress: () => navigation.navigate(ROUTES.SIGN_IN),
+          }}
+        />
+      )}
+      <QueryContent query={query}>{() => <HomeContent home={home} today={today} />}</QueryContent>
+    </Screen>
+  );
+}

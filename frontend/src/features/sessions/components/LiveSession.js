@@ -1,0 +1,56 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import { useTranslation } from 'react-i18next';
+
+import { useDurationCapPrompt } from '../hooks/useDurationCap';
+import { useLocationCapture } from '../hooks/useLocationCapture';
+import { useNotesDraft } from '../hooks/useNotesDraft';
+import { useEndSession } from '../hooks/useSessionActions';
+
+import { ClientDetailsCard } from './ClientDetailsCard';
+import { DurationCapBanner } from './DurationCapBanner';
+import { LiveHeader } from './LiveHeader';
+import { LocationBanner } from './LocationBanner';
+import { LocationPill } from './LocationPill';
+import { NotesEditor } from './NotesEditor';
+import { NotesProblem } from './NotesProblem';
+import { ScoreProgressCard } from './ScoreProgressCard';
+
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Screen } from '@/components/Screen';
+
+export function LiveSession({ session }) {
+  const { t } = useTranslation();
+  const notes = useNotesDraft(session);
+  const location = useLocationCapture(session, 'start');
+  const end = useEndSession(session, notes);
+  const hasReachedCap = useDurationCapPrompt(session, end.mutate);
+
+  const hero = (
+    <LiveHeader session={session}>
+      <LocationPill location={location} />
+    </LiveHeader>
+  );
+  const footer = (
+    <>
+      <NotesProblem notes={notes} />
+      {end.error && <ErrorBanner error={end.error} />}
+      <Button
+        label={t('sessions.live.end')}
+        icon={CircleStop}
+        isLoading={end.isPending}
+        onPress={end.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Screen hero={hero} footer={footer}>
+      {hasReachedCap && <DurationCapBanner />}
+      <LocationBanner location={location} />
+      <NotesEditor notes={notes} />
+      <ScoreProgressCard session={{ ...session, notes: notes.text }} />
+      <ClientDetailsCard clientId={session.clientId} />
+    </Screen>
+  );
+}

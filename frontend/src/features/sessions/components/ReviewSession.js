@@ -1,0 +1,66 @@
+import Locate from 'lucide-react-native/icons/locate';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { useLocationCapture } from '../hooks/useLocationCapture';
+import { useNotesDraft } from '../hooks/useNotesDraft';
+import { useDiscardSession, useFinaliseSession } from '../hooks/useSessionActions';
+
+import { FlagsBanner } from './FlagsBanner';
+import { LocationBanner } from './LocationBanner';
+import { NotesEditor } from './NotesEditor';
+import { NotesProblem } from './NotesProblem';
+import { ReviewSummary } from './ReviewSummary';
+import { ScoreBreakdown } from './ScoreBreakdown';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+
+export function ReviewSession({ session }) {
+  const { t } = useTranslation();
+  const notes = useNotesDraft(session);
+  const location = useLocationCapture(session, 'end');
+  const isLocating = location.status === 'locating';
+  const finalise = useFinaliseSession(session, notes, isLocating);
+  const discard = useDiscardSession(session, notes);
+
+  const draftSession = { ...session, notes: notes.text };
+  const error = finalise.error ?? discard.error;
+
+  const footer = (
+    <>
+      <NotesProblem notes={notes} />
+      {error && <ErrorBanner error={error} />}
+      <Text variant="caption" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>
+        {t('sessions.review.lockNotice')}
+      </Text>
+      <Button
+        label={t('sessions.review.finalise')}
+        icon={Lock}
+        isLoading={finalise.isPending}
+        onPress={finalise.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('sessions.review.title')} footer={footer}>
+      <ReviewSummary session={draftSession} />
+      {isLocating && <Banner icon={Locate} message={t('sessions.review.locating')} />}
+      <LocationBanner location={location} />
+      <FlagsBanner session={session} />
+      <ScoreBreakdown session={draftSession} />
+      <NotesEditor notes={notes} />
+      <Button
+        label={t('sessions.discard.action')}
+        icon={Trash}
+        variant="dangerText"
+        onPress={discard.mutate}
+      />
+    </Screen>
+  );
+}

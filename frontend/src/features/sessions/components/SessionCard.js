@@ -1,0 +1,47 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+
+import { describeService, formatSessionDate } from '../sessionText';
+
+import { ScoreRing } from './ScoreRing';
+import { SessionBadges } from './SessionBadges';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/theme';
+
+/**
+ * A session summary in a list; `onPress` receives that summary. `showsDate` and `showsWorker` are
+ * for lists that mix days or workers.
+ */
+export function SessionCard({ summary, showsDate, showsWorker, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const workerName = summary.visitingWorkerName ?? (showsWorker && summary.workerName);
+  const lines = [
+    showsDate && formatSessionDate(summary),
+    describeService(t, summary),
+    workerName && t('sessions.withWorker', { name: workerName }),
+  ];
+
+  return (
+    <Card onPress={() => onPress(summary)}>
+      <Row>
+        <ScoreRing score={summary.proofScore} />
+        <Column gap="xs" isFlexible>
+          <Column>
+            <Text variant="labelLarge" numberOfLines={2}>
+              {summary.clientName}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {lines.filter(Boolean).join('\n')}
+            </Text>
+          </Column>
+          <SessionBadges summary={summary} />
+        </Column>
+        <ChevronRight size={20} color={colors.secondaryText} />
+      </Row>
+    </Card>
+  );
+}

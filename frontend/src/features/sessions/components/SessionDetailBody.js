@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatSessionDate, formatSessionDuration } from '../sessionText';
+
+import { FlagsBanner } from './FlagsBanner';
+import { HashStatus } from './HashStatus';
+import { LocationCard } from './LocationCard';
+import { NotesCard } from './NotesCard';
+import { RecordCard } from './RecordCard';
+import { ScoreBreakdown } from './ScoreBreakdown';
+import { ScoreRing } from './ScoreRing';
+
+import { SectionHeader } from '@/components/SectionHeader';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { applyAmendments } from '@/domain/amendments';
+import { getScoreBand } from '@/domain/proofScore';
+import { getLocalDate } from '@/domain/time';
+import { formatDate } from '@/locales/format';
+
+function formatDates(t, session) {
+  const start = formatSessionDate(session);
+  const end = formatDate(getLocalDate(session.endAt, session.endUtcOffsetMin), 'weekday');
+  return start === end ? start : t('sessions.detail.dateRange', { start, end });
+}
+
+/**
+ * Shows a finalised session, from the device's store or from the server, as children of a Screen.
+ * It reads no store. `notices` appear below the hash status.
+ */
+export function SessionDetailBody({ session, verification, notices }) {
+  const { t } = useTranslation();
+  const amended = applyAmendments(session);
+  const score = session.proofScore;
+
+  return (
+    <>
+      <Row>
+        <Column isFlexible>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+            {session.client.name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {[amended.serviceType, formatDates(t, amended), formatSessionDuration(amended)].join(
+              ', ',
+            )}
+          </Text>
+        </Column>
+        <ScoreRing score={score} size={56} />
+      </Row>
+      <HashStatus session={session} verification={verification} />
+      {notices}
+      <FlagsBanner session={session} />
+      <LocationCard session={amended} />
+      <NotesCard text={amended.notes} />
+      <SectionHeader
+        title={t('sessions.score.title')}
+        detail={t('sessions.score.total', {
+          score,
+          band: t(`sessions.score.bands.${getScoreBand(score)}`),
+        })}
+      />
+      <ScoreBreakdown session={session} />
+      <RecordCard session={session} />
+    </>
+  );
+}

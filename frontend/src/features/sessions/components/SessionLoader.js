@@ -1,0 +1,60 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getSessionRoute } from '../sessionRoutes';
+
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useSession } from '@/context/useSessions';
+
+function SessionRedirect({ session }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { id, status } = session;
+
+  useEffect(() => {
+    if (isFocused) navigation.replace(...getSessionRoute({ id, status }));
+  }, [navigation, isFocused, id, status]);
+
+  return <Skeleton />;
+}
+
+function SessionRemoved() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      icon={FileX}
+      title={t('sessions.removed.title')}
+      message={t('sessions.removed.message')}
+      action={{ label: t('sessions.removed.action'), onPress: navigation.goBack }}
+    />
+  );
+}
+
+/**
+ * Renders the screen `children(session)` while the stored session has `status`. When the status
+ * changes, here or through sync, the screen of the new status replaces this one.
+ */
+export function SessionLoader({ sessionId, status, title, children }) {
+  const query = useSession(sessionId);
+
+  if (query.data?.status === status) return children(query.data);
+
+  return (
+    <Screen title={title}>
+      <QueryContent query={query}>
+        {(session) => {
+          // A cached copy can hold an outdated status until the store has been read again.
+          if (query.isFetching) return <Skeleton />;
+          return session ? <SessionRedirect session={session} /> : <SessionRemoved />;
+        }}
+      </QueryContent>
+    </Screen>
+  );
+}

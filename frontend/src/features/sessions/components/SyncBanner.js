@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
+import { useSyncStatus } from '@/context/useSyncStatus';
+import { getErrorMessage } from '@/locales/errorMessages';
+
+function getWaitingCause({ isOnline, errorCode }, needsSignIn) {
+  if (needsSignIn) return 'signedOut';
+  if (!isOnline) return 'offline';
+  return errorCode ? 'unreachable' : 'sending';
+}
+
+/** Says why a session that is not synced is waiting, or why the server refused it. */
+export function SyncBanner({ session }) {
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  const cause = getWaitingCause(useSyncStatus(), useAuth().needsSignIn);
+  const retry = useMutation({ mutationFn: () => syncEngine.retrySession(session.id) });
+
+  const isFailed = session.syncState === 'failed';
+  const message = isFailed
+    ? t('sessions.sync.failed', { reason: getErrorMessage(t, { code: session.syncErrorCode }) })
+    : t(`sessions.sync.${retry.isPending ? 'sending' : cause}`);
+  const canRetry = !retry.isPending && (isFailed || cause === 'unreachable');
+
+  return (
+    <Banner
+      tone={isFailed ? 'error' : 'warning'}
+      icon={CloudOff}
+      title={t(`sessions.badges.${isFailed ? 'syncFailed' : 'notSynced'}`)}
+      message={message}
+      action={canRetry && { label: t('common.retry'), onPress: retry.mutate }}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { getFix } from '@/domain/locationFix';
+import { getFixQuality } from '@/domain/proofScore';
+import { getDurationMs, getLocalDate } from '@/domain/time';
+import {
+  formatCount,
+  formatDate,
+  formatDuration,
+  formatTime,
+  formatTimeRange,
+} from '@/locales/format';
+
+/** "Personal care, from 9:02 am", or "Personal care, 9:02 – 11:05 am" once it has ended. */
+export function describeService(t, session) {
+  const { serviceType, startAt, startUtcOffsetMin, endAt } = session;
+  return endAt
+    ? t('sessions.serviceAndTimes', { serviceType, times: formatTimeRange(session) })
+    : t('sessions.serviceFrom', { serviceType, time: formatTime(startAt, startUtcOffsetMin) });
+}
+
+/** "Mon 11 Jan 2027" */
+export function formatSessionDate({ startAt, startUtcOffsetMin }) {
+  return formatDate(getLocalDate(startAt, startUtcOffsetMin), 'weekday');
+}
+
+/** "2 h 3 min" */
+export function formatSessionDuration({ startAt, endAt }) {
+  return formatDuration(getDurationMs(startAt, endAt));
+}
+
+/** "Within 8 m", or why the fix at `edge` is missing or earns fewer points. */
+export function describeFix(t, session, edge) {
+  const fix = getFix(session, edge);
+  if (!fix) return t('sessions.fix.missing', { context: session[`${edge}LocationError`] });
+  const metres = formatCount(fix.accuracyM ?? 0);
+  return t(`sessions.fix.${getFixQuality(session, edge)}`, { metres });
+}
+
+/** "Personal care, Fri 8 Jan", for a client of `useClientsByRecency`. */
+export function describeLastSession(t, { lastSession }) {
+  if (!lastSession) return t('sessions.noLastSession');
+  const date = formatDate(lastSession.localDate, 'weekdayShort');
+  return t('sessions.lastSession', { serviceType: lastSession.serviceType, date });
+}
