@@ -39,6 +39,9 @@ class Account:
     def get_session(self, session_id):
         return _require_success(self.get(f"/sessions/{session_id}"))
 
+    def get_problems(self, session) -> list[str]:
+        return self.get_session(session["id"])["integrity"]["problems"]
+
     def pull_changes(self, **params):
         return _require_success(self.get("/sessions", **params))
 

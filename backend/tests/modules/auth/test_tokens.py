@@ -1,0 +1,78 @@
+import re
+import secrets
+from datetime import timedelta
+
+import pytest
+
+from tests.support.account import get_error
+from tests.support.factories import create_id
+from visitseal.app import build_api
+from visitseal.instants import get_current_time
+from visitseal.modules.auth.tasks import delete_expired_credentials
+from visitseal.modules.auth.tokens import decode_token, encode_token
+from visitseal.settings import Settings
+
+INVALID_TOKEN = (401, "invalid_token")
+PUBLIC_PATHS = {
+    "/health/live",
+    "/health/ready",
+    "/auth/request-code",
+    "/auth/verify",
+    "/attestation-keys",
+}
+PROTECTED_OPERATIONS = [
+    (method, path)
+    for path, operations in build_api().openapi()["paths"].items()
+    for method in operations
+    if path not in PUBLIC_PATHS
+]
+
+
+@pytest.mark.parametrize(("method", "path"), PROTECTED_OPERATIONS)
+def test_route_requires_a_token(api, method, path):
+    response = api.request(method, re.sub(r"\{\w+\}", create_id(), path))
+
+    assert get_error(response) == INVALID_TOKEN
+
+
+def test_malformed_token_is_refused(account):
+    account.token = "not.a.token"
+
+    assert get_error(account.get("/me")) == INVALID_TOKEN
+
+
+def test_expired_token_is_refused(account):
+    claims = decode_token(Settings(), account.token)
+    account.token = encode_token(Settings(), claims, get_current_time() - timedelta(seconds=1))
+
+    assert get_error(account.get("/me")) == INVALID_TOKEN
+
+
+def test_token_signed_with_another_secret_is_refused(account, start_api):
+    account.api = start_api(secret_key=secrets.token_hex(32))
+
+    assert get_error(account.get("/me")) == INVALID_TOKEN
+
+
+def test_sign_out_revokes_the_token(account):
+    account.send("POST", "/auth/sign-out").raise_for_status()
+
+    assert get_error(account.get("/me")) == INVALID_TOKEN
+
+
+def test_sign_out_leaves_other_devices_signed_in(api, account, receive_code, verify_code):
+    second_token = verify_code(account.email, receive_code(account.email)).json()["token"]
+
+    api.post("/auth/sign-out", headers={"Authorization": f"Bearer {second_token}"})
+
+    assert account.get("/me").status_code == 200
+
+
+def test_clean_up_deletes_only_expired_tokens(sql, account, other_account):
+    sql.execute(
+        "UPDATE access_tokens SET expires_at = '2020-01-01' WHERE user_id = %s", [account.id]
+    )
+
+    delete_expired_credentials()
+
+    assert [user.get("/me").status_code for user in (account, other_account)] == [401, 200]

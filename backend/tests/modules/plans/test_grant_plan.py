@@ -1,0 +1,30 @@
+from typer.testing import CliRunner
+
+from visitseal.cli import app as cli
+
+
+def grant_plan(email, plan, until):
+    return CliRunner().invoke(cli, ["grant-plan", email, plan, "--until", until])
+
+
+def test_granted_plan_lasts_to_the_end_of_its_last_day(account):
+    grant_plan(account.email.upper(), "pro", "2099-06-30")
+
+    profile = account.get("/me").json()
+
+    assert (profile["plan"], profile["planEndsAt"]) == ("pro", "2099-07-01T00:00:00.000Z")
+
+
+def test_lapsed_plan_is_free_and_keeps_its_end_date(account):
+    grant_plan(account.email, "provider", "2020-06-30")
+
+    profile = account.get("/me").json()
+
+    assert (profile["plan"], profile["planEndsAt"]) == ("free", "2020-07-01T00:00:00.000Z")
+
+
+def test_unknown_email_is_refused():
+    result = grant_plan("nobody@example.com", "pro", "2099-06-30")
+
+    assert result.exit_code == 2
+    assert "No account" in result.output

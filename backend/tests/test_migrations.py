@@ -1,0 +1,27 @@
+from alembic import command
+from sqlalchemy import inspect
+from typer.testing import CliRunner
+
+from tests.support.database import create_temporary_database
+from visitseal.cli import app as cli
+from visitseal.database import Base, begin_standalone_transaction
+from visitseal.migrations import build_alembic_config
+
+
+def test_migrations_match_the_models(database_url):
+    with begin_standalone_transaction(database_url) as db:
+        config = build_alembic_config(db.connection())
+        messages = []
+        config.print_stdout = messages.append
+
+        command.check(config)
+
+    assert messages == ["No new upgrade operations detected."]
+
+
+def test_migrate_command_creates_every_table():
+    with create_temporary_database() as url:
+        CliRunner().invoke(cli, ["migrate"], env={"DATABASE_URL": url}, catch_exceptions=False)
+
+        with begin_standalone_transaction(url) as db:
+            assert set(inspect(db.connection()).get_table_names()) >= set(Base.metadata.tables)
