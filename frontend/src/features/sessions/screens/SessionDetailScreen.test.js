@@ -1,0 +1,129 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { attestSession, buildFinalisedSession } from '@test/factories';
+import { pressButton } from '@test/renderApp';
+import { renderSession } from '@test/renderSession';
+
+const unsynced = buildFinalisedSession();
+const synced = attestSession(unsynced);
+
+describe('hash status', () => {
+  it('verifies a record while offline', async () => {
+    await renderSession(synced);
+
+    expect(await screen.findByText('Verified')).toBeOnTheScreen();
+  });
+
+  it("blames the device's copy when its notes were changed", async () => {
+    await renderSession({ ...synced, notes: 'Changed' });
+
+    expect(await screen.findByText('Mismatch')).toBeOnTheScreen();
+    expect(screen.getByText(/^The copy on this phone has changed/)).toBeOnTheScreen();
+  });
+
+  it("blames the server's copy once the device is online", async () => {
+    const { server, network } = await renderSession(synced);
+    await screen.findByText('Verified');
+    server.stubRoute('GET /sessions/:id', { status: 200, body: { ...synced, notes: 'Changed' } });
+
+    await act(async () => network.setOnline(true));
+
+    expect(await screen.findByText(/^The server's copy no longer matches/)).toBeOnTheScreen();
+  });
+
+  it('asks for an app update for a newer format', async () => {
+    await renderSession({ ...synced, formatVersion: 2 });
+
+    expect(await screen.findByText('Update VisitSeal to check this record')).toBeOnTheScreen();
+  });
+
+  it('reports a missing predecessor', async () => {
+    await renderSession(buildFinalisedSession({ prevHash: 'a'.repeat(64) }));
+
+    expect(await screen.findByText('The session before this one is missing')).toBeOnTheScreen();
+  });
+});
+
+describe('sync state', () => {
+  it('clears Not synced after reconnecting', async () => {
+    const { network } = await renderSession(unsynced);
+    await screen.findByText('Not synced');
+
+    await act(async () => network.setOnline(true));
+
+    expect(await screen.findByText('Received by VisitSeal')).toBeOnTheScreen();
+    expect(screen.queryByText('Not synced')).not.toBeOnTheScreen();
+  });
+
+  it('gives the reason for a refusal, and syncs on Retry', async () => {
+    const { server, network } = await renderSession(unsynced);
+    server.stubRoute('PUT /sessions/:id', { status: 422, body: { code: 'score_mismatch' } });
+    await act(async () => network.setOnline(true));
+    await screen.findByText(/worked out a different Proof Score/);
+    server.stubRoute('PUT /sessions/:id', (_request, runRoute) => runRoute());
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Received by VisitSeal')).toBeOnTheScreen();
+  });
+});
+
+describe('locations', () => {
+  it('pins both fixes', async () => {
+    await renderSession(synced);
+
+    expect((await screen.findByTestId('pin-map')).props.pins).toMatchObject([
+      { id: 'start', lat: -33.883, lng: 151.157 },
+      { id: 'end', lat: -33.8831, lng: 151.1572 },
+    ]);
+  });
+
+  it('shows the coordinates on a device without a map', async () => {
+    await renderSession(synced, { PinMap: null });
+
+    expect(await screen.findByText('-33.883000, 151.157000')).toBeOnTheScreen();
+    expect(screen.getByText('-33.883100, 151.157200')).toBeOnTheScreen();
+  });
+
+  it('mounts no map without a fix', async () => {
+    await renderSession(buildFinalisedSession({ startLat: undefined, endLat: undefined }));
+
+    await screen.findByText('Start 9:00 am');
+
+    expect(screen.queryByTestId('pin-map')).not.toBeOnTheScreen();
+  });
+});
+
+it('shows both dates and the real duration of a night that ends daylight saving', async () => {
+  const times = {
+    startAt: '2027-04-03T11:00:00.000Z',
+    endAt: '2027-04-03T20:00:00.000Z',
+    endUtcOffsetMin: 600,
+  };
+  await renderSession(buildFinalisedSession(times));
+
+  expect(await screen.findByText(/Sat 3 Apr 2027 – Sun 4 Apr 2027, 9 h$/)).toBeOnTheScreen();
+});
+
+it("explains the server's clock flag", async () => {
+  await renderSession(attestSession(unsynced, { flags: ['clock_skew'] }));
+
+  expect(await screen.findByText(/clock was more than 5 minutes out/)).toBeOnTheScreen();
+});
+
+it('names the visiting worker', async () => {
+  await renderSession(buildFinalisedSession({ visitingWorkerName: 'Liam Carter' }));
+
+  expect(await screen.findByText('Liam Carter')).toBeOnTheScreen();
+});
+
+it('shares the PDF', async () => {
+  const { sharing } = await renderSession(synced);
+
+  await pressButton('Export PDF');
+
+  const expectedFile = expect.objectContaining({ mimeType: 'application/pdf' });
+  await waitFor(() => expect(sharing.shareBytes).toHaveBeenCalledWith(expectedFile), {
+    timeout: 20_000,
+  });
+});
