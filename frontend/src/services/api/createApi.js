@@ -40,7 +40,7 @@ export function createApi(options) {
       return request({ method: 'post', url, data, isExpected: isNoContent, isPublic: true });
     },
 
-    /** @returns {Promise<{token: string, user: Schemas['User']}>} */
+    /** @returns {Promise<Schemas['SignIn']>} */
     verifyCode(email, code) {
       return request({
         method: 'post',
@@ -60,7 +60,10 @@ export function createApi(options) {
       return request({ url: '/me', isExpected: isUser });
     },
 
-    /** @returns {Promise<Schemas['User']>} */
+    /**
+     * @param {Schemas['ProfileUpdate']} changes
+     * @returns {Promise<Schemas['User']>}
+     */
     patchProfile(changes) {
       return request({ method: 'patch', url: '/me', data: changes, isExpected: isUser });
     },
@@ -70,7 +73,10 @@ export function createApi(options) {
       return (await request({ url: '/clients', isExpected: isList })).items;
     },
 
-    /** @returns {Promise<Schemas['Client']>} The stored copy, which may be newer than `client`. */
+    /**
+     * @param {Schemas['ClientUpload']} client
+     * @returns {Promise<Schemas['Client']>} The stored copy, which may be newer than `client`.
+     */
     putClient(client) {
       const url = `/clients/${client.id}`;
       return request({ method: 'put', url, data: client, isExpected: hasId(client.id) });
@@ -80,7 +86,7 @@ export function createApi(options) {
       return request({ method: 'delete', url: `/clients/${clientId}`, isExpected: isNoContent });
     },
 
-    /** @returns {Promise<Schemas['SessionChanges']>} */
+    /** @returns {Promise<Schemas['SessionChangePage']>} */
     listSessionChanges(cursor) {
       return request({
         url: '/sessions',
@@ -95,7 +101,10 @@ export function createApi(options) {
       return request({ url: `/sessions/${sessionId}`, isExpected: hasId(sessionId) });
     },
 
-    /** @returns {Promise<Schemas['Session']>} The stored copy, which may be newer than `session`. */
+    /**
+     * @param {Schemas['SessionUpload']} session
+     * @returns {Promise<Schemas['Session']>} The stored copy, which may be newer than `session`.
+     */
     putSession(session) {
       const url = `/sessions/${session.id}`;
       return request({ method: 'put', url, data: session, isExpected: hasId(session.id) });
