@@ -1,6 +1,7 @@
+import { buildRefusal, createContractClient, expect, test } from './fixtures';
+
 import { buildSession } from '@test/factories';
 
-import { buildRefusal, createContractClient, expect, test } from './fixtures';
 
 const DELAY_MS = 200;
 // Node's timers can fire up to a millisecond early.

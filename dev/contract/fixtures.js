@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { test as baseTest } from '@playwright/test';
-import { buildClient, computeSha256 } from '@test/factories';
+
 
 import { createApiClient, receiveSignInCode } from '../seed/apiClient';
 
 import { SERVER_STARTERS } from './servers';
+
+import { buildClient, computeSha256 } from '@test/factories';
 
 export { expect } from '@playwright/test';
 

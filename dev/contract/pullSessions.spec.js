@@ -1,6 +1,7 @@
+import { buildRefusal, expect, test } from './fixtures';
+
 import { buildEndedSession } from '@test/factories';
 
-import { buildRefusal, expect, test } from './fixtures';
 
 async function putSessions(account, sessionCount) {
   const sessions = Array.from({ length: sessionCount }, () => buildEndedSession(account.ids));

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildRefusal, expect, test } from './fixtures';
+
 import { MAX_LENGTH } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/time';
 import { buildEndedSession, buildFinalisedSession, buildSession } from '@test/factories';
 
-import { buildRefusal, expect, test } from './fixtures';
 
 for (const buildCopy of [buildSession, buildEndedSession, buildFinalisedSession]) {
   test(`a session that is ${buildCopy().status} is echoed`, async ({ account }) => {

@@ -6,7 +6,6 @@ import { detectInvoiceMime } from '@/domain/invoices';
 import { MAX_INVOICE_BYTES } from '@/domain/limits';
 import { computeSha256 } from '@test/factories';
 
-
 const HEADER_BYTE_COUNT = 16;
 
 /** Keeps no bytes, since the spec has no download route: only `userId/storageKey` in `fileKeys`. */

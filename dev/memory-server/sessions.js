@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { array, number, object, string } from 'yup';
 
 import { ApiError, parseInput } from './apiError';
-import { checkDevice, checkFinalisedContent, isNewer, STATUSES_IN_ORDER } from './sessionRules';
+import { checkDevice, checkFinalisedContent } from './sessionRules';
 
 import { listFlags } from '@/domain/flags';
 import { MAX_LENGTH } from '@/domain/limits';
@@ -12,15 +12,15 @@ import { omitAbsentFields } from '@/domain/objects';
 import { listStorageKeys } from '@/domain/sessionFiles';
 import { countCodePoints } from '@/domain/text';
 import { MINUTE_MS } from '@/domain/time';
+import { isNewer } from '@/services/sync/mergeRules';
 import { attestationSigner } from '@test/factories';
-
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 // Only the fields that this server's rules read.
 const sessionSchema = object({
   id: string().required(),
-  status: string().required().oneOf(STATUSES_IN_ORDER),
+  status: string().required().oneOf(['active', 'ended', 'discarded', 'finalised']),
   revision: number().required().integer(),
   client: object().required(),
   worker: object().required(),
