@@ -1,0 +1,28 @@
+import { expect, test } from './support/fixtures';
+import { scanQrCode } from './support/renderedPdf';
+
+test('a new phone exports a session with its photos and a QR code', async ({
+  page,
+  browser,
+  device,
+  signInAs,
+}) => {
+  const { user, sessions } = await signInAs({
+    clients: [{ name: 'Thanh Nguyen' }],
+    sessions: [{ daysAgo: 0, startTime: '00:00', durationMin: 1, photos: ['meal', 'garden'] }],
+  });
+  await page.getByRole('button', { name: /Thanh Nguyen.*Personal care/ }).click();
+
+  const pdf = await device.captureSharedPdf(() =>
+    page.getByRole('button', { name: 'Export PDF' }).click(),
+  );
+
+  expect(pdf.text).toContain('Hash status Verified');
+  expect(pdf.text).toContain('PHOTOS (2)');
+  expect(pdf.text).not.toContain('was not available');
+  const scannerPage = await browser.newPage();
+  expect(await scanQrCode(scannerPage, pdf.bytes, 2)).toBe(
+    `${user.verificationBaseUrl}/verify/${sessions[0].id}/${sessions[0].contentHash}`,
+  );
+  await scannerPage.close();
+});
