@@ -14,8 +14,8 @@ def test_server_without_its_database_is_live_but_not_ready(start_api, database_u
 
 def test_server_recovers_from_terminated_connections(sql, account):
     sql.execute(
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND pid <> pg_backend_pid() AND state = 'idle'"
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND pid <> pg_backend_pid() AND usename = user"
     )
 
     assert account.get("/me").status_code == 200

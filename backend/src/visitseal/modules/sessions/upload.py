@@ -118,8 +118,8 @@ def _update_row(
     db: Transaction, upload: SessionUpload, stored: SyncState, values: dict[str, Any]
 ) -> str:
     if upload.status is SessionStatus.DISCARDED:
-        # Another device may discard from an older copy; the tombstone must outrank every copy.
-        revision = max(upload.revision, stored.revision + 1)
-        values = {**values, "device_id": stored.device_id, "revision": revision}
+        # The uploaded revision is kept: it tells the starting device whether another device
+        # discarded an older copy than its own.
+        values = {**values, "device_id": stored.device_id}
     file_references.remove_references(db, upload.id, upload.worker_id)
     return repository.update_session(db, upload.id, values)
