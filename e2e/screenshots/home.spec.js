@@ -1,0 +1,48 @@
+import { expect, test } from '../support/fixtures';
+
+const CLIENTS = ['Margaret O’Connell', 'Thanh Nguyễn', 'Kirra Walker'].map((name) => ({ name }));
+const FINALISED_SESSION = {
+  clientIndex: 1,
+  daysAgo: 0,
+  startTime: '07:30',
+  durationMin: 60,
+  serviceType: 'Meals',
+};
+
+test('new account', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free' });
+
+  await expect(page.getByText(/No sessions yet/)).toBeVisible();
+  await captureScreen('empty');
+});
+
+test('between sessions', async ({ page, device, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: CLIENTS, sessions: [{ daysAgo: 9 }, { daysAgo: 3 }] });
+  await expect(page.getByText(/^Personal care/)).toBeVisible();
+  await captureScreen('free-plan');
+
+  await device.updateSettings({ network: 'offline' });
+  await page.route('**/clients', (route) =>
+    route.fulfill({
+      status: 401,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'invalid_token', message: 'The token has expired.' },
+    }),
+  );
+  await device.updateSettings({ network: 'online' });
+  await expect(page.getByText('Sign in again to sync')).toBeVisible();
+  await captureScreen('sign-in-again');
+});
+
+test('during a session', async ({ page, signInAs, captureScreen }) => {
+  const startAt = new Date(Date.now() - 39 * 60_000).toISOString();
+  const sessions = [
+    { ...FINALISED_SESSION, isSigned: true },
+    { clientIndex: 2, daysAgo: 1, startTime: '18:00', status: 'ended' },
+    { status: 'active', startAt },
+  ];
+  await signInAs({ clients: CLIENTS, sessions });
+
+  await expect(page.getByRole('button', { name: 'Open session' })).toBeVisible();
+  await captureScreen('active-session');
+});
