@@ -6,13 +6,17 @@ export const VERIFIED = Object.freeze({ status: 'verified', problems: [] });
 export const UNCHECKED = Object.freeze({ status: 'unchecked', problems: [] });
 export const UPDATE_REQUIRED = Object.freeze({ status: 'update_required', problems: [] });
 
-/** `faultyCopy` is `device` or `server`. */
+/** `faultyCopy` is `device`, `server` or `both`. */
 export function buildMismatch(faultyCopy, problems) {
   return { status: 'mismatch', faultyCopy, problems: [...new Set(problems)] };
 }
 
 /** The result to show. A server check that is pending or `unchecked` leaves the local result. */
 export function combineVerifications(localResult, serverResult = UNCHECKED) {
-  const isServerDecisive = localResult.status !== 'mismatch' && serverResult.status === 'mismatch';
-  return isServerDecisive ? serverResult : localResult;
+  if (serverResult.status !== 'mismatch') return localResult;
+  if (localResult.status !== 'mismatch') return serverResult;
+  // A device that downloaded an altered row holds a faulty copy without being the cause.
+  const faultyCopy =
+    localResult.faultyCopy === serverResult.faultyCopy ? localResult.faultyCopy : 'both';
+  return buildMismatch(faultyCopy, [...localResult.problems, ...serverResult.problems]);
 }

@@ -15,7 +15,13 @@ it.each([
   ['a server mismatch', VERIFIED, SERVER_MISMATCH, SERVER_MISMATCH],
   ['a server mismatch of a newer format', UPDATE_REQUIRED, SERVER_MISMATCH, SERVER_MISMATCH],
   ['a device mismatch', DEVICE_MISMATCH, VERIFIED, DEVICE_MISMATCH],
-  ['two mismatches', DEVICE_MISMATCH, SERVER_MISMATCH, DEVICE_MISMATCH],
+  ['two mismatches of one copy', DEVICE_MISMATCH, DEVICE_MISMATCH, DEVICE_MISMATCH],
+  [
+    'a mismatch of each copy',
+    DEVICE_MISMATCH,
+    SERVER_MISMATCH,
+    buildMismatch('both', ['content_hash', 'attestation']),
+  ],
 ])('combines %s', (_name, localResult, serverResult, expected) => {
-  expect(combineVerifications(localResult, serverResult)).toBe(expected);
+  expect(combineVerifications(localResult, serverResult)).toEqual(expected);
 });
