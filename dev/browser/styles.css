@@ -2,6 +2,11 @@
   color-scheme: light dark;
 }
 
+/* A phone draws no focus ring around a text field. */
+#root :is(input[role='searchbox'], textarea) {
+  outline: none;
+}
+
 .preview {
   display: flex;
   flex: 1;

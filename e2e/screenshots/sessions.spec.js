@@ -85,6 +85,17 @@ test('record a visit', async ({ page, device, signInAs, captureScreen }) => {
   await pressButton(page, 'Finalise');
   await expectText(page, 'Verified');
   await captureScreen('detail-not-synced');
+
+  await page.route('**/sessions/*', (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'unsupported_format', message: 'formatVersion is not supported.' },
+    }),
+  );
+  await device.updateSettings({ network: 'online' });
+  await expectText(page, /still saved on this phone/);
+  await captureScreen('detail-sync-failed');
 });
 
 test('live session problems', async ({ page, device, signInAs, captureScreen }) => {

@@ -22,6 +22,10 @@ export function formatSessionDate({ startAt, startUtcOffsetMin }) {
   return formatDate(getLocalDate(startAt, startUtcOffsetMin), 'weekday');
 }
 
+export function isOvernight({ startAt, startUtcOffsetMin, endAt, endUtcOffsetMin }) {
+  return getLocalDate(startAt, startUtcOffsetMin) !== getLocalDate(endAt, endUtcOffsetMin);
+}
+
 /** "2 h 3 min" */
 export function formatSessionDuration({ startAt, endAt }) {
   return formatDuration(getDurationMs(startAt, endAt));

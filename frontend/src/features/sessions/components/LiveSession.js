@@ -12,12 +12,11 @@ import { LiveHeader } from './LiveHeader';
 import { LocationBanner } from './LocationBanner';
 import { LocationPill } from './LocationPill';
 import { NotesEditor } from './NotesEditor';
-import { NotesProblem } from './NotesProblem';
+import { NotesScreen } from './NotesScreen';
 import { ScoreProgressCard } from './ScoreProgressCard';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Screen } from '@/components/Screen';
 
 export function LiveSession({ session }) {
   const { t } = useTranslation();
@@ -33,7 +32,6 @@ export function LiveSession({ session }) {
   );
   const footer = (
     <>
-      <NotesProblem notes={notes} />
       {end.error && <ErrorBanner error={end.error} />}
       <Button
         label={t('sessions.live.end')}
@@ -45,12 +43,12 @@ export function LiveSession({ session }) {
   );
 
   return (
-    <Screen hero={hero} footer={footer}>
+    <NotesScreen notes={notes} title={session.client.name} hero={hero} footer={footer}>
       {hasReachedCap && <DurationCapBanner />}
       <LocationBanner location={location} />
       <NotesEditor notes={notes} />
       <ScoreProgressCard session={{ ...session, notes: notes.text }} />
       <ClientDetailsCard clientId={session.clientId} />
-    </Screen>
+    </NotesScreen>
   );
 }

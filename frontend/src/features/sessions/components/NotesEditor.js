@@ -61,6 +61,8 @@ export function NotesEditor({ notes }) {
         placeholderTextColor={colors.secondaryText}
         value={notes.text}
         onChangeText={notes.setText}
+        onFocus={() => notes.setIsFocused(true)}
+        onBlur={() => notes.setIsFocused(false)}
         multiline
         style={styles.input}
       />
@@ -82,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     ...typography.bodyLarge,
     minHeight: 120,
     // Longer notes scroll inside the field, which keeps the caret above the keyboard.
-    maxHeight: 216,
+    maxHeight: 168,
     padding: 0,
     textAlignVertical: 'top',
     color: colors.text,

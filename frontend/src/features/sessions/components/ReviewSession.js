@@ -10,14 +10,13 @@ import { useDiscardSession, useFinaliseSession } from '../hooks/useSessionAction
 import { FlagsBanner } from './FlagsBanner';
 import { LocationBanner } from './LocationBanner';
 import { NotesEditor } from './NotesEditor';
-import { NotesProblem } from './NotesProblem';
+import { NotesScreen } from './NotesScreen';
 import { ReviewSummary } from './ReviewSummary';
 import { ScoreBreakdown } from './ScoreBreakdown';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 
 export function ReviewSession({ session }) {
@@ -33,7 +32,6 @@ export function ReviewSession({ session }) {
 
   const footer = (
     <>
-      <NotesProblem notes={notes} />
       {error && <ErrorBanner error={error} />}
       <Text variant="caption" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>
         {t('sessions.review.lockNotice')}
@@ -48,7 +46,7 @@ export function ReviewSession({ session }) {
   );
 
   return (
-    <Screen title={t('sessions.review.title')} footer={footer}>
+    <NotesScreen notes={notes} title={t('sessions.review.title')} footer={footer}>
       <ReviewSummary session={draftSession} />
       {isLocating && <Banner icon={Locate} message={t('sessions.review.locating')} />}
       <LocationBanner location={location} />
@@ -61,6 +59,6 @@ export function ReviewSession({ session }) {
         variant="dangerText"
         onPress={discard.mutate}
       />
-    </Screen>
+    </NotesScreen>
   );
 }

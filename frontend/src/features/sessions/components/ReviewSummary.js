@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { formatSessionDate, formatSessionDuration } from '../sessionText';
+import { formatSessionDate, formatSessionDuration, isOvernight } from '../sessionText';
 
 import { ScoreBadge, ScoreRing } from './ScoreRing';
 
@@ -18,16 +17,19 @@ export function ReviewSummary({ session }) {
   const lines = [
     session.serviceType,
     session.visitingWorkerName && t('sessions.withWorker', { name: session.visitingWorkerName }),
-    formatSessionDate(session),
+    // The times of an overnight session name both dates themselves.
+    !isOvernight(session) && formatSessionDate(session),
     `${formatTimeRange(session)}, ${formatSessionDuration(session)}`,
   ];
 
   return (
     <Card>
       <Row gap="lg">
-        <ScoreRing score={score} size={100} />
-        <Column gap="xs" isFlexible style={styles.details}>
-          <ScoreBadge score={score} />
+        <ScoreRing score={score} size={92} />
+        <Column gap="xs" isFlexible>
+          <Row>
+            <ScoreBadge score={score} />
+          </Row>
           <Text variant="labelLarge">{session.client.name}</Text>
           <Text variant="caption" color="secondaryText">
             {lines.filter(Boolean).join('\n')}
@@ -37,5 +39,3 @@ export function ReviewSummary({ session }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ details: { alignItems: 'flex-start' } });

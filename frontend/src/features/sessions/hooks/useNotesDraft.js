@@ -57,6 +57,7 @@ export function useNotesDraft(session) {
   const [draft, setDraft] = useState(null);
   const [lastSave, setLastSave] = useState({ text: null, timeMs: null });
   const [error, setError] = useState(null);
+  const [isFocused, setIsFocused] = useState(false);
   const isAbandoned = useRef(false);
 
   const text = draft ?? session.notes;
@@ -92,6 +93,8 @@ export function useNotesDraft(session) {
     isDirty,
     savedAtMs: lastSave.timeMs,
     error: isDirty ? error : null,
+    isFocused,
+    setIsFocused,
     setText: setDraft,
     saveDraft,
     abandonDraft,

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildSession } from '@test/factories';
 import { fillField, pressButton } from '@test/renderApp';
@@ -8,6 +9,8 @@ const STORED_NOTES = 'Arrived.';
 const NOTES = 'Arrived. Made tea and sorted the mail.';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T22:01:00.000Z') }));
+
+afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
 
 async function renderWithDraft(text = NOTES) {
   const services = await renderSession(buildSession({ notes: STORED_NOTES }));
@@ -46,6 +49,19 @@ it('scores the notes as they are typed', async () => {
   await renderWithDraft();
 
   expect(screen.getByRole('img', { name: 'Proof Score 40, Weak' })).toBeOnTheScreen();
+});
+
+it('gives the editor the whole screen while the keyboard is open', async () => {
+  await renderWithDraft();
+  const editor = screen.getByLabelText('Notes');
+
+  fireEvent(editor, 'focus');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }));
+
+  expect(screen.getByLabelText('Notes')).toBe(editor);
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'End Session' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
 });
 
 describe('when the disk is full', () => {
