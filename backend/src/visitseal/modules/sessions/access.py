@@ -1,3 +1,4 @@
+import json
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -5,7 +6,7 @@ from sqlalchemy import ColumnElement, select
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError, NotFoundError
 from visitseal.modules.sessions import repository
-from visitseal.modules.sessions.document import DOCUMENT
+from visitseal.modules.sessions.document import DOCUMENT_TEXT
 from visitseal.modules.sessions.models import SessionRow
 from visitseal.modules.users.models import UserRow
 from visitseal.schemas import JsonObject
@@ -17,10 +18,11 @@ def build_read_condition(user: UserRow) -> ColumnElement[bool]:
 
 
 def get_readable_session(db: Transaction, user: UserRow, session_id: UUID) -> JsonObject:
-    session: JsonObject | None = db.scalar(
-        select(DOCUMENT).where(SessionRow.id == session_id, build_read_condition(user))
+    document_text = db.scalar(
+        select(DOCUMENT_TEXT).where(SessionRow.id == session_id, build_read_condition(user))
     )
-    if session is not None:
+    if document_text is not None:
+        session: JsonObject = json.loads(document_text)
         return session
     if repository.find_sync_state(db, session_id) is None:
         raise NotFoundError(f"Session {session_id} does not exist.")

@@ -4,12 +4,14 @@ PostgreSQL builds the document. A pull therefore does no work per row in Python,
 edited into something invalid is still returned as it is, for the verifier to report.
 """
 
+from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import Text, cast, literal_column
-from sqlalchemy.dialects.postgresql import JSONB
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Text, literal_column
 
 from visitseal.instants import get_local_date
+from visitseal.modules.amendments.schemas import Amendment
 from visitseal.modules.sessions.schemas import SessionUpload
 from visitseal.schemas import JsonObject
 
@@ -26,52 +28,39 @@ COLUMN_FIELDS = {
     "notes",
     "content_hash",
 }
+INSTANT_COLUMNS = {"start_at", "end_at", "at"}
 
 
-def _build_instant_sql(column: str) -> str:
-    return f"""to_char({column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+def _build_members_sql(table: str, columns: Iterable[str]) -> str:
+    """Return SQL for the JSON members of `columns`. A NULL column gives NULL, and so no member."""
+    members = []
+    for column in columns:
+        value = f"{table}.{column}"
+        if column in INSTANT_COLUMNS:
+            value = f"""to_char({value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+        members.append(f"""'"{to_camel(column)}":' || to_json({value})""")
+    return ", ".join(members)
 
 
-_AMENDMENTS_SQL = f"""to_jsonb(ARRAY(
-    SELECT jsonb_build_object(
-        'id', amendments.id,
-        'sessionId', amendments.session_id,
-        'authorId', amendments.author_id,
-        'authorName', amendments.author_name,
-        'at', {_build_instant_sql("amendments.at")},
-        'utcOffsetMin', amendments.utc_offset_min,
-        'reason', amendments.reason,
-        'field', amendments.field,
-        'oldValue', amendments.old_value,
-        'newValue', amendments.new_value,
-        'hash', amendments.hash
-    )
+_AMENDMENT_MEMBERS_SQL = _build_members_sql("amendments", Amendment.model_fields)
+_AMENDMENTS_SQL = f"""array_to_string(ARRAY(
+    SELECT '{{' || concat_ws(',', {_AMENDMENT_MEMBERS_SQL}) || '}}'
     FROM amendments
     WHERE amendments.session_id = sessions.id
     ORDER BY amendments.position
-))"""
+), ',')"""
 
-# The columns come last, so that no key in `details` can hide one.
-DOCUMENT = literal_column(
-    f"""jsonb_strip_nulls(sessions.details || jsonb_build_object(
-        'id', sessions.id,
-        'workerId', sessions.worker_id,
-        'clientId', sessions.client_id,
-        'providerId', sessions.provider_id,
-        'deviceId', sessions.device_id,
-        'status', sessions.status,
-        'revision', sessions.revision,
-        'startAt', {_build_instant_sql("sessions.start_at")},
-        'endAt', {_build_instant_sql("sessions.end_at")},
-        'proofScore', sessions.proof_score,
-        'notes', sessions.notes,
-        'contentHash', sessions.content_hash,
-        'attestation', sessions.attestation,
-        'amendments', {_AMENDMENTS_SQL}
-    ))""",
-    JSONB,
+# Joining text is faster than merging jsonb values. The columns follow the members of `details`,
+# because JSON parsers keep the last of duplicate keys: no key can hide a column.
+DOCUMENT_TEXT = literal_column(
+    f"""'{{' || concat_ws(',',
+        nullif(left(substr(sessions.details::text, 2), -1), ''),
+        {_build_members_sql("sessions", [*sorted(COLUMN_FIELDS), "provider_id"])},
+        '"attestation":' || sessions.attestation::text,
+        '"amendments":[' || {_AMENDMENTS_SQL} || ']'
+    ) || '}}'""",
+    Text,
 )
-DOCUMENT_TEXT = cast(DOCUMENT, Text)
 
 
 def build_row_values(upload: SessionUpload) -> dict[str, Any]:

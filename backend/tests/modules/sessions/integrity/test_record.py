@@ -102,3 +102,9 @@ def test_redrawn_signature_is_a_mismatch(account, session, set_field):
     set_field("signature.svgPath", "M0 0L1 1M2 2L3 3")
 
     assert account.get_problems(session) == ["signature_drawing"]
+
+
+def test_emptied_details_are_returned_as_a_mismatch(sql, account, session):
+    sql.execute("UPDATE sessions SET details = '{}' WHERE id = %s", [session["id"]])
+
+    assert account.get_problems(session) == ["content_hash"]
