@@ -3,3 +3,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The real sheet needs native layout and animation to open. Its own mock never calls `onClose`.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  class Sheet extends libraryMock.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { ...libraryMock, __esModule: true, default: Sheet };
+});

@@ -5,7 +5,6 @@ import { useAccount } from './AccountContext';
 import { QUERY_KEYS } from '@/services/queryKeys';
 import { isDiscarded } from '@/services/sessions/sessionStatus';
 
-
 /** `data` is `null` for an unknown or discarded session. Each mount reads the stored copy again. */
 export function useSession(id) {
   const { sessionStore } = useAccount();
@@ -30,13 +29,14 @@ export function useOpenSessions() {
 }
 
 /** Newest first. Either date may be absent; `query` searches notes and client names. */
-export function useSessionSummaries({ fromDate, toDate, query } = {}) {
+export function useSessionSummaries({ fromDate, toDate, query } = {}, queryOptions = {}) {
   const { sessionStore } = useAccount();
   const filter = { fromDate, toDate, query };
   return useSessionList(['summaries', filter], () => sessionStore.listSummaries(filter), {
     placeholderData: keepPreviousData,
     // The store returns the same object for an unchanged row, so a deep comparison adds nothing.
     structuralSharing: false,
+    ...queryOptions,
   });
 }
 

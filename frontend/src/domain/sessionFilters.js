@@ -11,12 +11,18 @@ export function getHistoryStatus(summary) {
   return summary.isVoided ? 'voided' : summary.status;
 }
 
+function hasProblem({ status, proofScore, isVoided, isFlagged, syncState }) {
+  if (syncState === 'failed') return true;
+  if (isVoided || status === 'active') return false;
+  return status === 'ended' || isFlagged || getScoreBand(proofScore) === 'weak';
+}
+
 /**
  * Keeps the summaries that pass every filter; an absent or empty filter passes all. Dates are the
  * session's own local start date.
  */
 export function filterSummaries(summaries, filters) {
-  const { clientIds = [], fundingTypes = [], statuses = [], bands = [] } = filters;
+  const { clientIds = [], fundingTypes = [], statuses = [], bands = [], needsAttention } = filters;
   return summaries.filter(
     (summary) =>
       summary.status !== 'discarded' &&
@@ -24,7 +30,8 @@ export function filterSummaries(summaries, filters) {
       isSelected(clientIds, summary.clientId) &&
       isSelected(fundingTypes, summary.fundingType) &&
       isSelected(statuses, getHistoryStatus(summary)) &&
-      isSelected(bands, getScoreBand(summary.proofScore)),
+      isSelected(bands, getScoreBand(summary.proofScore)) &&
+      (!needsAttention || hasProblem(summary)),
   );
 }
 

@@ -5,3 +5,8 @@ export function getErrorMessage(t, error) {
   }
   return t([`errors.${error.code}`, 'errors.unknown']);
 }
+
+/** Words the `syncErrorCode` of a record that the server refused, with what to do about it. */
+export function getSyncErrorMessage(t, syncErrorCode) {
+  return t([`sync.errors.${syncErrorCode}`, `errors.${syncErrorCode}`, 'sync.errors.unknown']);
+}

@@ -5,10 +5,13 @@ export const ROUTES = Object.freeze({
 
   TABS: 'Tabs',
   HOME: 'Home',
+  HISTORY: 'History',
   CLIENTS: 'Clients',
   SETTINGS: 'Settings',
 
+  CLIENT_DETAIL: 'ClientDetail',
   CLIENT_FORM: 'ClientForm',
+  SYNC_STATUS: 'SyncStatus',
 
   START_SESSION: 'StartSession',
   LIVE_SESSION: 'LiveSession',

@@ -4,11 +4,13 @@ import { ROUTES } from './routes';
 import { OnboardingScreen } from '@/features/auth/screens/OnboardingScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
+import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientFormScreen } from '@/features/clients/screens/ClientFormScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
 import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
+import { SyncStatusScreen } from '@/features/sync/screens/SyncStatusScreen';
 
 const SIGN_IN_SCREENS = [
   { name: ROUTES.SIGN_IN, component: SignInScreen },
@@ -19,7 +21,9 @@ const ONBOARDING_SCREENS = [{ name: ROUTES.ONBOARDING, component: OnboardingScre
 
 const ACCOUNT_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
+  { name: ROUTES.CLIENT_DETAIL, component: ClientDetailScreen },
   { name: ROUTES.CLIENT_FORM, component: ClientFormScreen },
+  { name: ROUTES.SYNC_STATUS, component: SyncStatusScreen },
   { name: ROUTES.START_SESSION, component: StartSessionScreen },
   { name: ROUTES.LIVE_SESSION, component: LiveSessionScreen },
   { name: ROUTES.REVIEW_SESSION, component: ReviewSessionScreen },

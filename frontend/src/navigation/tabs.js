@@ -1,3 +1,4 @@
+import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -5,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { ROUTES } from './routes';
 
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 
@@ -13,6 +15,12 @@ const HOME_TAB = {
   component: HomeScreen,
   titleKey: 'navigation.home',
   icon: House,
+};
+const HISTORY_TAB = {
+  name: ROUTES.HISTORY,
+  component: HistoryScreen,
+  titleKey: 'history.title',
+  icon: History,
 };
 const CLIENTS_TAB = {
   name: ROUTES.CLIENTS,
@@ -27,7 +35,7 @@ const SETTINGS_TAB = {
   icon: Settings,
 };
 
-const RECORDER_TABS = [HOME_TAB, CLIENTS_TAB, SETTINGS_TAB];
+const RECORDER_TABS = [HOME_TAB, HISTORY_TAB, CLIENTS_TAB, SETTINGS_TAB];
 const VIEWER_TABS = [SETTINGS_TAB];
 
 export function listTabs(user) {

@@ -3,11 +3,13 @@ import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
 import evidence from './evidence.json';
+import history from './history.json';
 import home from './home.json';
 import navigation from './navigation.json';
 import pack from './pack.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
+import sync from './sync.json';
 import terminology from './terminology.json';
 
 export const englishText = {
@@ -16,10 +18,12 @@ export const englishText = {
   common,
   errors,
   evidence,
+  history,
   home,
   navigation,
   pack,
   sessions,
   settings,
+  sync,
   terminology,
 };

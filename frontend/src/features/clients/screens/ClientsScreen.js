@@ -53,7 +53,7 @@ export function ClientsScreen({ navigation }) {
                 action={addAction}
               />
             }
-            onOpenClient={(clientId) => navigation.navigate(ROUTES.CLIENT_FORM, { clientId })}
+            onOpenClient={(clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
           />
         )}
       </QueryContent>

@@ -1,16 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { calculateTotals } from '@/domain/sessionSummary';
 import { SessionCard } from '@/features/sessions/components/SessionCard';
-import { formatDuration } from '@/locales/format';
+import { ROUTES } from '@/navigation/routes';
 
 /** The sessions that wait to be finalised, from any day, and then today's finalised ones. */
 export function SessionSections({ home: { endedSummaries, finalisedToday }, today, onOpen }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const hasFinalised = finalisedToday.length > 0;
 
   function renderCard(summary) {
@@ -26,7 +27,7 @@ export function SessionSections({ home: { endedSummaries, finalisedToday }, toda
       {endedSummaries.map(renderCard)}
       <SectionHeader
         title={t('home.today')}
-        detail={hasFinalised && formatDuration(calculateTotals(finalisedToday).durationMs)}
+        action={{ label: t('home.seeAll'), onPress: () => navigation.navigate(ROUTES.HISTORY) }}
       />
       {finalisedToday.map(renderCard)}
       {!hasFinalised && (

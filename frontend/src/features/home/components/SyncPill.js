@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -5,8 +6,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderPill } from '@/components/GradientHeader';
-import { useAccount } from '@/context/AccountContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { ROUTES } from '@/navigation/routes';
 
 function describeStatus({ isOnline, isSyncing, errorCode, restore, unsyncedCount, failedCount }) {
   if (failedCount > 0) return { key: 'failed', count: failedCount, icon: CircleAlert };
@@ -20,14 +21,14 @@ function describeStatus({ isOnline, isSyncing, errorCode, restore, unsyncedCount
 
 export function SyncPill() {
   const { t } = useTranslation();
-  const { syncEngine } = useAccount();
+  const navigation = useNavigation();
   const { key, count, icon } = describeStatus(useSyncStatus());
 
   return (
     <HeaderPill
       icon={icon}
       label={t(`home.sync.${key}`, { count })}
-      onPress={() => syncEngine.retryAll()}
+      onPress={() => navigation.navigate(ROUTES.SYNC_STATUS)}
     />
   );
 }

@@ -10,9 +10,12 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
+import { useSyncStatus } from '@/context/useSyncStatus';
 import { getDeviceLocalDate, MINUTE_MS } from '@/domain/time';
+import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { useNow } from '@/features/sessions/hooks/useNow';
 import { ROUTES } from '@/navigation/routes';
 
@@ -20,6 +23,7 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { needsSignIn } = useAuth();
   const { syncEngine } = useAccount();
+  const isRestoring = Boolean(useSyncStatus().restore);
   const nowMs = useNow(MINUTE_MS);
   const today = getDeviceLocalDate(nowMs);
   const query = useHomeData(today);
@@ -38,10 +42,11 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen
-      hero={<HomeHeader nowMs={nowMs} home={home} isOverlapped={startsWithCard} />}
+      hero={<HomeHeader nowMs={nowMs} home={home} isOverlapped={isRestoring || startsWithCard} />}
       footer={footer}
       onRefresh={syncEngine.syncNow}
     >
+      <RestoreProgress />
       {needsSignIn && (
         <Banner
           tone="warning"
@@ -54,7 +59,11 @@ export function HomeScreen({ navigation }) {
           }}
         />
       )}
-      <QueryContent query={query}>{() => <HomeContent home={home} today={today} />}</QueryContent>
+      <QueryContent query={query}>
+        {() =>
+          isRestoring && home.isEmpty ? <Skeleton /> : <HomeContent home={home} today={today} />
+        }
+      </QueryContent>
     </Screen>
   );
 }

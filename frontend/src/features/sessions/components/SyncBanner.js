@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
-import { getErrorMessage } from '@/locales/errorMessages';
+import { getSyncErrorMessage } from '@/locales/errorMessages';
 
 function getWaitingCause({ isOnline, errorCode }, needsSignIn) {
   if (needsSignIn) return 'signedOut';
@@ -23,7 +23,7 @@ export function SyncBanner({ session }) {
 
   const isFailed = session.syncState === 'failed';
   const message = isFailed
-    ? t('sessions.sync.failed', { reason: getErrorMessage(t, { code: session.syncErrorCode }) })
+    ? t('sessions.sync.failed', { reason: getSyncErrorMessage(t, session.syncErrorCode) })
     : t(`sessions.sync.${retry.isPending ? 'sending' : cause}`);
   const canRetry = !retry.isPending && (isFailed || cause === 'unreachable');
 

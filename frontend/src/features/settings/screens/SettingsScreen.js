@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Moon from 'lucide-react-native/icons/moon';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
@@ -17,15 +18,18 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SectorField } from '@/components/SectorField';
 import { useAuth } from '@/context/AuthContext';
 import { THEME_PREFERENCES, useThemePreference } from '@/context/ThemePreferenceContext';
+import { useSyncStatus } from '@/context/useSyncStatus';
+import { ROUTES } from '@/navigation/routes';
 
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, updateProfile } = useAuth();
   const { preference, savePreference } = useThemePreference();
   const sectorChange = useMutation({ mutationFn: (sector) => updateProfile({ sector }) });
   const themeChange = useMutation({ mutationFn: savePreference });
+  const { unsyncedCount, failedCount } = useSyncStatus();
   const signOut = useSignOut();
   const error = sectorChange.error ?? themeChange.error ?? signOut.error;
 
@@ -39,6 +43,13 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')} footer={error && <ErrorBanner error={error} />}>
       <RowGroup>
         <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+        <ListRow
+          icon={RefreshCw}
+          tone={failedCount > 0 ? 'error' : 'brand'}
+          title={t('sync.title')}
+          subtitle={t('settings.syncStatus', { count: unsyncedCount })}
+          onPress={() => navigation.navigate(ROUTES.SYNC_STATUS)}
+        />
       </RowGroup>
       <SectionHeader title={t('settings.sector')} />
       <SectorField

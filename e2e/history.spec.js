@@ -1,0 +1,70 @@
+import { expect, test } from './support/fixtures';
+
+const ACCOUNT = {
+  plan: 'free',
+  clients: [
+    { name: 'Thanh Nguyễn', fundingType: 'ndis' },
+    { name: 'Margaret O’Connell', fundingType: 'private' },
+  ],
+  sessions: [
+    { clientIndex: 0, date: '2026-01-31', startTime: '22:00', durationMin: 60 },
+    { clientIndex: 1, date: '2026-02-01', notes: 'Walked to the library and borrowed two books.' },
+    { clientIndex: 0, date: '2026-07-01', startTime: '08:00', durationMin: 60, status: 'ended' },
+  ],
+};
+
+// The sessions were recorded in Sydney, and keep Sydney's dates and times.
+test.use({ timezoneId: 'Australia/Perth' });
+
+test.beforeEach(async ({ page, signInAs }) => {
+  await signInAs(ACCOUNT);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expectDays(page, ['1 July', '1 February', '31 January']);
+});
+
+function expectDays(page, expectedDays) {
+  const dayHeadings = page.getByRole('heading', { name: /^\w+day \d/ });
+  return expect(dayHeadings).toHaveText(expectedDays.map((day) => new RegExp(` ${day}`)));
+}
+
+async function pickDate(page, label, date) {
+  await page.getByRole('button', { name: `${label}, Choose` }).click();
+  await page.getByLabel('Date', { exact: true }).fill(date);
+  await page.getByRole('button', { name: 'OK' }).click();
+}
+
+test('search finds notes and names however they are typed', async ({ page }) => {
+  const searchField = page.getByRole('searchbox');
+
+  await searchField.fill('nguyen');
+  await expectDays(page, ['1 July', '31 January']);
+  await searchField.fill("o'connell");
+  await expectDays(page, ['1 February']);
+  await searchField.fill('swimming');
+  await expect(page.getByText('No sessions found')).toBeVisible();
+  await searchField.fill('LIBRARY');
+  await expectDays(page, ['1 February']);
+});
+
+test('filters combine, and a chip removes its own', async ({ page }) => {
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('checkbox', { name: 'NDIS' }).click();
+  await page.getByRole('checkbox', { name: 'Finalised' }).click();
+  await page.getByRole('button', { name: 'Show 1 session' }).click();
+  await expectDays(page, ['31 January']);
+
+  await page.getByRole('button', { name: 'Remove NDIS' }).click();
+  await expectDays(page, ['1 February', '31 January']);
+});
+
+test("a date range includes its last day, in the session's own time", async ({ page }) => {
+  await expect(page.getByRole('button', { name: /8:00 – 9:00 am/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await pickDate(page, 'From', '2026-01-01');
+  await pickDate(page, 'To', '2026-01-31');
+  await page.getByRole('button', { name: 'Show 1 session' }).click();
+
+  await expectDays(page, ['31 January']);
+});

@@ -1,0 +1,67 @@
+import { expect, test } from '../support/fixtures';
+
+const CLIENTS = [{ name: 'Margaret O’Connell' }];
+
+function stubSessionUploads(page, status, code) {
+  return page.route('**/sessions/*', (route) =>
+    route.fulfill({
+      status,
+      json: { code, message: code },
+      headers: { 'access-control-allow-origin': '*' },
+    }),
+  );
+}
+
+test('queue', async ({ page, device, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: CLIENTS });
+  await page.getByRole('button', { name: 'All synced' }).click();
+  await expect(page.getByText('Last synced')).toBeVisible();
+  await captureScreen('synced');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await device.updateSettings({ network: 'offline' });
+  await page.getByRole('button', { name: /^Start a visit with/ }).click();
+  await page.getByLabel('Service type').selectOption('Personal care');
+  await page.getByRole('button', { name: 'Start Session' }).click();
+  await expect(page.getByText('Location recorded')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: '1 to sync' }).click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen('offline');
+
+  await stubSessionUploads(page, 503, 'service_unavailable');
+  await device.updateSettings({ network: 'online' });
+  await expect(page.getByText('having trouble')).toBeVisible();
+  await captureScreen('delayed');
+
+  await stubSessionUploads(page, 409, 'active_session_exists');
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  await expect(page.getByText('1 record could not sync')).toBeVisible();
+  await captureScreen('failed');
+
+  await stubSessionUploads(page, 401, 'invalid_token');
+  await page.getByRole('button', { name: 'Retry all' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await captureScreen('sign-in-needed');
+});
+
+test('restore', async ({ page, signInAs, captureScreen }) => {
+  // The first page holds two sessions, and the second never arrives.
+  await page.route(/\/sessions(\?|$)/, async (route) => {
+    const url = new URL(route.request().url());
+    if (url.searchParams.has('since')) return;
+    url.searchParams.set('limit', '2');
+    await route.continue({ url: url.href });
+  });
+  const sessions = [5, 4, 3, 2, 1].map((daysAgo) => ({ daysAgo }));
+  await signInAs({ plan: 'free', clients: CLIENTS, sessions });
+  await expect(page.getByText('2 of 5 on this phone')).toBeVisible();
+  await captureScreen('restore-home');
+
+  await page.getByRole('tab', { name: 'History' }).click();
+  await captureScreen('restore-history');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Sync status/ }).click();
+  await captureScreen('restore');
+});

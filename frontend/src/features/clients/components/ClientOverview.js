@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import Archive from 'lucide-react-native/icons/archive';
+import Cake from 'lucide-react-native/icons/cake';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ClientTotals } from './ClientTotals';
+
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/context/AccountContext';
+import { formatDate } from '@/locales/format';
+import { spacing } from '@/theme';
+
+function listDetails({ fundingType, fundingRef, dob, address, notes }) {
+  return [
+    { key: `fundingRef.${fundingType}`, icon: IdCard, value: fundingRef },
+    { key: 'dob', icon: Cake, value: dob && formatDate(dob) },
+    { key: 'address', icon: House, value: address },
+    { key: 'notes', icon: StickyNote, value: notes },
+  ].filter(({ value }) => value);
+}
+
+/** Who the client is, and the totals of `summaries` once there are any. */
+export function ClientOverview({ client, summaries }) {
+  const { t } = useTranslation();
+  const { clientStore } = useAccount();
+  const restore = useMutation({ mutationFn: () => clientStore.restoreClient(client.id) });
+  const details = listDetails(client);
+
+  return (
+    <Column gap="md" style={styles.overview}>
+      <Row>
+        <Avatar name={client.name} />
+        <Column gap="xs" isFlexible>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+            {client.name}
+          </Text>
+          <Row gap="xs" isWrapping>
+            <Badge tone="brand" label={t(`common.fundingType.${client.fundingType}`)} />
+            {client.syncState !== 'synced' && (
+              <Badge tone="warning" icon={CloudOff} label={t('clients.notSynced')} />
+            )}
+          </Row>
+        </Column>
+      </Row>
+      {client.archived && (
+        <Banner
+          icon={Archive}
+          message={t('clients.archive.notice')}
+          action={{ label: t('clients.archive.restore'), onPress: restore.mutate }}
+        />
+      )}
+      {restore.error && <ErrorBanner error={restore.error} />}
+      {summaries.length > 0 && <ClientTotals summaries={summaries} />}
+      {details.length > 0 && (
+        <RowGroup>
+          {details.map(({ key, icon, value }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              tone="info"
+              title={t(`clients.page.details.${key}`)}
+              subtitle={value}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { paddingBottom: spacing.md } });

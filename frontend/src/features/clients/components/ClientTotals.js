@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { calculateTotals } from '@/domain/sessionSummary';
+import { formatCount, formatDuration } from '@/locales/format';
+import { createThemedStyles, spacing } from '@/theme';
+
+export function ClientTotals({ summaries }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { sessionCount, durationMs, averageScore } = calculateTotals(summaries);
+  const valuesByKey = {
+    sessions: formatCount(sessionCount),
+    time: formatDuration(durationMs),
+    averageScore: averageScore ?? t('clients.page.noScore'),
+  };
+
+  return (
+    <Card style={styles.card}>
+      {Object.entries(valuesByKey).map(([key, value], index) => (
+        <View key={key} accessible style={[styles.total, index > 0 && styles.dividedTotal]}>
+          <Text variant="heading" isCentred maxFontSizeMultiplier={1.3}>
+            {value}
+          </Text>
+          <Text variant="small" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>
+            {t(`clients.page.totals.${key}`)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.md },
+  total: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  dividedTotal: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClientOverview } from '../components/ClientOverview';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useAccount } from '@/context/AccountContext';
+import { useClient } from '@/context/useClients';
+import { SessionDayList } from '@/features/sessions/components/SessionDayList';
+import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
+import { ROUTES } from '@/navigation/routes';
+
+function ClientDetail({ client, navigation }) {
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  const clientId = client.id;
+  const filters = useMemo(() => ({ clientIds: [clientId] }), [clientId]);
+  const { query, summaries = [], openSession } = useOwnSessionList(filters);
+
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t('clients.form.editTitle')}
+      onPress={() => navigation.navigate(ROUTES.CLIENT_FORM, { clientId })}
+    />
+  );
+  const startButton = !client.archived && (
+    <Button
+      label={t('sessions.start.title')}
+      icon={Play}
+      onPress={() => navigation.navigate(ROUTES.START_SESSION, { clientId })}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={ClipboardList}
+      title={t('clients.page.empty.title')}
+      message={t('clients.page.empty.message')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('clients.page.title')}
+      headerAction={editButton}
+      footer={startButton}
+      isScrollable={false}
+    >
+      <SessionDayList
+        summaries={summaries}
+        onOpen={openSession}
+        onRefresh={syncEngine.syncNow}
+        ListHeaderComponent={<ClientOverview client={client} summaries={summaries} />}
+        ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+      />
+    </Screen>
+  );
+}
+
+export function ClientDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const clientQuery = useClient(route.params.clientId);
+  const isDeleted = clientQuery.data === null;
+  const isFocused = useIsFocused();
+
+  // The form above this screen, or another device, can delete the client.
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
+
+  if (clientQuery.data) return <ClientDetail client={clientQuery.data} navigation={navigation} />;
+  return (
+    <Screen title={t('clients.page.title')}>
+      <QueryContent query={clientQuery}>{() => <Skeleton />}</QueryContent>
+    </Screen>
+  );
+}

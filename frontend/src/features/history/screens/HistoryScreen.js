@@ -1,0 +1,55 @@
+import History from 'lucide-react-native/icons/history';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryBrowser } from '../components/HistoryBrowser';
+
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useAccount } from '@/context/AccountContext';
+import { useSessionCount } from '@/context/useSessions';
+import { useSyncStatus } from '@/context/useSyncStatus';
+import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
+import { ROUTES } from '@/navigation/routes';
+
+function EmptyHistory({ onStart }) {
+  const { t } = useTranslation();
+  const { restore } = useSyncStatus();
+
+  return restore ? (
+    <>
+      <RestoreProgress />
+      <Skeleton />
+    </>
+  ) : (
+    <EmptyState
+      icon={History}
+      title={t('history.empty.title')}
+      message={t('history.empty.message')}
+      action={{ label: t('sessions.start.title'), icon: Play, onPress: onStart }}
+    />
+  );
+}
+
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { syncEngine } = useAccount();
+  const countQuery = useSessionCount();
+  const hasSessions = countQuery.data > 0;
+
+  return (
+    <Screen title={t('history.title')} isScrollable={!hasSessions} onRefresh={syncEngine.syncNow}>
+      <QueryContent query={countQuery}>
+        {() =>
+          hasSessions ? (
+            <HistoryBrowser />
+          ) : (
+            <EmptyHistory onStart={() => navigation.navigate(ROUTES.START_SESSION)} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

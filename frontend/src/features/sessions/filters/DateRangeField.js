@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../hooks/useToday';
+
+import { FilterSection } from './FilterSection';
+import { DATE_PRESETS, findDatePreset, getPresetRange, setRangeBound } from './datePresets';
+
+import { Chip, ChipGroup } from '@/components/Chip';
+import { DateTimeField } from '@/components/DateTimeField';
+import { Column } from '@/components/Stack';
+
+/** Picks `{fromDate, toDate}` from `presets` or by date. An undefined bound is open. */
+export function DateRangeField({ value, onChange, presets = DATE_PRESETS }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [isCustomSelected, setIsCustomSelected] = useState(false);
+  const matchingPreset = findDatePreset(value, today);
+  const isCustom = isCustomSelected || !presets.includes(matchingPreset);
+
+  function selectPreset(preset) {
+    setIsCustomSelected(false);
+    onChange(getPresetRange(preset, today));
+  }
+
+  return (
+    <FilterSection label={t('history.dates.title')}>
+      <ChipGroup role="radiogroup" aria-label={t('history.dates.title')}>
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={t(`history.dates.presets.${preset}`)}
+            isSelected={!isCustom && preset === matchingPreset}
+            onPress={() => selectPreset(preset)}
+          />
+        ))}
+        <Chip
+          role="radio"
+          label={t('history.dates.custom')}
+          isSelected={isCustom}
+          onPress={() => setIsCustomSelected(true)}
+        />
+      </ChipGroup>
+      {isCustom && (
+        <Column gap="md">
+          {['fromDate', 'toDate'].map((boundName) => (
+            <DateTimeField
+              key={boundName}
+              label={t(`history.dates.${boundName}`)}
+              value={value[boundName]}
+              isClearable
+              onChange={(date) => {
+                setIsCustomSelected(true);
+                onChange(setRangeBound(value, boundName, date));
+              }}
+            />
+          ))}
+        </Column>
+      )}
+    </FilterSection>
+  );
+}
