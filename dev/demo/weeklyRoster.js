@@ -2,7 +2,6 @@ import { getDateDaysAgo, getInstant } from '../seed/localTime';
 
 import { MINUTE_MS } from '@/domain/time';
 
-
 /**
  * Repeats weekly visits over the last `dayCount` days, oldest first, leaving out any that has not
  * ended yet. A visit is a session description with `weekdays` (0 is Sunday) and `variants`, the

@@ -5,8 +5,6 @@ import { API_PORT } from '../ports';
 import { App } from '@/App';
 import { createDeviceServices } from '@/platform/createDeviceServices';
 
-
-
 // The API runs on the computer that serves the bundle.
 const [expoHostname] = Constants.expoConfig.hostUri.split(':');
 

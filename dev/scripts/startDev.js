@@ -25,6 +25,7 @@ function startExpo(apiPort) {
 
 async function runDevEnvironment({ withExpo }) {
   const apiPort = Number(process.env.API_PORT ?? DEFAULT_API_PORT);
+  const stopSignal = waitForStopSignal();
   let isSeeding = true;
 
   const stack = await startStack({
@@ -34,6 +35,7 @@ async function runDevEnvironment({ withExpo }) {
     // A phone on the same network connects to the API.
     apiHost: '0.0.0.0',
     devToolsPort: getDevToolsPort(apiPort),
+    settings: process.env.PUBLIC_BASE_URL && { PUBLIC_BASE_URL: process.env.PUBLIC_BASE_URL },
     onMessage(message) {
       if (!isSeeding) printMessage(message);
     },
@@ -41,16 +43,17 @@ async function runDevEnvironment({ withExpo }) {
 
   try {
     const demoEmails = await seedDemoAccounts(stack);
+    stack.mailSink.clearMessages();
     isSeeding = false;
     console.log(`API: ${stack.apiUrl}\nDemo accounts: ${demoEmails.join(', ')}`);
 
     if (withExpo) {
       // Expo takes over the terminal, so Ctrl+C ends only Expo and the rest follows it.
       const expo = startExpo(apiPort);
-      await Promise.race([expo.exited, waitForStopSignal()]);
+      await Promise.race([expo.exited, stopSignal]);
       await expo.stop();
     } else {
-      await waitForStopSignal();
+      await stopSignal;
     }
   } finally {
     await stack.stop();

@@ -34,6 +34,7 @@ export async function startMailSink(onMessage) {
     port: listener.address().port,
     messages,
     listMessages: (email) => messages.filter((message) => message.email === email),
+    clearMessages: () => messages.splice(0),
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }
