@@ -1,0 +1,70 @@
+import { expect } from '@playwright/test';
+
+export const CLIENT = { name: 'Margaret Wilson' };
+export const NOTES = 'Helped with showering and made lunch together.';
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name });
+}
+
+/** Screens lower in the stack stay in the page, so text is matched only where it is shown. */
+export function getShownText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function getNotesField(page) {
+  return page.getByRole('textbox', { name: 'Notes' });
+}
+
+/** From Home, for an account with one client. */
+export async function submitStartForm(page, { visitingWorkerName } = {}) {
+  await getButton(page, 'Start Session').click();
+  await page.getByRole('heading', { name: 'This visit' }).waitFor();
+  if (visitingWorkerName) {
+    await page.getByRole('textbox', { name: "Support worker's name" }).fill(visitingWorkerName);
+  }
+  await page.getByRole('combobox', { name: 'Service type' }).selectOption({ index: 1 });
+  await getButton(page, 'Start Session').click();
+}
+
+/** From Home to Live Session. */
+export async function startSession(page, startOptions) {
+  await submitStartForm(page, startOptions);
+  await getButton(page, 'End Session').waitFor();
+}
+
+/** From Live Session to Review, once the end location has settled. */
+export async function endSession(page) {
+  await getButton(page, 'End Session').click();
+  await page.getByRole('heading', { name: 'Review and Finalise' }).waitFor();
+  await expect(page.getByText('Finding the end location')).toBeHidden();
+}
+
+/** From Review to Session Detail. */
+export async function finaliseSession(page) {
+  await getButton(page, /^Finalise$/).click();
+  await getButton(page, 'Export PDF').waitFor();
+}
+
+/** From Home to the Session Detail of a new finalised session with NOTES. */
+export async function recordVisit(page, startOptions) {
+  await startSession(page, startOptions);
+  await getNotesField(page).fill(NOTES);
+  await endSession(page);
+  await finaliseSession(page);
+}
+
+/** From Home to the detail of today's finalised session with CLIENT. */
+export function openFinalisedSession(page) {
+  return getButton(page, new RegExp(`${CLIENT.name}.*Finalised`)).click();
+}
+
+export async function listServerSessions(account) {
+  return (await account.api.get('/sessions')).data.items;
+}
+
+/** Waits until the server's copy of the account's only session matches, and returns it. */
+export async function waitForServerSession(account, expectedFields = { status: 'finalised' }) {
+  await expect.poll(() => listServerSessions(account)).toMatchObject([expectedFields]);
+  return (await listServerSessions(account))[0];
+}
