@@ -8,7 +8,7 @@ import { Row } from './Stack';
 
 import { createThemedStyles, fonts, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '@/theme';
 
-export function SearchField({ label, value, onChangeText }) {
+export function SearchField({ label, value, onChangeText, onFocus }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -23,6 +23,7 @@ export function SearchField({ label, value, onChangeText }) {
         placeholderTextColor={colors.secondaryText}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -22,6 +22,9 @@ import { useAccount } from '@/context/AccountContext';
 import { formatDate } from '@/locales/format';
 import { spacing } from '@/theme';
 
+// A longer name is set smaller, so that a narrow screen does not break its words.
+const MAX_TITLE_LENGTH = 24;
+
 function listDetails({ fundingType, fundingRef, dob, address, notes }) {
   return [
     { key: `fundingRef.${fundingType}`, icon: IdCard, value: fundingRef },
@@ -43,7 +46,11 @@ export function ClientOverview({ client, summaries }) {
       <Row>
         <Avatar name={client.name} />
         <Column gap="xs" isFlexible>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+          <Text
+            variant={client.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+          >
             {client.name}
           </Text>
           <Row gap="xs" isWrapping>

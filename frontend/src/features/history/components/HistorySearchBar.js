@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -5,10 +6,14 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { Column, Row } from '@/components/Stack';
+import { useAccount } from '@/context/AccountContext';
 import { spacing } from '@/theme';
 
 export function HistorySearchBar({ searchText, onChangeText, onOpenFilters }) {
   const { t } = useTranslation();
+  const { sessionStore } = useAccount();
+  // Starts the load before the first keystroke. The search itself reports a failure.
+  const indexLoad = useMutation({ mutationFn: () => sessionStore.loadSearchIndex() });
 
   function openFilters() {
     Keyboard.dismiss();
@@ -18,7 +23,12 @@ export function HistorySearchBar({ searchText, onChangeText, onOpenFilters }) {
   return (
     <Row gap="sm" style={styles.bar}>
       <Column isFlexible>
-        <SearchField label={t('history.search')} value={searchText} onChangeText={onChangeText} />
+        <SearchField
+          label={t('history.search')}
+          value={searchText}
+          onChangeText={onChangeText}
+          onFocus={() => indexLoad.mutate()}
+        />
       </Column>
       <IconButton
         icon={SlidersHorizontal}
