@@ -14,12 +14,14 @@ from visitseal.modules.attestations.keyring import Keyring
 from visitseal.modules.attestations.routes import router as attestations_router
 from visitseal.modules.auth.routes import router as auth_router
 from visitseal.modules.clients.routes import router as clients_router
+from visitseal.modules.exports.routes import router as exports_router
 from visitseal.modules.files.routes import router as files_router
 from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.health.routes import router as health_router
 from visitseal.modules.sessions.routes import router as sessions_router
 from visitseal.modules.users.routes import router as users_router
 from visitseal.settings import Settings
+from visitseal.task_queue import create_celery_app
 
 ROUTERS = (
     health_router,
@@ -30,6 +32,7 @@ ROUTERS = (
     amendments_router,
     files_router,
     attestations_router,
+    exports_router,
 )
 
 
@@ -40,6 +43,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings.database_url, settings.database_pool_size)
     app.state.storage = FileStorage(settings.storage_directory)
+    app.state.celery_app = create_celery_app(settings)
     app.state.keyring = Keyring(
         settings.attestation_signing_key.get_secret_value(),
         settings.attestation_retired_public_keys,
