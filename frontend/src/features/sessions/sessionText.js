@@ -26,9 +26,9 @@ export function isOvernight({ startAt, startUtcOffsetMin, endAt, endUtcOffsetMin
   return getLocalDate(startAt, startUtcOffsetMin) !== getLocalDate(endAt, endUtcOffsetMin);
 }
 
-/** "2 h 3 min" */
+/** "2 h 3 min", with no-break spaces so that it wraps as a whole. */
 export function formatSessionDuration({ startAt, endAt }) {
-  return formatDuration(getDurationMs(startAt, endAt));
+  return formatDuration(getDurationMs(startAt, endAt)).replace(/ /g, '\u00A0');
 }
 
 /** "Within 8 m", or why the fix at `edge` is missing or earns fewer points. */

@@ -15,7 +15,8 @@ function describeStatus({ isOnline, isSyncing, errorCode, restore, unsyncedCount
     return { key: 'syncing', icon: RefreshCw };
   }
   if (unsyncedCount > 0) return { key: 'waiting', count: unsyncedCount, icon: CloudOff };
-  if (!isOnline || errorCode) return { key: 'offline', icon: CloudOff };
+  if (!isOnline) return { key: 'offline', icon: CloudOff };
+  if (errorCode) return { key: 'stalled', icon: CloudOff };
   return { key: 'synced', icon: CloudCheck };
 }
 
