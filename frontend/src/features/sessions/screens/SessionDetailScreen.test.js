@@ -59,7 +59,7 @@ describe('sync state', () => {
     const { server, network } = await renderSession(unsynced);
     server.stubRoute('PUT /sessions/:id', { status: 422, body: { code: 'score_mismatch' } });
     await act(async () => network.setOnline(true));
-    await screen.findByText(/worked out a different Proof Score/);
+    await screen.findByText(/^The Proof Score does not match/);
     server.stubRoute('PUT /sessions/:id', (_request, runRoute) => runRoute());
 
     await pressButton('Retry');
