@@ -1,5 +1,6 @@
 import { applyAmendments, listAmendments } from './amendments';
 import { listFlags } from './flags';
+import { getFix, SESSION_EDGES } from './locationFix';
 import { omitAbsentFields } from './objects';
 import { foldForSearch } from './text';
 import { getDurationMs, getLocalDate } from './time';
@@ -26,6 +27,7 @@ export function summariseSession(session) {
     proofScore: session.proofScore,
     contentHash: session.contentHash,
     hasInvoice: Boolean(amended.invoice),
+    isLocationMissing: SESSION_EDGES.every((edge) => !getFix(session, edge)),
     isAmended: listAmendments(session).length > 0,
     isVoided: amended.isVoided,
     isFlagged: listFlags(session).length > 0,

@@ -93,6 +93,13 @@ it('shows a session in its own local date and time', async () => {
   expect(screen.getByText(/8:00 – 8:50 am/)).toBeOnTheScreen();
 });
 
+it('marks a session that has no location', async () => {
+  const session = buildFinalisedSession({ startLat: undefined, endLat: undefined });
+  await renderHistory({ sessions: [session] });
+
+  expect(await screen.findByText('No location')).toBeOnTheScreen();
+});
+
 it.each([
   ['nguyen', thanh],
   ["o'connell", margaret],

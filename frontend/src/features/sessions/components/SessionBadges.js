@@ -17,6 +17,7 @@ const BADGE_STYLES = {
   finalised: { tone: 'neutral', icon: Lock },
   voided: { tone: 'error', icon: Ban },
   amended: { tone: 'info' },
+  noLocation: { tone: 'neutral' },
   flagged: { tone: 'warning', icon: Flag },
   notSynced: { tone: 'warning', icon: CloudOff },
   syncFailed: { tone: 'error', icon: CircleAlert },
@@ -36,6 +37,7 @@ export function SessionBadges({ summary }) {
   const names = [
     summary.isVoided ? 'voided' : summary.status,
     summary.isAmended && !summary.isVoided && 'amended',
+    summary.isLocationMissing && summary.status !== 'active' && 'noLocation',
     summary.isFlagged && 'flagged',
     SYNC_BADGES[summary.syncState],
   ].filter(Boolean);
