@@ -6,9 +6,9 @@ import { useConfirmation } from './ConfirmProvider';
 
 /**
  * Asks before the screen closes while `hasChanges` is true. Returns `allowLeaving()`, to call
- * after a save and before navigating.
+ * after a save and before navigating. `wording` overrides texts of the confirmation.
  */
-export function useUnsavedChangesGuard(hasChanges) {
+export function useUnsavedChangesGuard(hasChanges, wording) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -23,6 +23,7 @@ export function useUnsavedChangesGuard(hasChanges) {
         confirmLabel: t('common.unsavedChanges.confirm'),
         cancelLabel: t('common.unsavedChanges.cancel'),
         isDestructive: true,
+        ...wording,
       }));
     if (shouldLeave) navigation.dispatch(data.action);
   });

@@ -82,3 +82,19 @@ export function applyAmendments(session) {
 export function getAmendedValue(session, field) {
   return FIELD_CODECS[field].read(applyAmendments(session));
 }
+
+/**
+ * Returns each `amendment` with the session `before` and `after` it. Both derive from the sealed
+ * record, because `oldValue` is only what the author saw. `isFirstChange` is per field.
+ */
+export function listAmendmentChanges(session) {
+  const amendments = listAmendments(session);
+  const applyFirst = (count) =>
+    applyAmendments({ ...session, amendments: amendments.slice(0, count) });
+  return amendments.map((amendment, index) => ({
+    amendment,
+    before: applyFirst(index),
+    after: applyFirst(index + 1),
+    isFirstChange: amendments.findIndex(({ field }) => field === amendment.field) === index,
+  }));
+}

@@ -45,3 +45,23 @@ export function buildSignatureDrawing({ strokes, width, height }) {
   }
   throw new DomainError('signature_too_large');
 }
+
+/** False for a tampered `svgPath` that a native SVG view could not parse. */
+export function isSignaturePath(svgPath) {
+  return svgPath.startsWith('M') && svgPath.replace(/[ML]\d+(\.\d+)? \d+(\.\d+)?/g, '') === '';
+}
+
+/**
+ * The pad fills the screen, so a drawing is cropped to its strokes. Returns the `viewBox` and
+ * `strokeWidth` that fit it into `box` (`{width, height, strokeWidth}`).
+ */
+export function cropSignature(svgPath, box) {
+  const coordinates = Array.from(svgPath.matchAll(/-?[\d.]+/g), ([digits]) => Number(digits));
+  const xs = coordinates.filter((_, index) => index % 2 === 0);
+  const ys = coordinates.filter((_, index) => index % 2 === 1);
+  const [left, top] = [Math.min(...xs), Math.min(...ys)];
+  const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
+  const stroke = box.strokeWidth * Math.max(width / box.width, height / box.height, 1);
+  const viewBox = [left - stroke, top - stroke, width + 2 * stroke, height + 2 * stroke].join(' ');
+  return { viewBox, strokeWidth: stroke };
+}

@@ -17,4 +17,17 @@ export const ROUTES = Object.freeze({
   LIVE_SESSION: 'LiveSession',
   REVIEW_SESSION: 'ReviewSession',
   SESSION_DETAIL: 'SessionDetail',
+
+  PHOTO_CAMERA: 'PhotoCamera',
+  IMAGE_VIEWER: 'ImageViewer',
+  SIGNATURE: 'Signature',
+  SIGNER: 'Signer',
+  UNSIGNED_REASON: 'UnsignedReason',
+  INVOICE: 'Invoice',
+  INVOICE_CAMERA: 'InvoiceCamera',
+  LINK_INVOICE: 'LinkInvoice',
+
+  AMEND_SESSION: 'AmendSession',
+  VOID_SESSION: 'VoidSession',
+  FINISH_TIME: 'FinishTime',
 });

@@ -1,16 +1,30 @@
 import { TabNavigator } from './TabNavigator';
 import { ROUTES } from './routes';
 
+import { AmendSessionScreen } from '@/features/amendments/screens/AmendSessionScreen';
+import { FinishTimeScreen } from '@/features/amendments/screens/FinishTimeScreen';
+import { VoidSessionScreen } from '@/features/amendments/screens/VoidSessionScreen';
 import { OnboardingScreen } from '@/features/auth/screens/OnboardingScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientFormScreen } from '@/features/clients/screens/ClientFormScreen';
+import { ImageViewerScreen } from '@/features/evidence/screens/ImageViewerScreen';
+import { InvoiceCameraScreen } from '@/features/evidence/screens/InvoiceCameraScreen';
+import { InvoiceScreen } from '@/features/evidence/screens/InvoiceScreen';
+import { LinkInvoiceScreen } from '@/features/evidence/screens/LinkInvoiceScreen';
+import { PhotoCameraScreen } from '@/features/evidence/screens/PhotoCameraScreen';
+import { SignatureScreen } from '@/features/evidence/screens/SignatureScreen';
+import { SignerScreen } from '@/features/evidence/screens/SignerScreen';
+import { UnsignedReasonScreen } from '@/features/evidence/screens/UnsignedReasonScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
 import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
 import { SyncStatusScreen } from '@/features/sync/screens/SyncStatusScreen';
+
+// For screens whose own horizontal strokes the iOS back gesture would take.
+const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
 
 const SIGN_IN_SCREENS = [
   { name: ROUTES.SIGN_IN, component: SignInScreen },
@@ -28,6 +42,17 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.LIVE_SESSION, component: LiveSessionScreen },
   { name: ROUTES.REVIEW_SESSION, component: ReviewSessionScreen },
   { name: ROUTES.SESSION_DETAIL, component: SessionDetailScreen },
+  { name: ROUTES.PHOTO_CAMERA, component: PhotoCameraScreen },
+  { name: ROUTES.IMAGE_VIEWER, component: ImageViewerScreen, options: WITHOUT_SWIPE_BACK },
+  { name: ROUTES.SIGNATURE, component: SignatureScreen, options: WITHOUT_SWIPE_BACK },
+  { name: ROUTES.SIGNER, component: SignerScreen },
+  { name: ROUTES.UNSIGNED_REASON, component: UnsignedReasonScreen },
+  { name: ROUTES.INVOICE, component: InvoiceScreen },
+  { name: ROUTES.INVOICE_CAMERA, component: InvoiceCameraScreen },
+  { name: ROUTES.LINK_INVOICE, component: LinkInvoiceScreen },
+  { name: ROUTES.AMEND_SESSION, component: AmendSessionScreen },
+  { name: ROUTES.VOID_SESSION, component: VoidSessionScreen },
+  { name: ROUTES.FINISH_TIME, component: FinishTimeScreen },
 ];
 
 /** Lists the screens that the user can reach. The first one is the initial screen. */

@@ -23,6 +23,8 @@ export const typography = Object.freeze({
   title: { fontFamily: fonts.heading, fontSize: 24, lineHeight: 32 },
   heading: { fontFamily: fonts.heading, fontSize: 18, lineHeight: 26 },
   subheading: { fontFamily: fonts.heading, fontSize: 16, lineHeight: 24 },
+  statement: { fontFamily: fonts.regular, fontSize: 20, lineHeight: 28 },
+  statementStrong: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 28 },
   bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   labelLarge: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },

@@ -1,3 +1,4 @@
+import amendments from './amendments.json';
 import auth from './auth.json';
 import clients from './clients.json';
 import common from './common.json';
@@ -13,6 +14,7 @@ import sync from './sync.json';
 import terminology from './terminology.json';
 
 export const englishText = {
+  amendments,
   auth,
   clients,
   common,

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ActiveSessionCard } from './ActiveSessionCard';
+import { InvoiceReminder } from './InvoiceReminder';
 import { RecentClientsCard } from './RecentClientsCard';
 import { SessionSections } from './SessionSections';
 
@@ -49,6 +50,7 @@ export function HomeContent({ home, today }) {
         <RecentClientsCard clients={home.clients} onSelect={openStartSession} />
       )}
       <SessionSections home={home} today={today} onOpen={openSession} />
+      <InvoiceReminder today={today} />
       {hasActiveSession && (
         <Button
           label={t('sessions.start.title')}

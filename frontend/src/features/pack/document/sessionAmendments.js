@@ -3,7 +3,7 @@ import { html } from './html';
 import { formatEdgeTime } from './sessionTimes';
 import { formatZonedDateTime, listInvoiceDetails, translate } from './wording';
 
-import { applyAmendments, listAmendments } from '@/domain/amendments';
+import { listAmendmentChanges } from '@/domain/amendments';
 
 // `void` has no value to show.
 const FIELD_FORMATTERS = {
@@ -21,22 +21,17 @@ function renderValue(labelKey, text) {
   </div>`;
 }
 
-// The earlier value comes from the sealed record, because `oldValue` is only what the author saw.
-function renderChange(session, amendments, index) {
-  const { field } = amendments[index];
-  const formatField = FIELD_FORMATTERS[field];
+function renderChange({ amendment, before, after, isFirstChange }) {
+  const formatField = FIELD_FORMATTERS[amendment.field];
   if (!formatField) return null;
-  const formatAfter = (count) =>
-    formatField(applyAmendments({ ...session, amendments: amendments.slice(0, count) }));
-  const isFirstChange = amendments.findIndex((other) => other.field === field) === index;
   return [
-    renderValue(isFirstChange ? 'original' : 'previous', formatAfter(index)),
-    renderValue('replacement', formatAfter(index + 1)),
+    renderValue(isFirstChange ? 'original' : 'previous', formatField(before)),
+    renderValue('replacement', formatField(after)),
   ];
 }
 
-function renderAmendment(session, amendments, index) {
-  const { field, authorName, at, utcOffsetMin, reason, hash } = amendments[index];
+function renderAmendment(session, change, index) {
+  const { field, authorName, at, utcOffsetMin, reason, hash } = change.amendment;
   const isReceived = session.attestation?.amendmentHashes.includes(hash);
   return html`<div class="amendment">
     <p>
@@ -46,15 +41,15 @@ function renderAmendment(session, amendments, index) {
       >
       ${!isReceived && renderTag('neutral', translate('notices.unreceived.heading'))}
     </p>
-    ${renderValue('reason', reason)} ${renderChange(session, amendments, index)}
+    ${renderValue('reason', reason)} ${renderChange(change)}
   </div>`;
 }
 
 export function renderAmendments(session) {
-  const amendments = listAmendments(session);
-  if (amendments.length === 0) return null;
+  const changes = listAmendmentChanges(session);
+  if (changes.length === 0) return null;
   return renderSection(
     translate('amendments.heading'),
-    amendments.map((_, index) => renderAmendment(session, amendments, index)),
+    changes.map((change, index) => renderAmendment(session, change, index)),
   );
 }

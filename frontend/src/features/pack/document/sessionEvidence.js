@@ -3,6 +3,7 @@ import { html } from './html';
 import { formatSessionInstant, listInvoiceDetails, translate } from './wording';
 
 import { getScoreBreakdown } from '@/domain/proofScore';
+import { cropSignature } from '@/domain/signature';
 
 // The size in CSS pixels at which a signature prints.
 const SIGNATURE_BOX = { width: 200, height: 60, strokeWidth: 1.5 };
@@ -24,18 +25,10 @@ export function renderPhotos(session, thumbnails) {
   return renderSection(heading, html`<div class="photos">${figures}</div>`);
 }
 
-// The pad fills the screen, so the drawing is cropped to its strokes to print at a readable size.
 function renderDrawing(svgPath) {
-  const coordinates = Array.from(svgPath.matchAll(/-?[\d.]+/g), ([digits]) => Number(digits));
-  const xs = coordinates.filter((_, index) => index % 2 === 0);
-  const ys = coordinates.filter((_, index) => index % 2 === 1);
-  const [left, top] = [Math.min(...xs), Math.min(...ys)];
-  const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
-  const scale = Math.max(width / SIGNATURE_BOX.width, height / SIGNATURE_BOX.height, 1);
-  const stroke = SIGNATURE_BOX.strokeWidth * scale;
-  const viewBox = [left - stroke, top - stroke, width + 2 * stroke, height + 2 * stroke].join(' ');
+  const { viewBox, strokeWidth } = cropSignature(svgPath, SIGNATURE_BOX);
   return html`<svg class="signature" viewBox="${viewBox}" preserveAspectRatio="xMinYMid">
-    <path d="${svgPath}" stroke-width="${stroke}" />
+    <path d="${svgPath}" stroke-width="${strokeWidth}" />
   </svg>`;
 }
 

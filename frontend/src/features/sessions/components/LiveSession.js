@@ -8,6 +8,8 @@ import { useEndSession } from '../hooks/useSessionActions';
 
 import { ClientDetailsCard } from './ClientDetailsCard';
 import { DurationCapBanner } from './DurationCapBanner';
+import { EditableEvidenceCards } from './EvidenceCards';
+import { EvidenceTiles } from './EvidenceTiles';
 import { LiveHeader } from './LiveHeader';
 import { LocationBanner } from './LocationBanner';
 import { LocationPill } from './LocationPill';
@@ -47,7 +49,9 @@ export function LiveSession({ session }) {
       {hasReachedCap && <DurationCapBanner />}
       <LocationBanner location={location} />
       <NotesEditor notes={notes} />
+      <EvidenceTiles session={session} />
       <ScoreProgressCard session={{ ...session, notes: notes.text }} />
+      <EditableEvidenceCards session={session} />
       <ClientDetailsCard clientId={session.clientId} />
     </NotesScreen>
   );

@@ -3,10 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
+import { useFinishCorrection } from '../hooks/useFinishCorrection';
 import { useLocationCapture } from '../hooks/useLocationCapture';
 import { useNotesDraft } from '../hooks/useNotesDraft';
 import { useDiscardSession, useFinaliseSession } from '../hooks/useSessionActions';
 
+import { EditableEvidenceCards } from './EvidenceCards';
+import { FinishTimeRow } from './FinishTimeRow';
 import { FlagsBanner } from './FlagsBanner';
 import { LocationBanner } from './LocationBanner';
 import { NotesEditor } from './NotesEditor';
@@ -26,8 +29,9 @@ export function ReviewSession({ session }) {
   const isLocating = location.status === 'locating';
   const finalise = useFinaliseSession(session, notes, isLocating);
   const discard = useDiscardSession(session, notes);
+  const finish = useFinishCorrection(session);
 
-  const draftSession = { ...session, notes: notes.text };
+  const draftSession = { ...finish.correctedSession, notes: notes.text };
   const error = finalise.error ?? discard.error;
 
   const footer = (
@@ -51,8 +55,10 @@ export function ReviewSession({ session }) {
       {isLocating && <Banner icon={Locate} message={t('sessions.review.locating')} />}
       <LocationBanner location={location} />
       <FlagsBanner session={session} />
-      <ScoreBreakdown session={draftSession} />
+      <ScoreBreakdown session={draftSession} isEditable />
+      <FinishTimeRow finish={finish} />
       <NotesEditor notes={notes} />
+      <EditableEvidenceCards session={session} />
       <Button
         label={t('sessions.discard.action')}
         icon={Trash}

@@ -6,6 +6,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Signature from 'lucide-react-native/icons/signature';
 import { useTranslation } from 'react-i18next';
 
+import { EVIDENCE_KINDS, useEvidenceEntryPoints } from '../hooks/useEvidenceEntryPoints';
 import { describeFix } from '../sessionText';
 
 import { ListRow } from '@/components/ListRow';
@@ -40,32 +41,53 @@ const ITEMS = {
   },
 };
 
-/** The points of each kind of evidence. Pass the original session: amendments earn no points. */
-export function ScoreBreakdown({ session }) {
+function ScoreRow({ session, item: { key, points, maxPoints }, onPress }) {
   const { t } = useTranslation();
+  const isAddable = Boolean(onPress) && points === 0;
+  const title = t(`sessions.score.items.${key}`);
+  const detail =
+    isAddable && key === 'invoice'
+      ? t('evidence.invoice.laterHint')
+      : ITEMS[key].describe(t, session);
+
+  const trailing = isAddable ? (
+    <Text variant="label" color="primary">
+      {t('evidence.addPoints', { points: maxPoints })}
+    </Text>
+  ) : (
+    <Text variant="caption" color="secondaryText" isTabular>
+      <Text variant="labelLarge">{points}</Text>/{maxPoints}
+    </Text>
+  );
+
+  return (
+    <ListRow
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={t('sessions.score.itemLabel', { title, detail, points, maxPoints })}
+      icon={ITEMS[key].icon}
+      tone={points === maxPoints ? 'brand' : 'warning'}
+      title={title}
+      subtitle={detail}
+      trailing={trailing}
+      onPress={onPress}
+    />
+  );
+}
+
+/**
+ * The points of each kind of evidence. Pass the original session: amendments earn no points.
+ * With `isEditable`, the rows of the evidence that can still be added open its screen.
+ */
+export function ScoreBreakdown({ session, isEditable }) {
+  const { openEvidence } = useEvidenceEntryPoints();
 
   return (
     <RowGroup>
-      {getScoreBreakdown(session).map(({ key, points, maxPoints }) => {
-        const title = t(`sessions.score.items.${key}`);
-        const detail = ITEMS[key].describe(t, session);
-        return (
-          <ListRow
-            key={key}
-            accessible
-            role="group"
-            aria-label={t('sessions.score.itemLabel', { title, detail, points, maxPoints })}
-            icon={ITEMS[key].icon}
-            tone={points === maxPoints ? 'brand' : 'warning'}
-            title={title}
-            subtitle={detail}
-            trailing={
-              <Text variant="caption" color="secondaryText" isTabular>
-                <Text variant="labelLarge">{points}</Text>/{maxPoints}
-              </Text>
-            }
-          />
-        );
+      {getScoreBreakdown(session).map((item) => {
+        const canOpen = isEditable && EVIDENCE_KINDS.includes(item.key);
+        const onPress = canOpen ? () => openEvidence(item.key, session.id) : undefined;
+        return <ScoreRow key={item.key} session={session} item={item} onPress={onPress} />;
       })}
     </RowGroup>
   );

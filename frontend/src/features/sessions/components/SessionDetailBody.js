@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { formatSessionDate, formatSessionDuration } from '../sessionText';
 
+import { AmendmentBanner } from './AmendmentBanner';
+import { AmendmentLog } from './AmendmentLog';
+import { EvidenceCards } from './EvidenceCards';
 import { FlagsBanner } from './FlagsBanner';
 import { HashStatus } from './HashStatus';
 import { LocationCard } from './LocationCard';
@@ -13,7 +16,7 @@ import { ScoreRing } from './ScoreRing';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { applyAmendments } from '@/domain/amendments';
+import { applyAmendments, listAmendments } from '@/domain/amendments';
 import { getScoreBand } from '@/domain/proofScore';
 import { getLocalDate } from '@/domain/time';
 import { formatDate } from '@/locales/format';
@@ -31,6 +34,7 @@ function formatDates(t, session) {
 export function SessionDetailBody({ session, verification, notices }) {
   const { t } = useTranslation();
   const amended = applyAmendments(session);
+  const amendments = listAmendments(session);
   const score = session.proofScore;
 
   return (
@@ -49,10 +53,13 @@ export function SessionDetailBody({ session, verification, notices }) {
         <ScoreRing score={score} size={56} />
       </Row>
       <HashStatus session={session} verification={verification} />
+      {amendments.length > 0 && <AmendmentBanner amendments={amendments} />}
       {notices}
       <FlagsBanner session={session} />
       <LocationCard session={amended} />
       <NotesCard text={amended.notes} />
+      <EvidenceCards session={amended} />
+      {amendments.length > 0 && <AmendmentLog session={session} />}
       <SectionHeader
         title={t('sessions.score.title')}
         detail={t('sessions.score.total', {

@@ -38,13 +38,13 @@ function SessionRemoved() {
 }
 
 /**
- * Renders the screen `children(session)` while the stored session has `status`. When the status
- * changes, here or through sync, the screen of the new status replaces this one.
+ * Renders the screen `children(session)` while the stored session has `status`, or one of a list.
+ * When the status changes, here or through sync, the screen of the new status replaces this one.
  */
 export function SessionLoader({ sessionId, status, title, children }) {
   const query = useSession(sessionId);
 
-  if (query.data?.status === status) return children(query.data);
+  if ([status].flat().includes(query.data?.status)) return children(query.data);
 
   return (
     <Screen title={title}>

@@ -5,14 +5,10 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useStartSession } from '../hooks/useStartSession';
-import {
-  createStartSessionSchema,
-  getInitialValues,
-  OTHER_SERVICE,
-  toSessionDetails,
-} from '../startSessionForm';
+import { createStartSessionSchema, getInitialValues, toSessionDetails } from '../startSessionForm';
 
 import { ClientPicker } from './ClientPicker';
+import { ServiceTypeFields } from './ServiceTypeFields';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -21,10 +17,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SelectField } from '@/components/SelectField';
 import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
-import { listServiceTypes } from '@/domain/serviceTypes';
 
 /** `clients` come from `useClientsByRecency`. A recipient's `initialClient` is their own profile. */
 export function StartSessionForm({ clients, initialClient }) {
@@ -37,13 +31,8 @@ export function StartSessionForm({ clients, initialClient }) {
     resolver: yupResolver(createStartSessionSchema(isRecipient)),
     defaultValues: getInitialValues(initialClient, sector),
   });
-  const [clientId, service] = useWatch({ control, name: ['clientId', 'service'] });
+  const clientId = useWatch({ control, name: 'clientId' });
   const clientError = useFormState({ control }).errors.clientId;
-
-  const serviceOptions = [
-    ...listServiceTypes(sector).map((type) => ({ value: type, label: type })),
-    { value: OTHER_SERVICE, label: t('sessions.start.other') },
-  ];
 
   function selectClient(id) {
     reset(
@@ -94,20 +83,7 @@ export function StartSessionForm({ clients, initialClient }) {
                   autoComplete="off"
                 />
               )}
-              <FormField
-                control={control}
-                name="service"
-                component={SelectField}
-                label={t('sessions.start.service')}
-                options={serviceOptions}
-              />
-              {service === OTHER_SERVICE && (
-                <FormField
-                  control={control}
-                  name="otherService"
-                  label={t('sessions.start.otherService')}
-                />
-              )}
+              <ServiceTypeFields control={control} />
             </Column>
           </Card>
           <Banner icon={MapPin} message={t('sessions.start.locationNotice')} />

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useFinishCorrection } from './useFinishCorrection';
+
 import { useConfirmation } from '@/components/ConfirmProvider';
 import { useToast } from '@/components/ToastProvider';
 import { useAccount } from '@/context/AccountContext';
@@ -28,6 +30,7 @@ export function useFinaliseSession(session, notes, isLocating) {
   const { recorder } = useAccount();
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
+  const finish = useFinishCorrection(session);
 
   function confirmWithoutFix() {
     return requestConfirmation({
@@ -42,8 +45,9 @@ export function useFinaliseSession(session, notes, isLocating) {
     mutationFn: async () => {
       if (!(await notes.saveDraft())) return;
       if (isLocating && !(await confirmWithoutFix())) return;
-      await recorder.finaliseSession(session.id);
+      await recorder.finaliseSession(session.id, await finish.readCorrection());
       haptics.signalSuccess();
+      await finish.removeCorrection();
     },
   });
 }
@@ -54,6 +58,7 @@ export function useDiscardSession(session, notes) {
   const { recorder } = useAccount();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const finish = useFinishCorrection(session);
 
   return useMutation({
     mutationFn: async () => {
@@ -69,6 +74,7 @@ export function useDiscardSession(session, notes) {
       notes.abandonDraft();
       showToast(t('sessions.discard.done'));
       navigation.goBack();
+      await finish.removeCorrection();
     },
   });
 }

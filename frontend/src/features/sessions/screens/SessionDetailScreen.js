@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AmendmentActions } from '../components/AmendmentActions';
 import { PredecessorBanner } from '../components/PredecessorBanner';
 import { SessionDetailBody } from '../components/SessionDetailBody';
 import { SessionLoader } from '../components/SessionLoader';
@@ -10,24 +13,40 @@ import { useVerification } from '../hooks/useVerification';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
 import { useAccount } from '@/context/AccountContext';
+import { summariseSession } from '@/domain/sessionSummary';
 import { useSessionPdf } from '@/features/pack';
+import { ROUTES } from '@/navigation/routes';
 
 function SessionDetail({ session }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { syncEngine } = useAccount();
   const { verification, verifyAgain } = useVerification(session);
   const { exportPdf, isExporting, error } = useSessionPdf();
+  const summary = summariseSession(session);
 
   const footer = (
     <>
       {error && <ErrorBanner error={error} />}
-      <Button
-        label={t('sessions.detail.exportPdf')}
-        icon={Share}
-        isLoading={isExporting}
-        onPress={() => exportPdf(session)}
-      />
+      <Row isWrapping>
+        {!summary.isVoided && (
+          <Button
+            label={t('amendments.action')}
+            variant="secondary"
+            onPress={() => navigation.navigate(ROUTES.AMEND_SESSION, { sessionId: session.id })}
+            style={styles.action}
+          />
+        )}
+        <Button
+          label={t('sessions.detail.exportPdf')}
+          icon={Share}
+          isLoading={isExporting}
+          onPress={() => exportPdf(session)}
+          style={styles.action}
+        />
+      </Row>
     </>
   );
 
@@ -47,6 +66,7 @@ function SessionDetail({ session }) {
           </>
         }
       />
+      {!summary.isVoided && <AmendmentActions summary={summary} />}
     </Screen>
   );
 }
@@ -64,3 +84,5 @@ export function SessionDetailScreen({ route }) {
     </SessionLoader>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '40%' } });

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { fromTimeValues, toTimeValues } from '../timeFields';
+
+import { useToast } from '@/components/ToastProvider';
+import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
+import { applyAmendments } from '@/domain/amendments';
+import { MAX_LENGTH } from '@/domain/limits';
+import { buildTextSchema } from '@/domain/textSchema';
+import { reasonSchema } from '@/features/sessions/components/ReasonField';
+import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
+import {
+  fromServiceValues,
+  serviceFieldSchemas,
+  toServiceValues,
+} from '@/features/sessions/serviceTypeFields';
+
+const schema = object({
+  ...serviceFieldSchemas,
+  notes: buildTextSchema(MAX_LENGTH.notes),
+  reason: reasonSchema,
+});
+
+function toFormValues(session, sector) {
+  const amended = applyAmendments(session);
+  return {
+    ...toTimeValues(amended, 'start'),
+    ...toTimeValues(amended, 'end'),
+    ...toServiceValues(amended.serviceType, sector),
+    notes: amended.notes,
+    reason: '',
+  };
+}
+
+function toAmendmentValues(values, session) {
+  return {
+    startAt: fromTimeValues(values, session, 'start'),
+    endAt: fromTimeValues(values, session, 'end'),
+    serviceType: fromServiceValues(values),
+    notes: values.notes,
+  };
+}
+
+export function useAmendmentForm(session) {
+  const { t } = useTranslation();
+  const { sector } = useAuth().user;
+  const { recorder } = useAccount();
+  const showToast = useToast();
+  const [defaultValues] = useState(() => toFormValues(session, sector));
+
+  // Only edited fields are sent, so that an amendment that syncs in meanwhile is not undone.
+  async function saveValues(values) {
+    const initialValues = toAmendmentValues(defaultValues, session);
+    const changes = Object.entries(toAmendmentValues(values, session)).filter(
+      ([field, value]) => value !== initialValues[field],
+    );
+    await recorder.amendSession(session.id, {
+      changes: Object.fromEntries(changes),
+      reason: values.reason,
+    });
+    showToast(t('amendments.form.done'));
+  }
+
+  return useSaveForm({ schema, defaultValues, saveValues });
+}

@@ -1,0 +1,78 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { useConfirmation } from '@/components/ConfirmProvider';
+import { FormField } from '@/components/FormField';
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/context/AccountContext';
+import { applyAmendments } from '@/domain/amendments';
+import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
+import { SaveFooter } from '@/features/sessions/components/SaveFooter';
+import { SessionLoader } from '@/features/sessions/components/SessionLoader';
+import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
+import { formatSessionDate } from '@/features/sessions/sessionText';
+
+const schema = object({ reason: reasonSchema });
+
+function VoidForm({ session }) {
+  const { t } = useTranslation();
+  const { recorder } = useAccount();
+  const requestConfirmation = useConfirmation();
+  const names = {
+    clientName: session.client.name,
+    date: formatSessionDate(applyAmendments(session)),
+  };
+
+  const form = useSaveForm({
+    schema,
+    defaultValues: { reason: '' },
+    confirmSave: () =>
+      requestConfirmation({
+        title: t('amendments.void.confirmTitle'),
+        message: t('amendments.void.confirmMessage', names),
+        confirmLabel: t('amendments.void.confirm'),
+        isDestructive: true,
+      }),
+    saveValues: ({ reason }) => recorder.voidSession(session.id, reason),
+  });
+
+  return (
+    <Screen
+      title={t('amendments.void.title')}
+      footer={
+        <SaveFooter form={form} label={t('amendments.void.title')} icon={Ban} variant="danger" />
+      }
+    >
+      <Banner
+        tone="warning"
+        title={t('amendments.void.subject', names)}
+        message={t('amendments.void.notice')}
+      />
+      <Card title={t('amendments.void.reasonTitle')}>
+        <FormField
+          control={form.control}
+          name="reason"
+          component={ReasonField}
+          suggestionsKey="amendments.void.reasons"
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export function VoidSessionScreen({ route }) {
+  const { t } = useTranslation();
+
+  return (
+    <SessionLoader
+      sessionId={route.params.sessionId}
+      status="finalised"
+      title={t('amendments.void.title')}
+    >
+      {(session) => <VoidForm session={session} />}
+    </SessionLoader>
+  );
+}

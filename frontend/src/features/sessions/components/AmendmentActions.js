@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { useTranslation } from 'react-i18next';
+
+import { useEvidenceEntryPoints } from '../hooks/useEvidenceEntryPoints';
+
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { ROUTES } from '@/navigation/routes';
+
+/** Links an invoice to, or voids, the account's own finalised session. */
+export function AmendmentActions({ summary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openLinkInvoice } = useEvidenceEntryPoints();
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Receipt}
+        title={t(summary.hasInvoice ? 'evidence.link.replaceAction' : 'evidence.link.action')}
+        subtitle={t('evidence.link.actionHint')}
+        onPress={() => openLinkInvoice([summary])}
+      />
+      <ListRow
+        icon={Ban}
+        tone="error"
+        title={t('amendments.void.action')}
+        subtitle={t('amendments.void.actionHint')}
+        onPress={() => navigation.navigate(ROUTES.VOID_SESSION, { sessionId: summary.id })}
+      />
+    </RowGroup>
+  );
+}

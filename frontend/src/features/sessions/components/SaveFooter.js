@@ -1,0 +1,12 @@
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+
+/** The submit button of a `useSaveForm` form, below the reason why the last save failed. */
+export function SaveFooter({ form, ...buttonProps }) {
+  return (
+    <>
+      {form.error && <ErrorBanner error={form.error} />}
+      <Button isLoading={form.isSaving} onPress={form.submitForm} {...buttonProps} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatCents } from '@/domain/money';
+import { formatDateTime, formatTime } from '@/locales/format';
+
+const KIBIBYTE = 1024;
+const MEBIBYTE = 1024 * KIBIBYTE;
+
+/** "9:24 am", in the session's local time. */
+export function formatEvidenceTime(session, instant) {
+  return formatTime(instant, session.startUtcOffsetMin);
+}
+
+/** "11 Jan 2027, 9:24 am", in the session's local time. */
+export function formatEvidenceDateTime(session, instant) {
+  return formatDateTime(instant, session.startUtcOffsetMin);
+}
+
+/** "PDF, 52 KB" */
+export function describeInvoiceFile(t, { mime, sizeBytes }) {
+  const size =
+    sizeBytes < MEBIBYTE
+      ? t('evidence.invoice.kilobytes', { size: Math.ceil(sizeBytes / KIBIBYTE) })
+      : t('evidence.invoice.megabytes', { size: (sizeBytes / MEBIBYTE).toFixed(1) });
+  return `${t(`evidence.invoice.types.${mime}`)}, ${size}`;
+}
+
+/** "No. INV-1042, $147.16". Empty when neither was entered. */
+export function describeInvoiceDetails(t, { invoiceNumber, amountCents }) {
+  return [
+    invoiceNumber && t('evidence.invoice.numbered', { invoiceNumber }),
+    amountCents !== undefined && formatCents(amountCents),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
