@@ -72,6 +72,9 @@ export function BottomSheet({ title, doneLabel, secondaryAction, onClose, childr
           topInset={insets.top}
           enableDynamicSizing={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          // Zero also removes the padding that would hang below the window.
+          overDragResistanceFactor={0}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
