@@ -1,4 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { HistorySearchBar } from './HistorySearchBar';
 
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
+import { Skeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { useClients } from '@/context/useClients';
 import { SessionDayList } from '@/features/sessions/components/SessionDayList';
@@ -17,12 +19,16 @@ import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
 
 export function HistoryBrowser() {
   const { t } = useTranslation();
-  const { syncEngine } = useAccount();
+  const { sessionStore, syncEngine } = useAccount();
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState({});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { query, summaries = [], openSession } = useOwnSessionList(filters, searchText);
   const groups = listFilterGroups(t, useClients().data ?? []);
+
+  // Starts on focus, and takes seconds in a long history. The search itself reports a failure.
+  const indexLoad = useMutation({ mutationFn: () => sessionStore.loadSearchIndex() });
+  const isAwaitingIndex = indexLoad.isPending && query.isPlaceholderData;
 
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -36,6 +42,7 @@ export function HistoryBrowser() {
   }
 
   function renderNoResults() {
+    if (isAwaitingIndex) return <Skeleton />;
     return (
       <EmptyState
         icon={SearchX}
@@ -55,11 +62,12 @@ export function HistoryBrowser() {
       <HistorySearchBar
         searchText={searchText}
         onChangeText={setSearchText}
+        onFocus={() => indexLoad.mutate()}
         onOpenFilters={() => setIsSheetOpen(true)}
       />
       <SessionDayList
         ref={listRef}
-        summaries={summaries}
+        summaries={isAwaitingIndex ? [] : summaries}
         onOpen={openSession}
         onRefresh={syncEngine.syncNow}
         ListHeaderComponent={

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -6,14 +5,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { Column, Row } from '@/components/Stack';
-import { useAccount } from '@/context/AccountContext';
 import { spacing } from '@/theme';
 
-export function HistorySearchBar({ searchText, onChangeText, onOpenFilters }) {
+export function HistorySearchBar({ searchText, onChangeText, onFocus, onOpenFilters }) {
   const { t } = useTranslation();
-  const { sessionStore } = useAccount();
-  // Starts the load before the first keystroke. The search itself reports a failure.
-  const indexLoad = useMutation({ mutationFn: () => sessionStore.loadSearchIndex() });
 
   function openFilters() {
     Keyboard.dismiss();
@@ -27,7 +22,7 @@ export function HistorySearchBar({ searchText, onChangeText, onOpenFilters }) {
           label={t('history.search')}
           value={searchText}
           onChangeText={onChangeText}
-          onFocus={() => indexLoad.mutate()}
+          onFocus={onFocus}
         />
       </Column>
       <IconButton

@@ -29,9 +29,9 @@ const sessions = [
   buildEndedSession(buildVisitFields(margaret, '2027-01-31T22:00:00.000Z')),
 ];
 
-async function renderHistory(options) {
+function renderHistory(options) {
   jest.setSystemTime(new Date(2027, 1, 15, 12));
-  await renderSignedInApp({
+  return renderSignedInApp({
     tab: ROUTES.HISTORY,
     clients: [thanh, margaret],
     sessions,
@@ -126,6 +126,18 @@ it.each([
   await screen.findByRole('button', { name: `Remove ${name}` });
   expect(screen.getAllByRole('img', { name: /^Proof Score/ })).toHaveLength(1);
   expect(screen.getAllByText(expectedClient.name)).not.toHaveLength(0);
+});
+
+it('shows no stale results while the search index loads', async () => {
+  const { keyValueStore } = await renderHistory();
+  await expectListedClients([margaret, thanh]);
+  jest.spyOn(keyValueStore, 'multiGet').mockReturnValue(new Promise(() => {}));
+
+  await fireEventAsync(screen.getByLabelText('Search notes or names'), 'focus');
+  await fillField('Search notes or names', 'salmon');
+
+  await expectListedClients([]);
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 it('includes the last day of a custom range', async () => {
