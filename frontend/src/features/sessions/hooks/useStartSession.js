@@ -16,6 +16,17 @@ export function useStartSession() {
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
 
+  /**
+   * Sync can deliver a second active session. Another device's comes first: it blocks the start,
+   * so this device's must not be ended in vain.
+   */
+  async function listActiveSessions() {
+    const getRank = (session) => Number(session.deviceId === deviceId);
+    return (await sessionStore.listOpenSessions())
+      .filter(({ status }) => status === 'active')
+      .sort((left, right) => getRank(left) - getRank(right));
+  }
+
   /** Resolves to whether `session` has ended. Only the device that started it can end it. */
   async function offerToEnd(session) {
     const isOnThisDevice = session.deviceId === deviceId;
@@ -33,9 +44,9 @@ export function useStartSession() {
 
   return useMutation({
     mutationFn: async (details) => {
-      const openSessions = await sessionStore.listOpenSessions();
-      const activeSession = openSessions.find(({ status }) => status === 'active');
-      if (activeSession && !(await offerToEnd(activeSession))) return;
+      for (const activeSession of await listActiveSessions()) {
+        if (!(await offerToEnd(activeSession))) return;
+      }
       const session = await recorder.startSession(details);
       haptics.signalImpact();
       navigation.replace(...getSessionRoute(session));

@@ -128,6 +128,28 @@ describe('while a session is running', () => {
     expect(await readOpenSessions(services)).toEqual([running]);
   });
 
+  it('ends each of two running sessions before starting the next', async () => {
+    const services = await renderStart({ sessions: [running, buildSession({ id: 'copy' })] });
+
+    await pressButton('Start Session');
+    await pressButton('End it and start');
+    await pressButton('End it and start');
+
+    await screen.findByRole('button', { name: 'End Session' });
+    const statuses = (await readOpenSessions(services)).map(({ status }) => status);
+    expect(statuses).toEqual(['active', 'ended', 'ended']);
+  });
+
+  it("does not offer to end it while another device's session blocks the start", async () => {
+    const startAt = '2027-01-11T20:00:00.000Z';
+    const earlier = buildSession({ id: 'earlier', deviceId: 'other-device', startAt });
+    await renderStart({ sessions: [running, earlier] });
+
+    await pressButton('Start Session');
+
+    expect(await screen.findByRole('button', { name: 'Open that session' })).toBeOnTheScreen();
+  });
+
   it('opens it instead when another device started it', async () => {
     await renderStart({ sessions: [{ ...running, deviceId: 'other-device' }] });
 
