@@ -16,6 +16,7 @@ import { LocationPill } from './LocationPill';
 import { NotesEditor } from './NotesEditor';
 import { NotesScreen } from './NotesScreen';
 import { ScoreProgressCard } from './ScoreProgressCard';
+import { SyncBanner } from './SyncBanner';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -46,6 +47,7 @@ export function LiveSession({ session }) {
 
   return (
     <NotesScreen notes={notes} title={session.client.name} hero={hero} footer={footer}>
+      {session.syncState === 'failed' && <SyncBanner session={session} />}
       {hasReachedCap && <DurationCapBanner />}
       <LocationBanner location={location} />
       <NotesEditor notes={notes} />

@@ -16,6 +16,7 @@ import { NotesEditor } from './NotesEditor';
 import { NotesScreen } from './NotesScreen';
 import { ReviewSummary } from './ReviewSummary';
 import { ScoreBreakdown } from './ScoreBreakdown';
+import { SyncBanner } from './SyncBanner';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -52,6 +53,7 @@ export function ReviewSession({ session }) {
   return (
     <NotesScreen notes={notes} title={t('sessions.review.title')} footer={footer}>
       <ReviewSummary session={draftSession} />
+      {session.syncState === 'failed' && <SyncBanner session={session} />}
       {isLocating && <Banner icon={Locate} message={t('sessions.review.locating')} />}
       <LocationBanner location={location} />
       <FlagsBanner session={session} />
