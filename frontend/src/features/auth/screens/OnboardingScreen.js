@@ -5,6 +5,7 @@ import { object, string } from 'yup';
 
 import { useOnboarding } from '../hooks/useOnboarding';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -31,11 +32,12 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const { signOut } = useAuth();
   const onboarding = useOnboarding();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(onboardingSchema),
     defaultValues: { name: '', sector: '', role: '', supportedName: '' },
   });
   const role = useWatch({ control, name: 'role' });
+  const hasErrors = Object.keys(formState.errors).length > 0;
 
   const hero = (
     <GradientHeader isOverlapped>
@@ -48,8 +50,10 @@ export function OnboardingScreen() {
     </GradientHeader>
   );
 
+  // On a small screen, the field with the error may be scrolled out of view.
   const footer = (
     <>
+      {hasErrors && <Banner tone="error" message={t('auth.onboarding.incomplete')} />}
       {onboarding.error && <ErrorBanner error={onboarding.error} />}
       <Button
         label={t('auth.onboarding.submit')}

@@ -22,6 +22,15 @@ it('names each unanswered question', async () => {
   expect(screen.getByText('Choose one')).toBeOnTheScreen();
 });
 
+it('says beside Continue that a question is unanswered', async () => {
+  await renderSignedInApp({ user: newUser });
+  await fillField('Your name', 'Priya Raman');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Check all three questions to continue.')).toBeOnTheScreen();
+});
+
 it.each([
   [/^NDIS/, 'Participants'],
   [/^Aged care/, 'Clients'],
