@@ -6,9 +6,16 @@ export const VERIFIED = Object.freeze({ status: 'verified', problems: [] });
 export const UNCHECKED = Object.freeze({ status: 'unchecked', problems: [] });
 export const UPDATE_REQUIRED = Object.freeze({ status: 'update_required', problems: [] });
 
+const DATA_LOSS_PROBLEMS = ['record_lost', 'amendments_lost', 'file_missing'];
+
 /** `faultyCopy` is `device`, `server` or `both`. */
 export function buildMismatch(faultyCopy, problems) {
   return { status: 'mismatch', faultyCopy, problems: [...new Set(problems)] };
+}
+
+/** Whether the only fault is data absent from the server, which the device can upload again. */
+export function isServerDataLoss({ faultyCopy, problems }) {
+  return faultyCopy === 'server' && problems.every((name) => DATA_LOSS_PROBLEMS.includes(name));
 }
 
 /** The result to show. A server check that is pending or `unchecked` leaves the local result. */

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AmendmentActions } from '../components/AmendmentActions';
 import { PredecessorBanner } from '../components/PredecessorBanner';
+import { ResendBanner } from '../components/ResendBanner';
 import { SessionDetailBody } from '../components/SessionDetailBody';
 import { SessionLoader } from '../components/SessionLoader';
 import { SyncBanner } from '../components/SyncBanner';
@@ -16,8 +17,10 @@ import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import { useAccount } from '@/context/AccountContext';
 import { summariseSession } from '@/domain/sessionSummary';
+import { isServerDataLoss } from '@/domain/verification';
 import { useSessionPdf } from '@/features/pack';
 import { ROUTES } from '@/navigation/routes';
+import { isSynced } from '@/services/storage/syncState';
 
 function SessionDetail({ session }) {
   const { t } = useTranslation();
@@ -61,7 +64,10 @@ function SessionDetail({ session }) {
         verification={verification}
         notices={
           <>
-            {session.syncState !== 'synced' && <SyncBanner session={session} />}
+            {!isSynced(session) && <SyncBanner session={session} />}
+            {isSynced(session) && isServerDataLoss(verification) && (
+              <ResendBanner session={session} onResent={verifyAgain} />
+            )}
             <PredecessorBanner session={session} />
           </>
         }

@@ -44,6 +44,29 @@ describe('hash status', () => {
   });
 });
 
+describe('resending', () => {
+  it('restores a record that the server has lost', async () => {
+    const { server, network } = await renderSession(synced);
+    server.database.sessions.delete(synced.id);
+    await act(async () => network.setOnline(true));
+
+    await pressButton('Send it again');
+
+    expect(await screen.findByText('Verified')).toBeOnTheScreen();
+    expect(server.database.sessions.has(synced.id)).toBe(true);
+  });
+
+  it("is not offered when the server's copy was altered", async () => {
+    const { server, network } = await renderSession(synced);
+    server.stubRoute('GET /sessions/:id', { status: 200, body: { ...synced, notes: 'Changed' } });
+
+    await act(async () => network.setOnline(true));
+
+    await screen.findByText('Mismatch');
+    expect(screen.queryByRole('button', { name: 'Send it again' })).not.toBeOnTheScreen();
+  });
+});
+
 describe('sync state', () => {
   it('clears Not synced after reconnecting', async () => {
     const { network } = await renderSession(unsynced);
