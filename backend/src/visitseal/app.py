@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -18,7 +19,11 @@ from visitseal.modules.exports.routes import router as exports_router
 from visitseal.modules.files.routes import router as files_router
 from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.health.routes import router as health_router
+from visitseal.modules.notifications.hub import NotificationHub
+from visitseal.modules.notifications.routes import router as notifications_router
+from visitseal.modules.providers.routes import router as providers_router
 from visitseal.modules.sessions.routes import router as sessions_router
+from visitseal.modules.shares.routes import router as shares_router
 from visitseal.modules.users.routes import router as users_router
 from visitseal.settings import Settings
 from visitseal.task_queue import create_celery_app
@@ -33,6 +38,9 @@ ROUTERS = (
     files_router,
     attestations_router,
     exports_router,
+    shares_router,
+    providers_router,
+    notifications_router,
 )
 
 
@@ -42,6 +50,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = build_api()
     app.state.settings = settings
     app.state.database = Database(settings.database_url, settings.database_pool_size)
+    app.state.notification_hub = NotificationHub(settings.database_url)
     app.state.storage = FileStorage(settings.storage_directory)
     app.state.celery_app = create_celery_app(settings)
     app.state.keyring = Keyring(
@@ -56,7 +65,7 @@ def build_api() -> FastAPI:
     app = FastAPI(
         title="VisitSeal API",
         version=version("visitseal"),
-        lifespan=_close_database_on_shutdown,
+        lifespan=_manage_connections,
         docs=None,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
@@ -71,6 +80,9 @@ def build_api() -> FastAPI:
 
 
 @asynccontextmanager
-async def _close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    listener = asyncio.create_task(app.state.notification_hub.run_listener())
     yield
+    listener.cancel()
+    await asyncio.wait([listener])
     app.state.database.engine.dispose()

@@ -11,10 +11,12 @@ NIGHTLY = crontab(hour=17, minute=0)
 TASK_MODULES = (
     "visitseal.modules.auth.tasks",
     "visitseal.modules.files.tasks",
+    "visitseal.modules.invitation_emails.tasks",
 )
 SCHEDULES = {
     "delete_expired_credentials": NIGHTLY,
     "delete_unreferenced_files": NIGHTLY,
+    "send_invitation_emails": crontab(minute="*/10"),
 }
 
 app = create_celery_app(Settings())

@@ -1,9 +1,7 @@
-from datetime import datetime
 from uuid import UUID
 
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError, HashMismatchError, InvalidRequestError
-from visitseal.instants import get_local_date
 from visitseal.modules.amendments import rules
 from visitseal.modules.amendments.errors import (
     AmendmentConflictError,
@@ -14,12 +12,16 @@ from visitseal.modules.amendments.errors import (
 from visitseal.modules.amendments.models import AmendmentRow
 from visitseal.modules.amendments.schemas import Amendment
 from visitseal.modules.attestations.keyring import Keyring
+from visitseal.modules.attestations.schemas import Flag
 from visitseal.modules.attestations.service import extend_attestation
 from visitseal.modules.files import references as file_references
 from visitseal.modules.files.storage import FileStorage
+from visitseal.modules.notifications.publishing import notify_session_readers
+from visitseal.modules.providers.access import is_former_member, require_upload_access
 from visitseal.modules.sessions import repository as sessions
 from visitseal.modules.sessions.access import get_readable_session
 from visitseal.modules.sessions.changes import allocate_change_number
+from visitseal.modules.sessions.document import build_derived_values
 from visitseal.modules.sessions.integrity import find_record_problems, was_finalised
 from visitseal.modules.users.models import UserRow
 from visitseal.schemas import JsonObject
@@ -53,17 +55,20 @@ def add_amendment(
     if is_replay:
         return sessions.get_document_text(db, session_id)
 
+    provider_id = UUID(session["providerId"]) if "providerId" in session else None
+    if provider_id:
+        require_upload_access(db, user, provider_id)
     db.add(AmendmentRow(position=len(session["amendments"]), **upload.model_dump()))
     db.flush()
     file_references.add_references(db, session_id, user.id, storage_keys)
     amended = rules.apply_amendments(session, [*session["amendments"], amendment])
-    start_at = datetime.fromisoformat(amended["startAt"])
+    flags = [Flag.FORMER_MEMBER] if is_former_member(user, provider_id) else []
     values = {
-        "attestation": extend_attestation(keyring, session["attestation"], upload.hash),
-        "local_start_date": get_local_date(start_at, amended["startUtcOffsetMin"]),
-        "is_voided": amended["isVoided"],
+        "attestation": extend_attestation(keyring, session["attestation"], upload.hash, flags),
+        **build_derived_values(amended),
         "change_number": change_number,
     }
+    notify_session_readers(db, session_id)
     return sessions.update_session(db, session_id, values)
 
 

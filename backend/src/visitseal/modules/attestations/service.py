@@ -26,11 +26,14 @@ def create_attestation(
 
 
 def extend_attestation(
-    keyring: Keyring, attestation: JsonObject, amendment_hash: str
+    keyring: Keyring, attestation: JsonObject, amendment_hash: str, added_flags: list[Flag]
 ) -> JsonObject:
     """Sign `attestation` again with one more amendment. The caller has checked that it is valid."""
     amendment_hashes = [*attestation["amendmentHashes"], amendment_hash]
-    return keyring.sign_document({**attestation, "amendmentHashes": amendment_hashes})
+    flags = sorted({*attestation["flags"], *added_flags})
+    return keyring.sign_document(
+        {**attestation, "amendmentHashes": amendment_hashes, "flags": flags}
+    )
 
 
 def has_valid_attestation(session: JsonObject, public_keys: dict[str, str]) -> bool:

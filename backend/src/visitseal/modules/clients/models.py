@@ -11,8 +11,9 @@ class ClientRow(Base):
     __tablename__ = "clients"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    # For a provider's client, the admin, whichever member added it
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    provider_id: Mapped[UUID | None] = mapped_column(index=True)
+    provider_id: Mapped[UUID | None] = mapped_column(ForeignKey("providers.id"), index=True)
     name: Mapped[str]
     dob: Mapped[date | None]
     funding_type: Mapped[str]

@@ -1,14 +1,14 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError
 from visitseal.modules.clients.access import build_record_condition
 from visitseal.modules.clients.models import ClientRow
-from visitseal.modules.clients.schemas import ClientUpload
 from visitseal.modules.users.models import UserRow
 
 
@@ -18,12 +18,12 @@ def list_clients(db: Transaction, user: UserRow) -> Sequence[ClientRow]:
 
 
 def lock_client(
-    db: Transaction, user: UserRow, client_id: UUID, *, shared: bool = False
+    db: Transaction, client_id: UUID, access_condition: ColumnElement[bool], *, shared: bool = False
 ) -> ClientRow | None:
-    """Return the client, or None if `client_id` is unused. Raise if it is another account's."""
+    """Return the client, or None if `client_id` is unused. Raise if it fails the condition."""
     row = (
         db.execute(
-            select(ClientRow, build_record_condition(user))
+            select(ClientRow, access_condition)
             .where(ClientRow.id == client_id)
             .with_for_update(read=shared, of=ClientRow)
         )
@@ -38,12 +38,5 @@ def lock_client(
     return client
 
 
-def insert_client_if_absent(
-    db: Transaction, user: UserRow, client_id: UUID, upload: ClientUpload
-) -> None:
-    db.execute(
-        insert(ClientRow)
-        .values(id=client_id, owner_id=user.id, **upload.model_dump())
-        # The no-op update locks an existing row, so that it cannot be deleted before it is read.
-        .on_conflict_do_update(index_elements=[ClientRow.id], set_={"name": ClientRow.name})
-    )
+def insert_client_if_absent(db: Transaction, values: dict[str, Any]) -> ClientRow | None:
+    return db.scalar(insert(ClientRow).values(values).on_conflict_do_nothing().returning(ClientRow))

@@ -26,12 +26,14 @@ class ClientUpload(RequestModel):
     is_self: bool = Field(default=False, description="A recipient's own profile.")
     archived: bool = False
     updated_at: Instant
+    provider_id: UUID | None = Field(
+        default=None, description="Absent for a private client. It is fixed at creation."
+    )
 
 
 class Client(ClientUpload):
     id: UUID
     owner_id: UUID
-    provider_id: UUID | None = None
 
 
 class ClientPage(Page[Client]):

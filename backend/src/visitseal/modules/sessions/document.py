@@ -5,6 +5,7 @@ edited into something invalid is still returned as it is, for the verifier to re
 """
 
 from collections.abc import Iterable
+from datetime import datetime, timedelta
 from typing import Any
 
 from pydantic.alias_generators import to_camel
@@ -13,6 +14,7 @@ from sqlalchemy import Text, literal_column
 from visitseal.instants import get_local_date
 from visitseal.modules.amendments.schemas import Amendment
 from visitseal.modules.sessions.schemas import SessionUpload
+from visitseal.modules.sessions.search_text import fold_for_search
 from visitseal.schemas import JsonObject
 
 COLUMN_FIELDS = {
@@ -67,8 +69,16 @@ def build_row_values(upload: SessionUpload) -> dict[str, Any]:
     details: JsonObject = upload.model_dump(
         mode="json", by_alias=True, exclude_none=True, exclude=COLUMN_FIELDS
     )
+    return {**upload.model_dump(include=COLUMN_FIELDS), "details": details}
+
+
+def build_derived_values(amended: JsonObject) -> dict[str, Any]:
+    """Return the columns that serve filters and totals, from the result of `apply_amendments`."""
+    start_at = datetime.fromisoformat(amended["startAt"])
+    end_at = datetime.fromisoformat(amended.get("endAt") or amended["startAt"])
     return {
-        **upload.model_dump(include=COLUMN_FIELDS),
-        "details": details,
-        "local_start_date": get_local_date(upload.start_at, upload.start_utc_offset_min),
+        "local_start_date": get_local_date(start_at, amended["startUtcOffsetMin"]),
+        "is_voided": amended["isVoided"],
+        "duration_ms": max(end_at - start_at, timedelta()) // timedelta(milliseconds=1),
+        "search_text": fold_for_search(f"{amended['client']['name']}\n{amended['notes']}"),
     }

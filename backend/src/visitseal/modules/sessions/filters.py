@@ -8,13 +8,18 @@ from uuid import UUID
 from pydantic import Field, model_validator
 from sqlalchemy import ColumnElement, and_, false
 
+from visitseal.database import Transaction
+from visitseal.errors import ForbiddenError
+from visitseal.modules.clients.access import select_shared_client_ids
 from visitseal.modules.clients.schemas import FundingType
+from visitseal.modules.providers.access import get_administered_provider
 from visitseal.modules.sessions.access import build_read_condition
 from visitseal.modules.sessions.models import SessionRow
 from visitseal.modules.users.models import UserRow
 from visitseal.schemas import RequestModel
 
 MAX_FILTER_ID_COUNT = 500
+FUNDING_TYPE = SessionRow.details["client"]["fundingType"].as_string()
 
 
 class SessionScope(StrEnum):
@@ -40,6 +45,16 @@ class SessionFilter(RequestModel):
         return self
 
 
+def require_filter_access(db: Transaction, user: UserRow, session_filter: SessionFilter) -> None:
+    """Refuse a filter that names what `user` cannot read: a device must learn of a revocation."""
+    if session_filter.scope is SessionScope.PROVIDER:
+        get_administered_provider(db, user)
+    if session_filter.scope is SessionScope.SHARED and session_filter.client_ids:
+        shared_ids = set(db.scalars(select_shared_client_ids(user.id)))
+        if not shared_ids.issuperset(session_filter.client_ids):
+            raise ForbiddenError("clientIds names a client that is not shared with the caller.")
+
+
 def build_filter_condition(user: UserRow, session_filter: SessionFilter) -> ColumnElement[bool]:
     """Match the sessions, in any status, that pass `session_filter` and that `user` may read."""
     conditions = [build_read_condition(user), _build_scope_condition(user, session_filter.scope)]
@@ -52,8 +67,7 @@ def build_filter_condition(user: UserRow, session_filter: SessionFilter) -> Colu
     if session_filter.worker_ids:
         conditions.append(SessionRow.worker_id.in_(session_filter.worker_ids))
     if session_filter.funding_type:
-        funding_type = SessionRow.details["client"]["fundingType"].as_string()
-        conditions.append(funding_type == session_filter.funding_type)
+        conditions.append(FUNDING_TYPE.in_([session_filter.funding_type]))
     return and_(*conditions)
 
 
@@ -62,6 +76,6 @@ def _build_scope_condition(user: UserRow, scope: SessionScope) -> ColumnElement[
         case SessionScope.OWN:
             return SessionRow.worker_id == user.id
         case SessionScope.SHARED:
-            return SessionRow.worker_id != user.id
+            return SessionRow.client_id.in_(select_shared_client_ids(user.id))
         case SessionScope.PROVIDER:
             return SessionRow.provider_id == user.provider_id if user.provider_id else false()

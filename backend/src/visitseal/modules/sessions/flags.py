@@ -10,11 +10,14 @@ def is_clock_skewed(device_time: datetime | None, server_time: datetime) -> bool
     return device_time is not None and abs(device_time - server_time) > MAX_CLOCK_SKEW
 
 
-def list_flags(upload: SessionUpload, *, has_clock_skew: bool, has_overlap: bool) -> list[Flag]:
+def list_flags(
+    upload: SessionUpload, *, has_clock_skew: bool, has_overlap: bool, is_former_member: bool
+) -> list[Flag]:
     conditions = {
         Flag.CLOCK_MOVED_BACK: upload.clock_moved_back,
         Flag.CLOCK_SKEW: has_clock_skew,
         Flag.DURATION_CAPPED: upload.end_at == upload.start_at + MAX_DURATION,
+        Flag.FORMER_MEMBER: is_former_member,
         Flag.MOCK_LOCATION: upload.start_mocked or upload.end_mocked,
         Flag.OVERLAP: has_overlap,
     }

@@ -38,7 +38,7 @@ class SessionRow(Base):
     worker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # No foreign key: a tombstone outlives its client.
     client_id: Mapped[UUID]
-    provider_id: Mapped[UUID | None]
+    provider_id: Mapped[UUID | None] = mapped_column(ForeignKey("providers.id"))
     device_id: Mapped[UUID]
     status: Mapped[str]
     revision: Mapped[int]
@@ -53,6 +53,8 @@ class SessionRow(Base):
     # Derived, with amendments applied. They serve filters and are never returned as evidence.
     local_start_date: Mapped[date]
     is_voided: Mapped[bool] = mapped_column(server_default="false")
+    duration_ms: Mapped[int] = mapped_column(BigInteger)
+    search_text: Mapped[str]
 
     change_number: Mapped[int] = mapped_column(BigInteger)
     first_seen_at: Mapped[datetime]

@@ -9,14 +9,19 @@ from sqlalchemy.exc import IntegrityError
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError, InvalidRequestError
 from visitseal.instants import get_current_time
+from visitseal.modules.amendments.rules import apply_amendments
 from visitseal.modules.attestations.keyring import Keyring
 from visitseal.modules.attestations.service import create_attestation
 from visitseal.modules.clients import repository as clients
+from visitseal.modules.clients.access import build_manage_condition
+from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.files import references as file_references
 from visitseal.modules.files.storage import FileStorage
+from visitseal.modules.notifications.publishing import notify_session_readers
+from visitseal.modules.providers.access import is_former_member, require_upload_access
 from visitseal.modules.sessions import repository, upload_rules
 from visitseal.modules.sessions.changes import allocate_change_number
-from visitseal.modules.sessions.document import build_row_values
+from visitseal.modules.sessions.document import build_derived_values, build_row_values
 from visitseal.modules.sessions.errors import ActiveSessionExistsError, ClientMissingError
 from visitseal.modules.sessions.evidence_record import list_storage_keys
 from visitseal.modules.sessions.flags import is_clock_skewed, list_flags
@@ -62,9 +67,11 @@ def save_session(
     first_seen_at = stored.first_seen_at if stored else received_at
     had_clock_skew = stored is not None and stored.has_clock_skew
     has_clock_skew = had_clock_skew or is_clock_skewed(device_time, received_at)
+    provider_id = _get_provider_id(db, user, upload, stored)
     values = {
         **build_row_values(upload),
-        "provider_id": _get_provider_id(db, user, upload, stored),
+        **build_derived_values(apply_amendments(session, [])),
+        "provider_id": provider_id,
         "proof_score": calculate_proof_score(session),
         "change_number": change_number,
         "first_seen_at": first_seen_at,
@@ -73,13 +80,18 @@ def save_session(
     file_references.require_files(db, storage, user.id, storage_keys)
 
     if upload.status is SessionStatus.FINALISED:
-        has_overlap = repository.has_overlapping_session(db, upload)
-        flags = list_flags(upload, has_clock_skew=has_clock_skew, has_overlap=has_overlap)
+        flags = list_flags(
+            upload,
+            has_clock_skew=has_clock_skew,
+            has_overlap=repository.has_overlapping_session(db, upload),
+            is_former_member=is_former_member(user, provider_id),
+        )
         values["attestation"] = create_attestation(
             keyring, session, first_seen_at=first_seen_at, received_at=received_at, flags=flags
         )
     document_text = _update_row(db, upload, stored, values) if stored else _insert_row(db, values)
     file_references.add_references(db, session_id, user.id, storage_keys)
+    notify_session_readers(db, session_id)
     return document_text
 
 
@@ -100,9 +112,12 @@ def _get_provider_id(
     if upload.status is SessionStatus.DISCARDED:
         # A tombstone needs no client: the device may have deleted it already.
         return stored.provider_id if stored else None
-    client = clients.lock_client(db, user, upload.client_id, shared=True)
+    is_candidate = build_manage_condition(user) | ClientRow.provider_id.is_not(None)
+    client = clients.lock_client(db, upload.client_id, is_candidate, shared=True)
     if client is None:
         raise ClientMissingError(f"Client {upload.client_id} must be uploaded first.")
+    if client.provider_id:
+        require_upload_access(db, user, client.provider_id)
     return client.provider_id
 
 
@@ -121,5 +136,7 @@ def _update_row(
         # The uploaded revision is kept: it tells the starting device whether another device
         # discarded an older copy than its own.
         values = {**values, "device_id": stored.device_id}
+        # Now, because a tombstone has no other readers.
+        notify_session_readers(db, upload.id)
     file_references.remove_references(db, upload.id, upload.worker_id)
     return repository.update_session(db, upload.id, values)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, func
+from sqlalchemy import BigInteger, ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from visitseal.database import Base
@@ -20,6 +20,8 @@ class UserRow(Base):
     # The last paid plan and the end of its period; `get_effective_plan` gives the current plan.
     plan: Mapped[str] = mapped_column(server_default="free")
     plan_ends_at: Mapped[datetime | None]
-    provider_id: Mapped[UUID | None]
+    provider_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("providers.id", ondelete="SET NULL", use_alter=True), index=True
+    )
     last_change_number: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import select
 
 from visitseal.database import Transaction
@@ -13,3 +15,8 @@ def create_user(db: Transaction, email: str) -> UserRow:
     db.add(user)
     db.flush()
     return user
+
+
+def lock_user(db: Transaction, user_id: UUID) -> UserRow | None:
+    """Lock the row until the commit, and refresh any copy of it that `db` has loaded."""
+    return db.get(UserRow, user_id, with_for_update={"key_share": True}, populate_existing=True)

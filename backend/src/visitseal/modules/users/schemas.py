@@ -36,6 +36,7 @@ def _parse_abn(text: str) -> str | None:
 Email = Annotated[
     str, limit_text(320), AfterValidator(_parse_email), Field(json_schema_extra={"format": "email"})
 ]
+Abn = Annotated[str, limit_text(30), AfterValidator(_parse_abn)]
 
 
 class Sector(StrEnum):
@@ -56,7 +57,22 @@ class ProfileUpdate(ApiModel):
     sector: Sector | None = None
     role: Role | None = None
     business_name: Annotated[str, limit_text(120, trim=True)] | None = None
-    abn: Annotated[str, limit_text(30), AfterValidator(_parse_abn)] | None = None
+    abn: Abn | None = None
+
+
+class UserProvider(ApiModel):
+    id: UUID
+    name: str
+    abn: str | None = None
+    is_admin: bool
+
+
+class ReceivedInvitation(ApiModel):
+    id: UUID
+    provider_name: str
+    invited_by_name: str | None = None
+    invited_by_email: str
+    created_at: Instant
 
 
 class User(ApiModel):
@@ -69,7 +85,11 @@ class User(ApiModel):
     abn: str | None = None
     plan: Plan = Field(description="The plan in effect now.")
     plan_ends_at: Instant | None = None
+    is_plan_from_provider: bool
     provider_id: UUID | None = None
+    provider: UserProvider | None = None
+    invitations: list[ReceivedInvitation] = Field(description="Pending invitations to providers.")
+    has_shared_clients: bool
     session_count: int = Field(description="Every session except discarded ones.")
     verification_base_url: str = Field(description="The base of the QR codes in packs.")
     created_at: Instant

@@ -1,0 +1,59 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import exists, func, select, update
+
+from visitseal.database import Transaction
+from visitseal.modules.clients.access import select_shared_client_ids
+from visitseal.modules.clients.models import ClientRow
+from visitseal.modules.providers.models import ProviderRow
+from visitseal.modules.sessions.models import SessionRow
+from visitseal.modules.sessions.schemas import SessionStatus
+from visitseal.modules.shares.models import ShareRow
+from visitseal.modules.shares.schemas import SharedClient, ShareStatus
+from visitseal.modules.users.models import UserRow
+
+
+def list_client_shares(db: Transaction, client_id: UUID) -> Sequence[ShareRow]:
+    query = select(ShareRow).where(ShareRow.client_id == client_id)
+    return db.scalars(query.order_by(ShareRow.created_at, ShareRow.id)).all()
+
+
+def activate_pending_shares(db: Transaction, viewer: UserRow) -> Sequence[UUID]:
+    """Return the ids of the clients whose shares became active."""
+    statement = (
+        update(ShareRow)
+        .where(ShareRow.viewer_email == viewer.email, ShareRow.status == ShareStatus.PENDING)
+        .values(status=ShareStatus.ACTIVE, viewer_user_id=viewer.id)
+        .returning(ShareRow.client_id)
+    )
+    return db.scalars(statement).all()
+
+
+def has_shared_clients(db: Transaction, viewer: UserRow) -> bool:
+    return db.execute(select(exists(select_shared_client_ids(viewer.id)))).scalar_one()
+
+
+def list_shared_clients(db: Transaction, viewer: UserRow) -> list[SharedClient]:
+    last_session_date = select(func.max(SessionRow.local_start_date)).where(
+        SessionRow.client_id == ClientRow.id, SessionRow.status != SessionStatus.DISCARDED
+    )
+    query = (
+        select_shared_client_ids(viewer.id)
+        .with_only_columns(
+            ClientRow.id,
+            ClientRow.name,
+            ClientRow.funding_type,
+            ClientRow.archived,
+            ShareRow.role,
+            ShareRow.created_at.label("shared_at"),
+            UserRow.name.label("shared_by_name"),
+            ProviderRow.name.label("provider_name"),
+            last_session_date.scalar_subquery().label("last_session_date"),
+        )
+        .join_from(ShareRow, ClientRow)
+        .join(UserRow, UserRow.id == ClientRow.owner_id)
+        .outerjoin(ProviderRow, ProviderRow.id == ClientRow.provider_id)
+        .order_by(ClientRow.name, ClientRow.id)
+    )
+    return [SharedClient.model_validate(row) for row in db.execute(query)]
