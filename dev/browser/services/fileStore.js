@@ -2,21 +2,13 @@ import { createStore, del, get, set } from 'idb-keyval';
 
 import { fetchBlob, readBlobBytes } from './blobs';
 import { crypto } from './crypto';
-import { createHttpClient } from './network';
+import { downloadBlob, sendRequest } from './fileTransfer';
 
 import { createPlatformError } from '@/platform/platformError';
 
 const HEADER_BYTE_COUNT = 1024;
 
 const database = createStore('visitseal-files', 'files');
-const httpClient = createHttpClient();
-
-/** Resolves for any HTTP status, as the device's file transfers do. */
-function sendRequest({ timeoutMs, ...request }) {
-  return httpClient({ ...request, timeout: timeoutMs, validateStatus: null }).catch((cause) => {
-    throw createPlatformError('network_unavailable', 'The transfer got no response.', { cause });
-  });
-}
 
 function createAccountFileStore(userId) {
   const getPath = (storageKey) => `${userId}/${storageKey}`;
@@ -60,12 +52,7 @@ function createAccountFileStore(userId) {
     },
 
     async downloadFile(storageKey, request) {
-      const { status, data } = await sendRequest({ ...request, responseType: 'blob' });
-      if (status !== 200) {
-        throw createPlatformError('download_failed', `The download got HTTP ${status}.`, {
-          status,
-        });
-      }
+      const data = await downloadBlob(request);
       if ((await crypto.hashBytes(await readBlobBytes(data))) !== storageKey) {
         throw createPlatformError('hash_mismatch', `The download is not file ${storageKey}.`);
       }

@@ -7,10 +7,12 @@ export const ROUTES = Object.freeze({
   HOME: 'Home',
   HISTORY: 'History',
   CLIENTS: 'Clients',
+  EXPORT: 'Export',
   SETTINGS: 'Settings',
 
   CLIENT_DETAIL: 'ClientDetail',
   CLIENT_FORM: 'ClientForm',
+  EXPORT_SESSIONS: 'ExportSessions',
   SYNC_STATUS: 'SyncStatus',
 
   START_SESSION: 'StartSession',

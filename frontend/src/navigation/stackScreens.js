@@ -17,6 +17,7 @@ import { PhotoCameraScreen } from '@/features/evidence/screens/PhotoCameraScreen
 import { SignatureScreen } from '@/features/evidence/screens/SignatureScreen';
 import { SignerScreen } from '@/features/evidence/screens/SignerScreen';
 import { UnsignedReasonScreen } from '@/features/evidence/screens/UnsignedReasonScreen';
+import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
 import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
@@ -38,6 +39,7 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.CLIENT_DETAIL, component: ClientDetailScreen },
   { name: ROUTES.CLIENT_FORM, component: ClientFormScreen },
   { name: ROUTES.SYNC_STATUS, component: SyncStatusScreen },
+  { name: ROUTES.EXPORT_SESSIONS, component: ExportScreen },
   { name: ROUTES.START_SESSION, component: StartSessionScreen },
   { name: ROUTES.LIVE_SESSION, component: LiveSessionScreen },
   { name: ROUTES.REVIEW_SESSION, component: ReviewSessionScreen },

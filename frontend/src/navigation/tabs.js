@@ -1,3 +1,4 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
@@ -6,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { ROUTES } from './routes';
 
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
@@ -28,6 +30,12 @@ const CLIENTS_TAB = {
   titleKey: 'navigation.clients',
   icon: Users,
 };
+const EXPORT_TAB = {
+  name: ROUTES.EXPORT,
+  component: ExportScreen,
+  titleKey: 'export.title',
+  icon: FileDown,
+};
 const SETTINGS_TAB = {
   name: ROUTES.SETTINGS,
   component: SettingsScreen,
@@ -35,7 +43,7 @@ const SETTINGS_TAB = {
   icon: Settings,
 };
 
-const RECORDER_TABS = [HOME_TAB, HISTORY_TAB, CLIENTS_TAB, SETTINGS_TAB];
+const RECORDER_TABS = [HOME_TAB, HISTORY_TAB, CLIENTS_TAB, EXPORT_TAB, SETTINGS_TAB];
 const VIEWER_TABS = [SETTINGS_TAB];
 
 export function listTabs(user) {

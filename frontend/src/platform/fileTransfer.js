@@ -27,10 +27,14 @@ export async function uploadFromFile(file, { url, headers, timeoutMs }) {
   }
 }
 
-/** Rejects with `status` for a response other than 2xx, and can leave a partial file behind. */
-export async function downloadToFile(file, { url, headers, timeoutMs }) {
+/**
+ * Ends after `timeoutMs`, or when the caller's own `signal` aborts. Rejects with `status` for a
+ * response other than 2xx, and can leave a partial file behind.
+ */
+export async function downloadToFile(file, request) {
+  const { url, headers, onProgress, timeoutMs, signal = AbortSignal.timeout(timeoutMs) } = request;
   try {
-    await File.downloadFileAsync(url, file, { headers, signal: AbortSignal.timeout(timeoutMs) });
+    await File.downloadFileAsync(url, file, { headers, onProgress, signal });
   } catch (cause) {
     const statusMatch = STATUS_PATTERN.exec(cause.message);
     if (statusMatch) {

@@ -1,7 +1,9 @@
 import { Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { createSharingFile, removeSiblingFiles } from './temporaryFiles';
+import { downloadToFile } from './fileTransfer';
+import { createPlatformError } from './platformError';
+import { createSharingFile, removeIfExists, removeSiblingFiles } from './temporaryFiles';
 
 const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N} .,'’()_-]/gu;
 // File systems allow 255 bytes in a name, and a character can take 3.
@@ -17,9 +19,38 @@ async function shareBytes({ fileName, mimeType, bytes }) {
   await shareAsync(file.uri, { mimeType });
 }
 
+/**
+ * Streams `url` to a file, outside JavaScript's memory, and shares it. `onProgress` receives the
+ * bytes written. There is no overall timeout, since a file can be gigabytes; the native clients fail
+ * a stalled transfer.
+ */
+async function shareDownload({ fileName, mimeType, sizeBytes }, { onProgress, ...request }) {
+  const file = createSharingFile(sanitiseFileName(fileName));
+  removeSiblingFiles(file.uri);
+  removeIfExists(file);
+  if (Paths.availableDiskSpace < sizeBytes) {
+    throw createPlatformError('storage_failed', `Fewer than ${sizeBytes} bytes are free.`);
+  }
+  try {
+    await downloadToFile(file, {
+      ...request,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    // A captive portal answers 200 with its own page.
+    if (file.size !== sizeBytes) {
+      const message = `The download has ${file.size} bytes, not ${sizeBytes}.`;
+      throw createPlatformError('network_unavailable', message);
+    }
+  } catch (error) {
+    removeIfExists(file);
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType });
+}
+
 function sanitiseFileName(fileName) {
   const { name, ext } = Paths.parse(fileName.replace(UNSAFE_CHARACTERS, '_'));
   return Array.from(name).slice(0, MAX_STEM_LENGTH).join('') + ext;
 }
 
-export const sharing = { shareBytes };
+export const sharing = { shareBytes, shareDownload };

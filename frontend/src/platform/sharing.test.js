@@ -41,3 +41,55 @@ it('removes the previously shared file', async () => {
 
   expect(listFileNames(Paths.cache)).toEqual(['second pack.pdf']);
 });
+
+describe('shareDownload', () => {
+  const download = jest.spyOn(File, 'downloadFileAsync');
+
+  function shareArchive({ sizeBytes = 4, ...request } = {}) {
+    const { signal } = new AbortController();
+    return sharing.shareDownload(
+      { fileName: 'archive.zip', mimeType: 'application/zip', sizeBytes },
+      { url: 'https://api.example.org/archive', headers: {}, signal, onProgress() {}, ...request },
+    );
+  }
+
+  beforeEach(() => {
+    shareAsync.mockClear();
+    download.mockImplementation(async (url, file, { onProgress }) => {
+      file.write('PK..');
+      onProgress({ bytesWritten: 4, totalBytes: 4 });
+    });
+  });
+
+  it('shares the downloaded file', async () => {
+    await shareArchive();
+
+    expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('PK..');
+  });
+
+  it('reports the bytes written', async () => {
+    const onProgress = jest.fn();
+
+    await shareArchive({ onProgress });
+
+    expect(onProgress).toHaveBeenCalledWith(4);
+  });
+
+  it("lets the caller's signal cancel the native download", async () => {
+    const { signal } = new AbortController();
+
+    await shareArchive({ signal });
+
+    expect(download.mock.lastCall[2].signal).toBe(signal);
+  });
+
+  it.each([
+    ['a response of another size', 5, 'network_unavailable'],
+    ['a file larger than the free space', Number.MAX_SAFE_INTEGER, 'storage_failed'],
+  ])('keeps and shares nothing for %s', async (description, sizeBytes, code) => {
+    await expect(shareArchive({ sizeBytes })).rejects.toMatchObject({ code });
+
+    expect(listFileNames(Paths.cache)).toEqual([]);
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+});

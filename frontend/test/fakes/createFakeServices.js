@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-
 import { computeSha256 } from '../factories';
 
 import { createFakeViewfinder, DateTimeDialog, PinMap, SignaturePad } from './fakeComponents';
@@ -10,6 +9,7 @@ import { createFakeServer } from './fakeServer';
 import { createFakeKeyValueStore, createFakeSecureStore } from './fakeStorage';
 
 import { createEmitter } from '@/services/createEmitter';
+import { createAppError } from '@/services/errors';
 
 const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xe0];
 
@@ -44,6 +44,11 @@ export function createFakeServices({
   const appStateEvents = createEmitter();
   const takePhoto = jest.fn(async () => fileStore.createTemporaryFile(createJpegBytes()));
 
+  async function shareDownload(file, { url, headers }) {
+    const { status } = await sendRequest({ url, headers, method: 'GET' });
+    if (status >= 300) throw createAppError('download_failed', `HTTP ${status}`, { status });
+  }
+
   return {
     server,
     config: { apiUrl: 'https://api.example.com' },
@@ -64,7 +69,7 @@ export function createFakeServices({
       getCurrentFix: jest.fn(getCurrentFix),
     },
     printer: { printToPdf: jest.fn(printToPdf) },
-    sharing: { shareBytes: jest.fn(async () => {}) },
+    sharing: { shareBytes: jest.fn(async () => {}), shareDownload: jest.fn(shareDownload) },
     haptics: { signalImpact: jest.fn(), signalSuccess: jest.fn() },
     appSettings: { open: jest.fn() },
     appearance: { setColorScheme: jest.fn() },

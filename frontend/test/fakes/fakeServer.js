@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccountRoutes } from './fakeAccountRoutes';
+import { createExportRoutes } from './fakeExportRoutes';
 import { respondWithError } from './fakeResponses';
 import { createSessionRoutes } from './fakeSessionRoutes';
 
@@ -22,10 +23,15 @@ export function createFakeServer() {
     clients: new Map(),
     sessions: new Map(),
     files: new Map(),
+    exportJobs: new Map(),
     changeNumbers: new Map(),
     changeCount: 0,
   };
-  const routes = { ...createAccountRoutes(database), ...createSessionRoutes(database) };
+  const routes = {
+    ...createAccountRoutes(database),
+    ...createSessionRoutes(database),
+    ...createExportRoutes(database),
+  };
   const requests = [];
   let stubs = [];
 

@@ -1,5 +1,6 @@
 import { translate } from './document/wording';
 import { printPart } from './printPart';
+import { toPrintableSession } from './toPrintableSession';
 
 import { applyAmendments } from '@/domain/amendments';
 import { summariseSession } from '@/domain/sessionSummary';
@@ -17,7 +18,7 @@ export const MAX_SESSIONS_PER_PART = 500;
  * @property {string[]} [clientNames] Absent or empty for all clients.
  * @property {string[]} [workerNames]
  * @property {string} [fundingType]
- * @property {boolean} [isSingleSession]
+ * @property {string} [sessionId] Set for a pack of one chosen session.
  */
 
 function getSortKey({ clientName, clientId, startAt }) {
@@ -28,9 +29,11 @@ function getSortKey({ clientName, clientId, startAt }) {
 function listEntries(sessions) {
   return sessions
     .filter(({ status }) => status === 'finalised')
-    .map((session) => {
+    .map((storedSession) => {
+      const session = toPrintableSession(storedSession);
       const summary = summariseSession(session);
-      return { session, summary, amended: applyAmendments(session), sortKey: getSortKey(summary) };
+      const amended = applyAmendments(session);
+      return { storedSession, session, summary, amended, sortKey: getSortKey(summary) };
     })
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map((entry, index) => ({ ...entry, number: index + 1 }));
@@ -45,7 +48,7 @@ function listEntries(sessions) {
  * @param {object} options
  * @param {object} options.printer
  * @param {import('./createEvidenceSource').EvidenceSource} options.evidenceSource
- * @param {(part: {fileName: string, mimeType: string, bytes: Uint8Array}) => Promise<void>} options.onPart
+ * @param {(part: {fileName: string, mimeType: string, bytes: Uint8Array}, sessionCount: number) => Promise<void>} options.onPart
  * @param {(progress: {completedCount: number, sessionCount: number}) => void} options.onProgress
  * @param {AbortSignal} options.signal
  * @returns {Promise<{sessionCount: number, fileNames: string[]}>}
@@ -70,7 +73,7 @@ export async function createPack({ sessions, user, filter }, options) {
     const partLabel =
       parts.length > 1 && translate('part', { number: index + 1, total: parts.length });
     const part = await printPart(partEntries, { ...pack, partLabel }, options);
-    await options.onPart(part);
+    await options.onPart(part, entries.length);
     fileNames.push(part.fileName);
   }
   return { sessionCount: entries.length, fileNames };

@@ -1,3 +1,10 @@
+export { formatDeviceDate } from './archiveText';
+export { ArchiveActions } from './components/ArchiveActions';
+export { ProgressDialog } from './components/ProgressDialog';
+export { UnsyncedArchiveBanner } from './components/UnsyncedArchiveBanner';
+export { countAbsentPhotos } from './countAbsentPhotos';
 export { MAX_SESSIONS_PER_PART } from './createPack';
+export { useExportArchive } from './hooks/useExportArchive';
+export { isUnfinished, useRecentExports } from './hooks/useExportJobs';
 export { usePackExport } from './hooks/usePackExport';
 export { useSessionPdf } from './hooks/useSessionPdf';

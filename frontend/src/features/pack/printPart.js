@@ -46,7 +46,7 @@ async function loadEvidence(entry, maxSidePx, { evidenceSource, signal }) {
   }
   throwIfCancelled(signal);
   // After the thumbnails, so that the files they downloaded are hashed too.
-  const { status } = await evidenceSource.verifySession(entry.session);
+  const { status } = await evidenceSource.verifySession(entry.storedSession);
   const checkedEntry = { ...entry, hashStatus: status, hasMissingPhoto: thumbnails.includes(null) };
   return { checkedEntry, thumbnails };
 }

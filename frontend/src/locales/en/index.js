@@ -4,6 +4,7 @@ import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
 import evidence from './evidence.json';
+import exportText from './export.json';
 import history from './history.json';
 import home from './home.json';
 import navigation from './navigation.json';
@@ -20,6 +21,7 @@ export const englishText = {
   common,
   errors,
   evidence,
+  export: exportText,
   history,
   home,
   navigation,

@@ -1,4 +1,5 @@
 import { createClientStore } from '../clients/clientStore';
+import { createPdfExportLog } from '../exports/pdfExportLog';
 import { createAccountFiles } from '../files/accountFiles';
 import { createRecorder } from '../recording/createRecorder';
 import { createSessionStore } from '../sessions/sessionStore';
@@ -29,6 +30,7 @@ export function openAccount(services, identity) {
     sessionStore,
     clientStore,
     files: createAccountFiles({ fileStore: services.fileStore.forAccount(userId), api }),
+    pdfExportLog: createPdfExportLog({ storage, api }),
     attestationKeys: createAttestationKeys({ storage, api }),
   };
 

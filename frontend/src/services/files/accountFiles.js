@@ -1,9 +1,5 @@
 import { FILE_TIMEOUT_MS } from '../api/createTransport';
-
-const HTTP_OK = 200;
-
-// The native download discards an error's body, so the status alone gives the code.
-const DOWNLOAD_ERROR_CODES = { 401: 'invalid_token', 403: 'forbidden', 404: 'file_missing' };
+import { sendDownload } from '../api/sendDownload';
 
 function parseBody(text) {
   try {
@@ -29,17 +25,10 @@ export function createAccountFiles({ fileStore, api }) {
 
   /** `fileStore` keeps a download only when its hash is `storageKey`. */
   function downloadSessionFile(sessionId, storageKey) {
-    async function transfer(target) {
-      try {
-        await fileStore.downloadFile(storageKey, { ...target, timeoutMs: FILE_TIMEOUT_MS });
-        return { status: HTTP_OK };
-      } catch (error) {
-        if (!error.status) throw error;
-        return { status: error.status, body: { code: DOWNLOAD_ERROR_CODES[error.status] } };
-      }
-    }
+    const download = (target) =>
+      fileStore.downloadFile(storageKey, { ...target, timeoutMs: FILE_TIMEOUT_MS });
     const url = `/sessions/${sessionId}/files/${storageKey}`;
-    return api.send(transfer, { url, isExpected: () => true });
+    return sendDownload(api, download, { url, errorCodes: { 404: 'file_missing' } });
   }
 
   /** Resolves with the file's local URI, first downloading it through its session if need be. */

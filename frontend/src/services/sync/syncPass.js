@@ -17,7 +17,8 @@ function queueIfFailed(record) {
 
 /** One pass of sync: push, then pull. */
 export function createSyncPass(dependencies) {
-  const { storage, profileStore, clientStore, sessionStore, onProgress } = dependencies;
+  const { storage, profileStore, clientStore, sessionStore, pdfExportLog, onProgress } =
+    dependencies;
   const clientSync = createClientSync(dependencies);
   const merger = createSessionMerger(dependencies);
   const sessionPush = createSessionPush({ ...dependencies, clientSync, merger });
@@ -72,6 +73,7 @@ export function createSyncPass(dependencies) {
     while ((await requeueAfterAccountChange()) || (await pull.queueNextResendBatch())) {
       recordErrors = await pushChanges();
     }
+    await pdfExportLog.reportPendingJobs();
     if (recordErrors.length > 0) throw recordErrors[0];
     onProgress({ lastSyncedAt: new Date().toISOString() });
   }

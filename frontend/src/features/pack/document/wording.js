@@ -8,7 +8,7 @@ import { formatDateTime } from '@/locales/format';
 export const translate = i18n.getFixedT(null, null, 'pack');
 
 export function formatFundingType(fundingType) {
-  return i18n.t(`common.fundingType.${fundingType}`);
+  return i18n.t([`common.fundingType.${fundingType}`, 'pack.session.missingFundingType']);
 }
 
 export function formatAbnLabel(abn) {

@@ -1,58 +1,51 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { createEvidenceSource } from '../createEvidenceSource';
 import { createPack } from '../createPack';
+
+import { useCancellableTask } from './useCancellableTask';
+import { DEVICE_JOBS_KEY } from './useExportJobs';
 
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useServices } from '@/context/ServicesContext';
 
 /**
- * Prints evidence packs and opens the share sheet for each part.
+ * Prints evidence packs, records each as an ExportJob, and opens the share sheet for each part.
  *
- * `exportPack({sessions, filter, evidenceSource?})` resolves to `{sessionCount, fileNames}`, or to
- * `null` when it fails (see `error`) or is cancelled. It never learns whether the user sent a file.
+ * `exportPack({loadSessions, filter, evidenceSource?})` resolves to `result`, which is
+ * `{sessionCount, fileNames}`, or to `null` when it fails (see `error`) or is cancelled. It never
+ * learns whether the user sent a file. `filter` is a PackFilter and an ExportFilter in one.
  * `progress` is `{completedCount, sessionCount}`, or `null` before the first session is ready.
  */
 export function usePackExport() {
-  const { printer, sharing, imageProcessor } = useServices();
+  const { printer, sharing, imageProcessor, crypto } = useServices();
   const account = useAccount();
   const { user } = useAuth();
-  const [progress, setProgress] = useState(null);
-  const abortControllerRef = useRef(null);
+  const queryClient = useQueryClient();
 
-  const mutation = useMutation({
-    // Otherwise the cache keeps the sessions, which may be someone else's, for five minutes.
-    gcTime: 0,
-    mutationFn: ({ sessions, filter, evidenceSource, signal }) =>
-      createPack(
-        { sessions, filter, user },
-        {
-          printer,
-          evidenceSource: evidenceSource ?? createEvidenceSource(account, imageProcessor),
-          onPart: sharing.shareBytes,
-          onProgress: setProgress,
-          signal,
-        },
-      ),
-  });
+  async function runExport({ loadSessions, filter, evidenceSource }, { signal, onProgress }) {
+    const jobId = crypto.createUuid();
 
-  // Leaving the screen cancels, so that a share sheet never opens over another screen.
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+    // The job is saved first, because the system can end the app while the share sheet is open.
+    async function sharePart(part, sessionCount) {
+      await account.pdfExportLog.saveJob({ id: jobId, filter, sessionCount });
+      queryClient.invalidateQueries({ queryKey: DEVICE_JOBS_KEY });
+      await sharing.shareBytes(part);
+    }
 
-  function cancel() {
-    abortControllerRef.current?.abort();
-    mutation.reset();
+    return createPack(
+      { sessions: await loadSessions(signal), filter, user },
+      {
+        printer,
+        evidenceSource: evidenceSource ?? createEvidenceSource(account, imageProcessor),
+        onPart: sharePart,
+        onProgress,
+        signal,
+      },
+    );
   }
 
-  function exportPack(request) {
-    cancel();
-    setProgress(null);
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    return mutation.mutateAsync({ ...request, signal }).catch(() => null);
-  }
-
-  return { exportPack, cancel, progress, isExporting: mutation.isPending, error: mutation.error };
+  const { start, isRunning, ...task } = useCancellableTask(runExport);
+  return { ...task, exportPack: start, isExporting: isRunning };
 }

@@ -14,7 +14,7 @@ const photoBytes = createJpegBytes();
 const session = buildFinalisedSession({
   photos: [buildPhoto({ storageKey: computeSha256(photoBytes) })],
 });
-const request = { sessions: [session], filter: {} };
+const request = { loadSessions: async () => [session], filter: {} };
 
 function SignedInOnly({ children }) {
   return useAuth().status === 'signedIn' && <AccountProvider>{children}</AccountProvider>;
@@ -77,6 +77,21 @@ describe('useSessionPdf', () => {
     await act(() => result.current.exportPdf({ ...session, notes: 'Changed' }));
 
     expect(printer.printToPdf.mock.calls[0][0]).toContain('Mismatch: this record has changed');
+  });
+
+  it.each([
+    ['client', undefined],
+    ['client', null],
+    ['worker', undefined],
+    ['photos', undefined],
+    ['photos', [null]],
+  ])('prints a mismatch for a record whose %s is %j', async (field, value) => {
+    const { result, printer, sharing } = await renderOffline(useSessionPdf);
+
+    await act(() => result.current.exportPdf({ ...session, [field]: value }));
+
+    expect(printer.printToPdf.mock.calls[0][0]).toContain('Mismatch: this record has changed');
+    expect(sharing.shareBytes).toHaveBeenCalledTimes(1);
   });
 
   it('reports a failed print', async () => {

@@ -1,3 +1,5 @@
+import { toPrintableSession } from '../toPrintableSession';
+
 import { usePackExport } from './usePackExport';
 
 import { summariseSession } from '@/domain/sessionSummary';
@@ -7,15 +9,17 @@ export function useSessionPdf() {
   const { exportPack, isExporting, error } = usePackExport();
 
   function exportPdf(session) {
-    const { localDate, clientName, fundingType } = summariseSession(session);
+    const summary = summariseSession(toPrintableSession(session));
+    const { id, localDate, clientId, clientName, fundingType } = summary;
     const filter = {
       fromDate: localDate,
       toDate: localDate,
+      clientIds: [clientId],
       clientNames: [clientName],
       fundingType,
-      isSingleSession: true,
+      sessionId: id,
     };
-    return exportPack({ sessions: [session], filter });
+    return exportPack({ loadSessions: async () => [session], filter });
   }
 
   return { exportPdf, isExporting, error };

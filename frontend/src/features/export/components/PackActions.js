@@ -1,0 +1,52 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { ProgressDialog } from '@/features/pack';
+
+function PackProgress({ progress, onCancel }) {
+  const { t } = useTranslation();
+  const { completedCount = 0, sessionCount = 0 } = progress ?? {};
+
+  return (
+    <ProgressDialog
+      icon={FileText}
+      title={t('export.pack.creating')}
+      message={
+        progress
+          ? t('export.progress', { completedCount, count: sessionCount })
+          : t('export.pack.loading')
+      }
+      // Printing the cover and joining the pages is a last step, after the sessions.
+      fraction={completedCount / (sessionCount + 1)}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** The button, progress and outcome of `pack`, the result of `usePackExport`. */
+export function PackActions({ pack, isDisabled, onExport }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {pack.error && <ErrorBanner error={pack.error} />}
+      {pack.result && (
+        <Banner
+          tone="success"
+          message={t('export.pack.created', { count: pack.result.sessionCount })}
+        />
+      )}
+      <Button
+        label={t('export.pack.action')}
+        icon={Share}
+        isDisabled={isDisabled}
+        onPress={onExport}
+      />
+      {pack.isExporting && <PackProgress progress={pack.progress} onCancel={pack.cancel} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listSelectedNames } from '../filterText';
+import { loadFinalisedSessions } from '../sessionSource';
+
+import { useExportContents } from './useExportContents';
+
+import { isUnfinished, useExportArchive, usePackExport } from '@/features/pack';
+import { pickExportFilter } from '@/services/exports/exportsApi';
+
+/** The Export screen's choices and actions, for the sessions of `source`. */
+export function useExport(source, initialFilter) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState({ ...initialFilter, scope: source.scope });
+  const [format, setFormat] = useState('pdf');
+  const contentsQuery = useExportContents(source, filter, format);
+  const pack = usePackExport();
+  const archive = useExportArchive();
+
+  function changeFilter(nextFilter) {
+    setFilter(nextFilter);
+    pack.cancel();
+    if (!archive.job || !isUnfinished(archive.job)) archive.openJob(null);
+  }
+
+  function exportPack(packFilter) {
+    const { clients, workers } = contentsQuery.data;
+    return pack.exportPack({
+      loadSessions: (signal) => loadFinalisedSessions(source, packFilter, signal),
+      filter: {
+        ...packFilter,
+        clientNames: listSelectedNames(t, clients, packFilter.clientIds),
+        workerNames: listSelectedNames(t, workers, packFilter.workerIds),
+      },
+      evidenceSource: source.evidenceSource,
+    });
+  }
+
+  /** Shows the choices of an earlier `job`, and runs it again unless its archive is still usable. */
+  function repeatJob(job) {
+    const jobFilter = pickExportFilter(job);
+    changeFilter(jobFilter);
+    setFormat(job.kind);
+    if (job.kind === 'pdf') exportPack({ ...jobFilter, sessionId: job.sessionId });
+    else if (job.status === 'ready') archive.downloadArchive(job);
+    else if (isUnfinished(job)) archive.openJob(job);
+    else archive.requestArchive(jobFilter);
+  }
+
+  return {
+    filter,
+    changeFilter,
+    format,
+    setFormat,
+    contentsQuery,
+    pack,
+    exportPack,
+    archive,
+    repeatJob,
+  };
+}

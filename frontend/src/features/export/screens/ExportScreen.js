@@ -1,0 +1,46 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+
+import { ExportView } from '../components/ExportView';
+import { createOwnSessionSource } from '../sessionSource';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/context/AccountContext';
+import { useSessionCount } from '@/context/useSessions';
+import { useSyncStatus } from '@/context/useSyncStatus';
+import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
+import { getPresetRange } from '@/features/sessions/filters/datePresets';
+import { useToday } from '@/features/sessions/hooks/useToday';
+import { ROUTES } from '@/navigation/routes';
+
+/** Exports the account's own sessions. Route params, if any, are the initial ExportFilter. */
+export function ExportScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const today = useToday();
+  const { restore } = useSyncStatus();
+  const countQuery = useSessionCount();
+
+  if (countQuery.data === 0 && !restore) {
+    const startSession = () => navigation.navigate(ROUTES.START_SESSION);
+    return (
+      <Screen title={t('export.title')} onRefresh={account.syncEngine.syncNow}>
+        <EmptyState
+          icon={FileDown}
+          title={t('export.empty.title')}
+          message={t('export.empty.message')}
+          action={{ label: t('sessions.start.title'), icon: Play, onPress: startSession }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <ExportView
+      source={createOwnSessionSource(account)}
+      initialFilter={route.params ?? getPresetRange('thisMonth', today)}
+      notice={restore && <RestoreProgress />}
+    />
+  );
+}
