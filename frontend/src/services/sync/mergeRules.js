@@ -5,7 +5,7 @@ import { listAmendments } from '@/domain/amendments';
 
 // Each rule returns what the device stores; returning `local` itself means no change.
 
-const STATUS_RANKS = { active: 0, ended: 1, discarded: 2, finalised: 3 };
+export const STATUS_RANKS = { active: 0, ended: 1, discarded: 2, finalised: 3 };
 
 const CONFLICT_CODES = { discarded: 'discarded_elsewhere', finalised: 'finalised_elsewhere' };
 

@@ -81,16 +81,19 @@ describe('a new device', () => {
     expect(await restarted.sessionStore.getSessionCount()).toBe(sessions.length);
   });
 
-  it('restores the sessions after a corrupt one', async () => {
-    const { server } = await createDevice();
-    storeSession(server.database, { ...sessions[0], startAt: 'corrupt' });
-    storeSession(server.database, sessions[1]);
-    const { syncEngine, sessionStore } = await signInOnNewDevice(server);
+  it.each(['startAt', 'endUtcOffsetMin', 'status'])(
+    'restores the sessions after one with a corrupt %s',
+    async (field) => {
+      const { server } = await createDevice();
+      storeSession(server.database, { ...sessions[0], [field]: 'corrupt' });
+      storeSession(server.database, sessions[1]);
+      const { syncEngine, sessionStore } = await signInOnNewDevice(server);
 
-    await syncEngine.syncNow();
+      await syncEngine.syncNow();
 
-    expect(await sessionStore.listSummaries()).toMatchObject([{ id: sessions[1].id }]);
-  });
+      expect(await sessionStore.listSummaries()).toMatchObject([{ id: sessions[1].id }]);
+    },
+  );
 });
 
 it('delivers a change that commits after a pull, whatever its timestamp', async () => {

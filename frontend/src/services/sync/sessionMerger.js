@@ -1,14 +1,22 @@
 import { isFinalised } from '../sessions/sessionStatus';
 import { checkRecord } from '../verification/checkRecord';
 
-import { extendsAttestation, mergeAttestation, mergeEcho, mergePulled } from './mergeRules';
+import {
+  extendsAttestation,
+  mergeAttestation,
+  mergeEcho,
+  mergePulled,
+  STATUS_RANKS,
+} from './mergeRules';
 
 import { summariseSession } from '@/domain/sessionSummary';
+import { getLocalDate } from '@/domain/time';
 
-/** A row that was corrupted on the server must not stop the pull of every row after it. */
-function isIndexable(session) {
+/** A row that was corrupted on the server must stop neither the pull nor a list of sessions. */
+function isListable(session) {
   try {
-    return Boolean(summariseSession(session));
+    const { status, endAt, endUtcOffsetMin } = summariseSession(session);
+    return status in STATUS_RANKS && (!endAt || Boolean(getLocalDate(endAt, endUtcOffsetMin)));
   } catch {
     return false;
   }
@@ -45,7 +53,7 @@ export function createSessionMerger({ services, sessionStore, attestationKeys, d
   }
 
   async function savePulled(pulledSessions) {
-    const remoteSessions = pulledSessions.filter(isIndexable);
+    const remoteSessions = pulledSessions.filter(isListable);
     await fetchUnknownKeys(remoteSessions);
     const ids = remoteSessions.map(({ id }) => id);
     await sessionStore.mergeSessions(ids, async (local, position) => {

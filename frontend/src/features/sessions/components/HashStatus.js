@@ -24,7 +24,8 @@ export function HashStatus({ session, verification: { status, faultyCopy } }) {
       title={t(`sessions.verification.${status}.title`)}
       message={t(`sessions.verification.${status}.message`, {
         context: faultyCopy,
-        dateTime: formatDateTime(session.finalisedAt, session.endUtcOffsetMin),
+        dateTime:
+          status === 'verified' && formatDateTime(session.finalisedAt, session.endUtcOffsetMin),
       })}
     />
   );

@@ -1,3 +1,4 @@
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { formatSessionDate, formatSessionDuration } from '../sessionText';
@@ -13,6 +14,7 @@ import { RecordCard } from './RecordCard';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreRing } from './ScoreRing';
 
+import { Banner } from '@/components/Banner';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -27,11 +29,7 @@ function formatDates(t, session) {
   return start === end ? start : t('sessions.detail.dateRange', { start, end });
 }
 
-/**
- * Shows a finalised session, from the device's store or from the server, as children of a Screen.
- * It reads no store. `notices` appear below the hash status.
- */
-export function SessionDetailBody({ session, verification, notices }) {
+function SessionRecord({ session, verification, notices }) {
   const { t } = useTranslation();
   const amended = applyAmendments(session);
   const amendments = listAmendments(session);
@@ -70,5 +68,34 @@ export function SessionDetailBody({ session, verification, notices }) {
       <ScoreBreakdown session={session} />
       <RecordCard session={session} />
     </>
+  );
+}
+
+/** Tampering can leave a record that cannot be rendered. Its hash status must still be shown. */
+function UnreadableRecord({ session, verification, error }) {
+  const { t } = useTranslation();
+  // A verified record is well formed, so `error` is a defect in the app.
+  if (verification.status === 'verified') throw error;
+
+  return (
+    <>
+      <HashStatus session={session} verification={verification} />
+      <Banner tone="neutral" message={t('sessions.detail.unreadable')} />
+    </>
+  );
+}
+
+/**
+ * Shows a finalised session, from the device's store or from the server, as children of a Screen.
+ * It reads no store. `notices` appear below the hash status.
+ */
+export function SessionDetailBody(props) {
+  return (
+    <ErrorBoundary
+      resetKeys={[props.session]}
+      fallbackRender={({ error }) => <UnreadableRecord {...props} error={error} />}
+    >
+      <SessionRecord {...props} />
+    </ErrorBoundary>
   );
 }

@@ -31,6 +31,18 @@ describe('hash status', () => {
     expect(await screen.findByText(/^The server's copy no longer matches/)).toBeOnTheScreen();
   });
 
+  it.each(['contentHash', 'finalisedAt', 'photos', 'endAt'])(
+    'shows Mismatch for a record whose %s was removed',
+    async (field) => {
+      const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+      await renderSession({ ...synced, [field]: undefined });
+
+      expect(await screen.findByText('Mismatch')).toBeOnTheScreen();
+      consoleError.mockRestore();
+    },
+  );
+
   it('asks for an app update for a newer format', async () => {
     await renderSession({ ...synced, formatVersion: 2 });
 
