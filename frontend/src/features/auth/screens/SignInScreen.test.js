@@ -42,6 +42,18 @@ describe('requesting a code', () => {
     expect(await screen.findByText(/Please wait 5 minutes/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['email_unavailable', /^We can't send email right now/],
+    ['service_unavailable', /^VisitSeal is having trouble/],
+  ])('names the cause of a 503 with the code %s', async (code, expectedMessage) => {
+    const { server } = await renderApp(createFakeServices());
+    server.stubRoute('POST /auth/request-code', respondWithError(503, code));
+
+    await requestCode('priya@example.com');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('names the missing connection when offline', async () => {
     await renderApp(createFakeServices({ isOnline: false }));
 
