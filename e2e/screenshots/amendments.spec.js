@@ -28,6 +28,8 @@ test('amend and void', async ({ page, signInAs, captureScreen }) => {
   await getButton(page, 'Void Session').click();
   await getButton(page, 'Yes, void it').click();
   await page.getByText('This session is left out of totals').waitFor();
+  await page.getByText('This session is now void').waitFor({ state: 'hidden' });
+  await page.getByText('This session is left out of totals').scrollIntoViewIfNeeded();
   await captureScreen('detail-void');
 });
 

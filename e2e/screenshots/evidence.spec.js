@@ -113,7 +113,8 @@ test('detail', async ({ page, device, signInAs, captureScreen }) => {
     invoice: { invoiceNumber: 'INV-1042', amountCents: 14716 },
   };
   await signInAs({ clients, sessions: [evidence] });
-  await page.getByText('All synced').waitFor();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await getButton(page, 'Finalised').waitFor();
   await device.updateSettings({ network: 'offline' });
   await openNewestSession(page);
   await getButton(page, 'View photo 1').click();

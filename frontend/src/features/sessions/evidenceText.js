@@ -27,7 +27,7 @@ export function describeInvoiceFile(t, { mime, sizeBytes }) {
 export function describeInvoiceDetails(t, { invoiceNumber, amountCents }) {
   return [
     invoiceNumber && t('evidence.invoice.numbered', { invoiceNumber }),
-    amountCents !== undefined && formatCents(amountCents),
+    amountCents != null && formatCents(amountCents),
   ]
     .filter(Boolean)
     .join(', ');

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { useConfirmation } from '@/components/ConfirmProvider';
 import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
+import { useToast } from '@/components/ToastProvider';
 import { useAccount } from '@/context/AccountContext';
 import { applyAmendments } from '@/domain/amendments';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
@@ -21,6 +22,7 @@ function VoidForm({ session }) {
   const { t } = useTranslation();
   const { recorder } = useAccount();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
   const names = {
     clientName: session.client.name,
     date: formatSessionDate(applyAmendments(session)),
@@ -36,7 +38,10 @@ function VoidForm({ session }) {
         confirmLabel: t('amendments.void.confirm'),
         isDestructive: true,
       }),
-    saveValues: ({ reason }) => recorder.voidSession(session.id, reason),
+    saveValues: async ({ reason }) => {
+      await recorder.voidSession(session.id, reason);
+      showToast(t('amendments.void.done'));
+    },
   });
 
   return (

@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  preview: { backgroundColor: colors.background },
+  preview: { backgroundColor: colors.surface },
   controls: { minHeight: 76 },
   control: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -99,7 +99,7 @@ export function SignatureCapture({ session, signer }) {
             style={styles.pad}
           />
           {/* Drawn over the pad, because resizing the pad would move the strokes. */}
-          <View style={styles.guide}>
+          <View style={[styles.guide, accept.isError && styles.invalidGuide]}>
             <Text
               variant="bodyLarge"
               color="secondaryText"
@@ -142,5 +142,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.controlBorder,
     pointerEvents: 'none',
+  },
+  invalidGuide: {
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: spacing.xs,
+    borderTopWidth: 0,
+    backgroundColor: colors.tones.error.fill,
   },
 }));

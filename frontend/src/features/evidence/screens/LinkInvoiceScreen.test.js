@@ -55,7 +55,9 @@ it('shows the linked invoice on the session, and earns no points', async () => {
 
   expect(await screen.findByText('Amended: invoice')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Open invoice INVOICE.PDF/ })).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Invoice: 0 of 10/)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Invoice: 0 of 10 points. Linked after finalising'),
+  ).toBeOnTheScreen();
 });
 
 it.each([

@@ -6,12 +6,14 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Signature from 'lucide-react-native/icons/signature';
 import { useTranslation } from 'react-i18next';
 
+import { formatEvidenceTime } from '../evidenceText';
 import { EVIDENCE_KINDS, useEvidenceEntryPoints } from '../hooks/useEvidenceEntryPoints';
 import { describeFix } from '../sessionText';
 
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
+import { applyAmendments } from '@/domain/amendments';
 import { getScoreBreakdown, MIN_SCORED_NOTES_LENGTH } from '@/domain/proofScore';
 import { countCodePoints, trimText } from '@/domain/text';
 import { formatCount } from '@/locales/format';
@@ -23,22 +25,28 @@ function describeNotes(t, { notes }) {
     : t('sessions.score.notesLength', { length: formatCount(count) });
 }
 
+function describeSignature(t, session) {
+  const { signature } = session;
+  if (!signature) return t('sessions.score.noSignature');
+  return `${signature.signerName}, ${formatEvidenceTime(session, signature.signedAt)}`;
+}
+
+function describeInvoice(t, session) {
+  if (session.invoice) return session.invoice.fileName;
+  const isLinkedLater = Boolean(applyAmendments(session).invoice);
+  return t(isLinkedLater ? 'evidence.invoice.linkedLater' : 'sessions.score.noInvoice');
+}
+
 const ITEMS = {
   startLocation: { icon: MapPin, describe: (t, session) => describeFix(t, session, 'start') },
   endLocation: { icon: MapPinCheck, describe: (t, session) => describeFix(t, session, 'end') },
   notes: { icon: NotebookPen, describe: describeNotes },
-  signature: {
-    icon: Signature,
-    describe: (t, { signature }) => signature?.signerName ?? t('sessions.score.noSignature'),
-  },
+  signature: { icon: Signature, describe: describeSignature },
   photo: {
     icon: Camera,
     describe: (t, { photos }) => t('sessions.score.photoCount', { count: photos.length }),
   },
-  invoice: {
-    icon: Receipt,
-    describe: (t, { invoice }) => invoice?.fileName ?? t('sessions.score.noInvoice'),
-  },
+  invoice: { icon: Receipt, describe: describeInvoice },
 };
 
 function ScoreRow({ session, item: { key, points, maxPoints }, onPress }) {

@@ -50,8 +50,8 @@ function SessionRecord({ session, verification, notices }) {
         </Column>
         <ScoreRing score={score} size={56} />
       </Row>
-      <HashStatus session={session} verification={verification} />
       {amendments.length > 0 && <AmendmentBanner amendments={amendments} />}
+      <HashStatus session={session} verification={verification} />
       {notices}
       <FlagsBanner session={session} />
       <LocationCard session={amended} />
