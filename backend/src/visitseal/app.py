@@ -11,7 +11,7 @@ from visitseal.cache_control import NoStoreMiddleware
 from visitseal.database import Database
 from visitseal.errors import ErrorResponse, register_error_handlers
 from visitseal.modules.amendments.routes import router as amendments_router
-from visitseal.modules.attestations.keyring import Keyring
+from visitseal.modules.attestations.keyring import create_keyring
 from visitseal.modules.attestations.routes import router as attestations_router
 from visitseal.modules.auth.routes import router as auth_router
 from visitseal.modules.clients.routes import router as clients_router
@@ -25,6 +25,7 @@ from visitseal.modules.providers.routes import router as providers_router
 from visitseal.modules.sessions.routes import router as sessions_router
 from visitseal.modules.shares.routes import router as shares_router
 from visitseal.modules.users.routes import router as users_router
+from visitseal.modules.verification.routes import router as verification_router
 from visitseal.settings import Settings
 from visitseal.task_queue import create_celery_app
 
@@ -38,6 +39,7 @@ ROUTERS = (
     files_router,
     attestations_router,
     exports_router,
+    verification_router,
     shares_router,
     providers_router,
     notifications_router,
@@ -53,10 +55,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.notification_hub = NotificationHub(settings.database_url)
     app.state.storage = FileStorage(settings.storage_directory)
     app.state.celery_app = create_celery_app(settings)
-    app.state.keyring = Keyring(
-        settings.attestation_signing_key.get_secret_value(),
-        settings.attestation_retired_public_keys,
-    )
+    app.state.keyring = create_keyring(settings)
     return app
 
 

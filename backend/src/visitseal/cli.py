@@ -13,6 +13,7 @@ from visitseal.modules.attestations.keyring import Keyring, generate_private_key
 from visitseal.modules.plans import service as plans
 from visitseal.modules.plans.rules import Plan
 from visitseal.modules.sessions import changes
+from visitseal.modules.verification.command import report_archive_verification
 from visitseal.settings import DatabaseSettings
 
 app = typer.Typer(
@@ -21,6 +22,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.command("verify-archive")(report_archive_verification)
 
 
 @app.command()

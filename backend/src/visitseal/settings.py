@@ -60,6 +60,7 @@ class Settings(DatabaseSettings):
 
     sign_in_codes_per_email_per_hour: PositiveInt = 6
     sign_in_codes_per_ip_per_hour: PositiveInt = 60
+    verifications_per_ip_per_hour: PositiveInt = 600
 
     @field_validator("attestation_signing_key")
     @classmethod

@@ -9,10 +9,10 @@ def run_concurrently(function, arguments):
         return list(executor.map(function, arguments))
 
 
-def wait_until(predicate) -> None:
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def wait_until(predicate, timeout_seconds=TIMEOUT_SECONDS) -> None:
+    deadline = time.monotonic() + timeout_seconds
     while not predicate():
-        assert time.monotonic() < deadline, f"condition not met in {TIMEOUT_SECONDS} s"
+        assert time.monotonic() < deadline, f"condition not met in {timeout_seconds} s"
         time.sleep(0.01)
 
 

@@ -7,6 +7,7 @@ from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey,
 
 from visitseal.hashing import serialise_canonically
 from visitseal.schemas import JsonObject
+from visitseal.settings import Settings
 
 KEY_ID_LENGTH = 16
 
@@ -52,3 +53,8 @@ class Keyring:
         payload.pop("signature", None)
         signature = self._private_key.sign(serialise_canonically(payload).encode())
         return {**payload, "signature": _encode_base64(signature)}
+
+
+def create_keyring(settings: Settings) -> Keyring:
+    private_key = settings.attestation_signing_key.get_secret_value()
+    return Keyring(private_key, settings.attestation_retired_public_keys)

@@ -22,7 +22,7 @@ from visitseal.modules.exports.schemas import (
 )
 from visitseal.modules.exports.storage import ArchiveStorage
 from visitseal.modules.rate_limits.service import enforce_rate_limit
-from visitseal.modules.sessions.filters import SessionFilter
+from visitseal.modules.sessions.filters import SessionFilter, require_filter_access
 from visitseal.modules.users.models import UserRow
 from visitseal.task_queue import TaskQueue
 
@@ -53,6 +53,7 @@ def save_export(
     if (job.kind, job.session_filter) != (request.kind, session_filter):
         raise ExportConflictError(f"Export {job_id} exists with another kind or filter.")
     if is_new and is_archive:
+        require_filter_access(db, user, request)
         _enforce_archive_limits(db, user)
         task_queue.enqueue_task(BUILD_TASK_NAME, str(job_id))
     return _describe_job(job)

@@ -21,14 +21,21 @@ class ArchiveStorage:
         return self._exports_directory / str(user_id)
 
     def get_path(self, job: ExportJobRow) -> Path:
-        return self.get_user_directory(job.user_id) / f"{job.id}.{job.attempt_number}.zip"
+        return self._get_attempt_path(job, job.attempt_number)
 
-    def create_user_directory(self, user_id: UUID) -> None:
+    def prepare_path(self, job: ExportJobRow) -> Path:
+        """Create the directory of the job's archive, and delete what earlier attempts left."""
         self._exports_directory.mkdir(mode=0o700, exist_ok=True)
-        self.get_user_directory(user_id).mkdir(exist_ok=True)
+        self.get_user_directory(job.user_id).mkdir(exist_ok=True)
+        for attempt_number in range(1, job.attempt_number):
+            self._get_attempt_path(job, attempt_number).unlink(missing_ok=True)
+        return self.get_path(job)
 
-    def list_paths(self) -> list[Path]:
-        return list(self._exports_directory.glob("*/*.zip"))
+    def list_paths(self) -> set[Path]:
+        return set(self._exports_directory.glob("*/*.zip"))
+
+    def _get_attempt_path(self, job: ExportJobRow, attempt_number: int) -> Path:
+        return self.get_user_directory(job.user_id) / f"{job.id}.{attempt_number}.zip"
 
 
 async def get_archive_storage(settings: SettingsDep) -> ArchiveStorage:

@@ -6,14 +6,14 @@ from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import BinaryIO
+from typing import IO, BinaryIO
 from uuid import UUID
 
 STORAGE_KEY_PATTERN = re.compile(r"[0-9a-f]{64}")
 READ_CHUNK_BYTES = 256 * 1024
 
 
-def hash_stream(stream: BinaryIO) -> str:
+def hash_stream(stream: IO[bytes]) -> str:
     digest = hashlib.sha256()
     while chunk := stream.read(READ_CHUNK_BYTES):
         digest.update(chunk)

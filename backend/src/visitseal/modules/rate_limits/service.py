@@ -14,6 +14,13 @@ from visitseal.modules.rate_limits.models import RateLimitRow
 class RateLimitedError(ApiError):
     status, code = 429, "rate_limited"
 
+    def __init__(self, retry_after_seconds: int) -> None:
+        super().__init__(
+            f"Too many requests; retry in {retry_after_seconds} seconds.",
+            headers={"Retry-After": str(retry_after_seconds)},
+        )
+        self.retry_after_seconds = retry_after_seconds
+
 
 def enforce_rate_limit(
     db: Transaction, key: str, limit: int, window: timedelta = timedelta(hours=1)
@@ -34,11 +41,7 @@ def enforce_rate_limit(
         .returning(RateLimitRow.request_count, RateLimitRow.expires_at)
     ).one()
     if request_count > limit:
-        retry_after_seconds = math.ceil(min(expires_at - now, window).total_seconds())
-        raise RateLimitedError(
-            f"Too many requests; retry in {retry_after_seconds} seconds.",
-            headers={"Retry-After": str(retry_after_seconds)},
-        )
+        raise RateLimitedError(math.ceil(min(expires_at - now, window).total_seconds()))
 
 
 def delete_expired_windows(db: Transaction) -> None:

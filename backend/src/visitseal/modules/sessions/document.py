@@ -4,6 +4,7 @@ PostgreSQL builds the document. A pull therefore does no work per row in Python,
 edited into something invalid is still returned as it is, for the verifier to report.
 """
 
+import json
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import Any
@@ -11,6 +12,7 @@ from typing import Any
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Text, literal_column
 
+from visitseal.hashing import pick_present_fields
 from visitseal.instants import get_local_date
 from visitseal.modules.amendments.schemas import Amendment
 from visitseal.modules.sessions.schemas import SessionUpload
@@ -63,6 +65,14 @@ DOCUMENT_TEXT = literal_column(
     ) || '}}'""",
     Text,
 )
+
+
+def parse_document(document_text: str) -> JsonObject:
+    """Drop each `null`, which hashes like an absent field and so can be in an intact session."""
+    document: JsonObject = json.loads(
+        document_text, object_hook=lambda members: pick_present_fields(members, members)
+    )
+    return document
 
 
 def build_row_values(upload: SessionUpload) -> dict[str, Any]:

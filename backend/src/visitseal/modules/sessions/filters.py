@@ -36,6 +36,7 @@ class SessionFilter(RequestModel):
     to_date: date | None = Field(default=None, description="The latest local start date.")
     client_ids: list[UUID] = Field(default=[], max_length=MAX_FILTER_ID_COUNT)
     worker_ids: list[UUID] = Field(default=[], max_length=MAX_FILTER_ID_COUNT)
+    session_ids: list[UUID] = Field(default=[], max_length=MAX_FILTER_ID_COUNT)
     funding_type: FundingType | None = Field(default=None, description="As the session records it.")
 
     @model_validator(mode="after")
@@ -66,6 +67,8 @@ def build_filter_condition(user: UserRow, session_filter: SessionFilter) -> Colu
         conditions.append(SessionRow.client_id.in_(session_filter.client_ids))
     if session_filter.worker_ids:
         conditions.append(SessionRow.worker_id.in_(session_filter.worker_ids))
+    if session_filter.session_ids:
+        conditions.append(SessionRow.id.in_(session_filter.session_ids))
     if session_filter.funding_type:
         conditions.append(FUNDING_TYPE.in_([session_filter.funding_type]))
     return and_(*conditions)

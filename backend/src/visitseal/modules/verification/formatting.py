@@ -1,0 +1,42 @@
+"""The page's filters, which match the formats of the app and the pack."""
+
+import base64
+from datetime import datetime, timedelta
+from functools import cache
+from importlib.resources import files
+
+STRONG_SCORE = 80
+FAIR_SCORE = 60
+
+
+def format_date(local_time: datetime) -> str:
+    return f"{local_time:%a} {local_time.day} {local_time:%b %Y}"
+
+
+def format_date_time(local_time: datetime) -> str:
+    clock = f"{local_time.hour % 12 or 12}:{local_time:%M}"
+    return f"{format_date(local_time)}, {clock} {'am' if local_time.hour < 12 else 'pm'}"
+
+
+def format_utc_offset(local_time: datetime) -> str:
+    return local_time.tzname() or ""
+
+
+def format_duration(duration: timedelta) -> str:
+    # Half a minute rounds up; `round` would round it to the even minute.
+    hours, minutes = divmod((duration + timedelta(seconds=30)) // timedelta(minutes=1), 60)
+    if hours == 0:
+        return f"{minutes} min"
+    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+
+
+def get_score_band(proof_score: int) -> str:
+    if proof_score >= STRONG_SCORE:
+        return "strong"
+    return "fair" if proof_score >= FAIR_SCORE else "weak"
+
+
+@cache
+def build_font_uri(file_name: str) -> str:
+    font = files("visitseal.modules.verification").joinpath("fonts", file_name).read_bytes()
+    return f"data:font/woff2;base64,{base64.b64encode(font).decode()}"
