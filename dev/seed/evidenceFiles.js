@@ -44,9 +44,13 @@ async function uploadFile(api, bytes) {
   return { storageKey, sizeBytes: bytes.length };
 }
 
-/** `photoName` is a file in dev/demo/photos: `meal`, `lounge` or `garden`. */
-export async function uploadPhoto(api, photoName, fields) {
-  const bytes = await readFile(path.join(DEV_DIRECTORY, 'demo/photos', `${photoName}.jpg`));
+export function readDemoPhoto(photoName) {
+  return readFile(path.join(DEV_DIRECTORY, 'demo/photos', `${photoName}.jpg`));
+}
+
+/** `photo` is a JPEG's bytes, or the name of a demo photo: `meal`, `lounge` or `garden`. */
+export async function uploadPhoto(api, photo, fields) {
+  const bytes = typeof photo === 'string' ? await readDemoPhoto(photo) : photo;
   return buildPhoto({ ...(await uploadFile(api, bytes)), ...fields });
 }
 
