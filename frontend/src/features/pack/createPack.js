@@ -6,6 +6,7 @@ import { applyAmendments } from '@/domain/amendments';
 import { summariseSession } from '@/domain/sessionSummary';
 import { foldForSearch } from '@/domain/text';
 import { getDeviceUtcOffsetMin, toInstant } from '@/domain/time';
+import { wasFinalised } from '@/domain/verification';
 import { createAppError } from '@/services/errors';
 import { splitIntoBatches } from '@/services/storage/splitIntoBatches';
 
@@ -28,7 +29,7 @@ function getSortKey({ clientName, clientId, startAt }) {
 /** Returns the finalised sessions by client and then by start time, numbered from 1. */
 function listEntries(sessions) {
   return sessions
-    .filter(({ status }) => status === 'finalised')
+    .filter(wasFinalised)
     .map((storedSession) => {
       const session = toPrintableSession(storedSession);
       const summary = summariseSession(session);

@@ -85,6 +85,7 @@ describe('useSessionPdf', () => {
     ['worker', undefined],
     ['photos', undefined],
     ['photos', [null]],
+    ['status', 'ended'],
   ])('prints a mismatch for a record whose %s is %j', async (field, value) => {
     const { result, printer, sharing } = await renderOffline(useSessionPdf);
 
