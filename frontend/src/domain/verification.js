@@ -27,3 +27,8 @@ export function combineVerifications(localResult, serverResult = UNCHECKED) {
     localResult.faultyCopy === serverResult.faultyCopy ? localResult.faultyCopy : 'both';
   return buildMismatch(faultyCopy, [...localResult.problems, ...serverResult.problems]);
 }
+
+// The status alone is not enough: an edit could set it back to hide a change.
+export function wasFinalised({ status, contentHash, attestation }) {
+  return status === 'finalised' || Boolean(contentHash || attestation);
+}

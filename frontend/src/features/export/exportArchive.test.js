@@ -108,9 +108,23 @@ it.each([
 });
 
 it('follows an archive that was requested before the screen opened', async () => {
-  await selectArchive({ server: createServerWithJob({ status: 'running' }) });
+  const job = { status: 'running', fromDate: '2027-02-01', toDate: '2027-02-28' };
+
+  await selectArchive({ server: createServerWithJob(job) });
 
   expect(await screen.findByText('Preparing your archive')).toBeOnTheScreen();
+});
+
+it('does not offer an archive of other sessions than those selected', async () => {
+  const { finishJob } = await requestArchive();
+  await pressButton(/^Date range/);
+  await pressByRole('checkbox', THANH.name);
+  await pressButton('Use 1 session');
+
+  await finishJob();
+
+  await screen.findByText(/Archive ready until/);
+  expect(screen.queryByRole('button', { name: 'Download and share' })).toBeNull();
 });
 
 it('requests an expired archive again', async () => {

@@ -20,6 +20,16 @@ export function pickExportFilter(fields) {
   return pickPresentFields(fields, FILTER_FIELDS);
 }
 
+function serialiseFilter(filter) {
+  const { scope = 'own', fromDate, toDate, fundingType, clientIds = [], workerIds = [] } = filter;
+  const idLists = [clientIds, workerIds].map((ids) => [...ids].sort());
+  return JSON.stringify([scope, fromDate, toDate, fundingType, idLists]);
+}
+
+export function isSameExportFilter(first, second) {
+  return serialiseFilter(first) === serialiseFilter(second);
+}
+
 /** @returns {Promise<ExportJob[]>} The latest jobs, newest first. */
 export async function listExportJobs(api) {
   const isExpected = (body) => isJsonObject(body) && Array.isArray(body.items);

@@ -3,8 +3,7 @@ import { hasAlteredFile } from './findContentProblems';
 
 import { addDays } from '@/domain/dateRanges';
 import { getLocalDate } from '@/domain/time';
-import { buildMismatch, UNCHECKED } from '@/domain/verification';
-
+import { buildMismatch, UNCHECKED, wasFinalised } from '@/domain/verification';
 
 const RECORD_ABSENT_CODES = ['not_found', 'forbidden'];
 const RECENT_DAY_COUNT = 31;
@@ -12,11 +11,6 @@ const RECENT_DAY_COUNT = 31;
 // Only the record store adds `syncState`; what a viewer reads comes straight from the server.
 function isDeviceCopy(session) {
   return session.syncState !== undefined;
-}
-
-// The status alone is not enough: an edit could set it back to hide a change.
-function wasFinalised({ status, contentHash, attestation }) {
-  return status === 'finalised' || Boolean(contentHash || attestation);
 }
 
 function reportAbsentRecord(session) {

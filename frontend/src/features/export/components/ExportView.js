@@ -15,7 +15,7 @@ function ExportFooter({ form: { format, filter, pack, exportPack, archive }, isE
   return format === 'pdf' ? (
     <PackActions pack={pack} isDisabled={isEmpty} onExport={() => exportPack(filter)} />
   ) : (
-    <ArchiveActions archive={archive} filter={filter} isEmpty={isEmpty} />
+    <ArchiveActions archive={archive} isEmpty={isEmpty} />
   );
 }
 

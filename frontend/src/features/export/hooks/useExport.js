@@ -16,12 +16,12 @@ export function useExport(source, initialFilter) {
   const [format, setFormat] = useState('pdf');
   const contentsQuery = useExportContents(source, filter, format);
   const pack = usePackExport();
-  const archive = useExportArchive();
+  const archive = useExportArchive(filter);
 
   function changeFilter(nextFilter) {
     setFilter(nextFilter);
     pack.cancel();
-    if (!archive.job || !isUnfinished(archive.job)) archive.openJob(null);
+    archive.openJob(null);
   }
 
   function exportPack(packFilter) {

@@ -89,9 +89,9 @@ function DownloadProgress({ archive: { job, downloadedBytes, cancelDownload } })
 
 /**
  * The state of `archive`, the result of `useExportArchive`, with the button for its next step.
- * A new archive is requested for `filter`, unless `isEmpty` says that it would hold nothing.
+ * `isEmpty` says that a new archive would hold nothing.
  */
-export function ArchiveActions({ archive, filter, isEmpty }) {
+export function ArchiveActions({ archive, isEmpty }) {
   const { t } = useTranslation();
   const { isOnline } = useSyncStatus();
   const { job, error, isSending, isDownloading } = archive;
@@ -110,7 +110,7 @@ export function ArchiveActions({ archive, filter, isEmpty }) {
       label: t('export.archive.request'),
       icon: FileArchive,
       isDisabled: isEmpty || !isOnline,
-      onPress: () => archive.requestArchive(filter),
+      onPress: archive.requestArchive,
     };
   }
 

@@ -8,6 +8,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import {
   cancelExportJob,
+  isSameExportFilter,
   pickExportFilter,
   putExportJob,
   shareArchive,
@@ -16,18 +17,20 @@ import {
 /**
  * Requests, follows, cancels and downloads an export archive. Pass the result to `ArchiveActions`.
  *
- * `job` is the archive last requested or opened, or one that the server was already preparing.
- * `requestArchive({})` asks for all of the account's own data.
+ * `job` is the archive last requested or opened, or one that the server was already preparing. It
+ * always matches `filter`, so that nobody shares other records than the screen describes. The
+ * filter `{}` selects all of the account's own data.
  */
-export function useExportArchive() {
+export function useExportArchive(filter) {
   const { crypto, sharing } = useServices();
   const { api } = useAccount();
   const queryClient = useQueryClient();
   const { data: jobs = [], error: pollError, refetch } = useServerJobs();
   const [jobId, setJobId] = useState(null);
 
-  const job = jobId ? jobs.find(({ id }) => id === jobId) : jobs.find(isUnfinished);
-  if (job && !jobId) setJobId(job.id);
+  const matchingJobs = jobs.filter((other) => isSameExportFilter(other, filter));
+  const job = matchingJobs.find(({ id }) => id === jobId) ?? matchingJobs.find(isUnfinished);
+  if (job && job.id !== jobId) setJobId(job.id);
 
   async function storeJob(savedJob) {
     await queryClient.cancelQueries({ queryKey: SERVER_JOBS_KEY });
@@ -61,8 +64,12 @@ export function useExportArchive() {
     setJobId(nextJob ? nextJob.id : null);
   }
 
-  function requestArchive(filter) {
-    const request = { ...pickExportFilter(filter), id: crypto.createUuid(), kind: 'archive' };
+  function requestArchive(archiveFilter = filter) {
+    const request = {
+      ...pickExportFilter(archiveFilter),
+      id: crypto.createUuid(),
+      kind: 'archive',
+    };
     openJob(null);
     change.mutate(() => putExportJob(api, request));
   }
