@@ -2,7 +2,9 @@ from datetime import UTC, date, datetime, timedelta
 
 
 def get_current_time() -> datetime:
-    return datetime.now(UTC)
+    """In whole milliseconds, since a column would round what `format_instant` truncates."""
+    now = datetime.now(UTC)
+    return now.replace(microsecond=now.microsecond // 1000 * 1000)
 
 
 def format_instant(instant: datetime) -> str:

@@ -1,0 +1,122 @@
+"""Who may call each route. A new route needs a `Rule` here, or `test_matrix.py` fails."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+
+from tests.access.scenario import ACCOUNT_NAMES, Scenario
+from tests.support.factories import build_amendment, build_client, create_email
+from tests.support.teams import read_json
+
+SIGNED_IN = set(ACCOUNT_NAMES)
+EVERYONE = SIGNED_IN | {"anonymous"}
+RECORDER = {"recorder"}
+ADMIN = {"admin"}
+ADMINS = {"admin", "other_admin"}
+MEMBERS = {"recorder", "colleague", "admin"}
+READERS = {"recorder", "admin", "active_viewer"}
+PRIVATE_READERS = {"recorder", "active_viewer"}
+INVITEE = {"unrelated_user"}
+
+
+@dataclass(frozen=True)
+class Rule:
+    """Path parameters come from `Scenario.ids`. Callers outside `allowed` must be refused."""
+
+    route: str
+    allowed: set[str]
+    # Set it to run the route for a private client too.
+    allowed_if_private: set[str] | None = None
+    # Request options, such as `json` or `params`. It runs once, and may prepare the scenario.
+    build_options: Callable[[Scenario], dict[str, Any]] = lambda _scenario: {}
+    # Error codes that concern the request's content, and so show that the caller was let in
+    admitted_codes: tuple[str, ...] = ()
+
+
+def use_body(**body):
+    return lambda _scenario: {"json": body}
+
+
+def use_search(scope: str):
+    return lambda scenario: {"json": {"scope": scope, "clientIds": [scenario.ids["client_id"]]}}
+
+
+def use_amendment(scenario):
+    return {"json": build_amendment(scenario.session, id=scenario.ids["amendment_id"])}
+
+
+def use_existing_export(scenario):
+    """The recorder requests an archive first."""
+    options = {"json": {"kind": "archive"}}
+    read_json(scenario.send("recorder", "PUT", f"/exports/{scenario.ids['export_id']}", **options))
+    return options
+
+
+SESSION = "/sessions/{session_id}"
+CLIENT = "/clients/{client_id}"
+EXPORT = "/exports/{export_id}"
+VIEWER = {"active_viewer"}
+WEEK = {"fromDate": "2027-01-11", "toDate": "2027-01-17"}
+
+# fmt: off
+RULES = [
+    Rule("GET /health/live", EVERYONE),
+    Rule("GET /health/ready", EVERYONE),
+    Rule("GET /attestation-keys", EVERYONE),
+    Rule("POST /auth/request-code", EVERYONE, None, lambda _: {"json": {"email": create_email()}},
+         ("rate_limited",)),
+    Rule("POST /auth/verify", EVERYONE, None, use_body(email=create_email(), code="000000"),
+         ("invalid_code",)),
+    Rule("POST /auth/sign-out", SIGNED_IN),
+    Rule("GET /me", SIGNED_IN),
+    Rule("PATCH /me", SIGNED_IN, None, use_body(name="Priya Sharma")),
+
+    Rule("GET /clients", SIGNED_IN, SIGNED_IN),
+    Rule(f"PUT {CLIENT}", MEMBERS, RECORDER, use_body(**build_client())),
+    Rule(f"DELETE {CLIENT}", ADMIN, RECORDER),
+
+    Rule("GET /sessions", SIGNED_IN, SIGNED_IN),
+    Rule(f"GET {SESSION}", READERS, PRIVATE_READERS),
+    Rule(f"PUT {SESSION}", RECORDER, RECORDER, lambda scenario: {"json": scenario.session}),
+    Rule(f"PUT {SESSION}/amendments/{{amendment_id}}", RECORDER, RECORDER, use_amendment),
+    Rule("POST /sessions/search", SIGNED_IN, SIGNED_IN, use_search("own")),
+    Rule("POST /sessions/search", SIGNED_IN, SIGNED_IN, use_body(scope="shared")),
+    Rule("POST /sessions/search", VIEWER, VIEWER, use_search("shared")),
+    Rule("POST /sessions/search", ADMINS, ADMINS, use_search("provider")),
+    Rule("POST /sessions/totals", VIEWER, VIEWER, use_search("shared")),
+    Rule("POST /sessions/totals", ADMINS, None, use_search("provider")),
+
+    Rule("PUT /files/{storage_key}", SIGNED_IN, None,
+         lambda scenario: {"files": {"file": ("photo", scenario.image)}}),
+    Rule(f"GET {SESSION}/files/{{storage_key}}", READERS, PRIVATE_READERS),
+    Rule(f"GET {SESSION}/files/{{storage_key}}/thumbnail", READERS, PRIVATE_READERS),
+
+    Rule("GET /exports", SIGNED_IN, None, use_existing_export),
+    Rule(f"PUT {EXPORT}", RECORDER, None, use_existing_export),
+    Rule(f"GET {EXPORT}", RECORDER, None, use_existing_export),
+    Rule(f"POST {EXPORT}/cancel", RECORDER, None, use_existing_export),
+    Rule(f"GET {EXPORT}/archive", RECORDER, None, use_existing_export, ("export_not_ready",)),
+
+    Rule(f"GET {CLIENT}/shares", ADMIN, RECORDER),
+    Rule(f"POST {CLIENT}/shares", ADMIN, RECORDER,
+         use_body(viewerEmail=create_email(), role="family")),
+    Rule(f"DELETE {CLIENT}/shares/{{share_id}}", ADMIN, RECORDER),
+    Rule("GET /shared-clients", SIGNED_IN, SIGNED_IN),
+
+    Rule("POST /provider", SIGNED_IN, None, use_body(name="Wattle Care"),
+         ("plan_required", "already_in_provider")),
+    Rule("GET /provider", ADMINS),
+    Rule("PUT /provider", ADMINS, None, use_body(name="Wattle Care")),
+    Rule("GET /provider/dashboard", ADMINS, None, lambda _: {"params": WEEK}),
+    Rule("POST /provider/invitations", ADMINS, None, use_body(email=create_email())),
+    Rule("DELETE /provider/invitations/{invitation_id}", ADMIN),
+    Rule("DELETE /provider/workers/{worker_id}", ADMIN),
+    Rule("POST /provider/leave", SIGNED_IN - ADMINS),
+    Rule("GET /invitations", SIGNED_IN),
+    Rule("POST /invitations/{invitation_id}/accept", INVITEE),
+    Rule("POST /invitations/{invitation_id}/decline", INVITEE),
+]
+# fmt: on
+
+# Covered by `test_session_change_reaches_only_its_other_readers`
+WEBSOCKET_ROUTES = {"WEBSOCKET /notifications"}

@@ -1,0 +1,95 @@
+from contextlib import ExitStack
+
+import pytest
+
+from tests.access.matrix import (
+    EVERYONE,
+    MEMBERS,
+    PRIVATE_READERS,
+    READERS,
+    RECORDER,
+    RULES,
+    WEBSOCKET_ROUTES,
+)
+from tests.access.scenario import CLIENT_NOTES, OTHER_CLIENT_NAME, SESSION_NOTES, Scenario
+from tests.support.factories import build_amendment
+from tests.support.notifications import collect_topics, connect_websocket
+from visitseal.app import ROUTERS
+
+CASES = [
+    pytest.param(rule, is_private, allowed, id=f"{rule.route}{' private' if is_private else ''}")
+    for rule in RULES
+    for is_private, allowed in ((False, rule.allowed), (True, rule.allowed_if_private))
+    if allowed is not None
+]
+
+
+def list_secrets(is_private: bool) -> dict[str, set[str]]:
+    """Map text that no response may carry to the callers who are the exception."""
+    return {
+        SESSION_NOTES: PRIVATE_READERS if is_private else READERS,
+        CLIENT_NOTES: RECORDER if is_private else MEMBERS,
+        OTHER_CLIENT_NAME: RECORDER,
+    }
+
+
+def classify_response(rule, response) -> str:
+    if response.is_success:
+        return "allowed"
+    is_json = response.headers["content-type"] == "application/json"
+    if is_json and response.json()["code"] in rule.admitted_codes:
+        return "allowed"
+    return "refused" if response.status_code in (401, 403, 404) else response.text
+
+
+def test_matrix_covers_every_route():
+    routes = {
+        f"{method} {route.path}"
+        for router in ROUTERS
+        for route in router.routes
+        for method in getattr(route, "methods", ["WEBSOCKET"])
+    }
+
+    assert routes == {rule.route for rule in RULES} | WEBSOCKET_ROUTES
+
+
+@pytest.mark.parametrize(("rule", "is_private", "allowed"), CASES)
+def test_route_admits_only_its_callers_and_leaks_nothing(
+    api, create_account, rule, is_private, allowed
+):
+    scenario = Scenario(api, create_account, is_private=is_private)
+    method, path = rule.route.format(**scenario.ids).split()
+    options = rule.build_options(scenario)
+
+    # Refused callers go first, before an allowed one can change what they ask for.
+    callers = [*sorted(EVERYONE - allowed), *sorted(allowed)]
+    responses = {caller: scenario.send(caller, method, path, **options) for caller in callers}
+
+    assert {caller: classify_response(rule, responses[caller]) for caller in callers} == {
+        caller: "allowed" if caller in allowed else "refused" for caller in callers
+    }
+    assert not [
+        (caller, secret)
+        for secret, permitted in list_secrets(is_private).items()
+        for caller in EVERYONE - permitted
+        if secret.encode() in responses[caller].content
+    ]
+
+
+@pytest.mark.parametrize(("is_private", "readers"), [(False, READERS), (True, PRIVATE_READERS)])
+def test_session_change_reaches_only_its_other_readers(api, create_account, is_private, readers):
+    scenario = Scenario(api, create_account, is_private=is_private)
+    with ExitStack() as stack:
+        websockets = {
+            name: stack.enter_context(connect_websocket(account))
+            for name, account in scenario.accounts.items()
+        }
+
+        scenario.recorder.save_amendment(build_amendment(scenario.session))
+
+        notified = {
+            name
+            for name, account in scenario.accounts.items()
+            if "sessions" in collect_topics(account, websockets[name])
+        }
+    assert notified == readers - RECORDER
