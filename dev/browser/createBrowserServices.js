@@ -25,6 +25,7 @@ export function createBrowserServices() {
     crypto,
     location,
     network,
+    openSocket: (url) => new WebSocket(url),
     appState,
     printer,
     sharing,

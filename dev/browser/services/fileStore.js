@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set } from 'idb-keyval';
 
 import { fetchBlob, readBlobBytes } from './blobs';
 import { crypto } from './crypto';
@@ -8,10 +8,14 @@ import { createPlatformError } from '@/platform/platformError';
 
 const HEADER_BYTE_COUNT = 1024;
 
-const database = createStore('visitseal-files', 'files');
+const accountDatabase = createStore('visitseal-files', 'files');
+const remoteDatabase = createStore('visitseal-remote-files', 'files');
 
-function createAccountFileStore(userId) {
-  const getPath = (storageKey) => `${userId}/${storageKey}`;
+// The device removes these at launch too.
+clear(remoteDatabase);
+
+function openDirectory(database, directoryName) {
+  const getPath = (storageKey) => `${directoryName}/${storageKey}`;
 
   async function readBlob(storageKey) {
     const blob = await get(getPath(storageKey), database);
@@ -62,6 +66,10 @@ function createAccountFileStore(userId) {
 }
 
 export const fileStore = {
-  forAccount: createAccountFileStore,
+  forAccount: (userId) => openDirectory(accountDatabase, userId),
+  forRemoteSessions: () => ({
+    ...openDirectory(remoteDatabase, 'remote'),
+    removeAllFiles: () => clear(remoteDatabase),
+  }),
   measureFile: async (temporaryUri) => (await fetchBlob(temporaryUri)).size,
 };

@@ -7,6 +7,7 @@ import { useServices } from './ServicesContext';
 import { createAccountQueryClient, connectQueryClient } from '@/services/account/accountQueries';
 import { openAccount } from '@/services/account/openAccount';
 import { memoiseByKey } from '@/services/memoiseByKey';
+import { connectRemoteQueries } from '@/services/remote/connectRemoteQueries';
 
 const AccountContext = createContext(null);
 
@@ -37,6 +38,11 @@ function OpenAccountProvider({ identity, children }) {
       disconnect();
     };
   }, [account, queryClient]);
+
+  useEffect(
+    () => connectRemoteQueries(queryClient, { account, identity, services }),
+    [account, identity, queryClient, services],
+  );
 
   return (
     <AccountContext value={account}>

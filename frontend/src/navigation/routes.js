@@ -19,6 +19,8 @@ export const ROUTES = Object.freeze({
   LIVE_SESSION: 'LiveSession',
   REVIEW_SESSION: 'ReviewSession',
   SESSION_DETAIL: 'SessionDetail',
+  REMOTE_SESSIONS: 'RemoteSessions',
+  REMOTE_SESSION: 'RemoteSession',
 
   PHOTO_CAMERA: 'PhotoCamera',
   IMAGE_VIEWER: 'ImageViewer',

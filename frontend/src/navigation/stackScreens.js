@@ -19,6 +19,8 @@ import { SignerScreen } from '@/features/evidence/screens/SignerScreen';
 import { UnsignedReasonScreen } from '@/features/evidence/screens/UnsignedReasonScreen';
 import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
+import { RemoteSessionScreen } from '@/features/sessions/screens/RemoteSessionScreen';
+import { RemoteSessionsScreen } from '@/features/sessions/screens/RemoteSessionsScreen';
 import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
@@ -44,6 +46,8 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.LIVE_SESSION, component: LiveSessionScreen },
   { name: ROUTES.REVIEW_SESSION, component: ReviewSessionScreen },
   { name: ROUTES.SESSION_DETAIL, component: SessionDetailScreen },
+  { name: ROUTES.REMOTE_SESSIONS, component: RemoteSessionsScreen },
+  { name: ROUTES.REMOTE_SESSION, component: RemoteSessionScreen },
   { name: ROUTES.PHOTO_CAMERA, component: PhotoCameraScreen },
   { name: ROUTES.IMAGE_VIEWER, component: ImageViewerScreen, options: WITHOUT_SWIPE_BACK },
   { name: ROUTES.SIGNATURE, component: SignatureScreen, options: WITHOUT_SWIPE_BACK },

@@ -44,6 +44,7 @@ export function createDeviceServices(config) {
     keyValueStore: AsyncStorage,
     location,
     network: createNetwork(config.apiUrl),
+    openSocket: (url) => new WebSocket(url),
     PinMap: isMapAvailable() ? PinMap : null,
     printer,
     secureStore,

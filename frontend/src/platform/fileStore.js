@@ -3,18 +3,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { crypto } from './crypto';
 import { downloadToFile, uploadFromFile } from './fileTransfer';
 import { createPlatformError } from './platformError';
-import { createStagingFile, removeIfExists } from './temporaryFiles';
+import { createStagingFile, remoteDirectory, removeIfExists } from './temporaryFiles';
 
 const HEADER_BYTE_COUNT = 1024;
 const STORAGE_KEY_PATTERN = /^[0-9a-f]{64}$/;
 
 /**
- * Opens one account's files, each named by its SHA-256. Callers keep only that storage key, never
+ * Opens the files in `directory`, each named by its SHA-256. Callers keep only that storage key, never
  * a URI: an iOS update changes the path of the app's container.
  */
-function forAccount(userId) {
-  const directory = new Directory(Paths.document, 'files', userId);
-
+function openDirectory(directory) {
   function getFile(storageKey) {
     // Keys also arrive in other people's records, and must not select another path.
     if (!STORAGE_KEY_PATTERN.test(storageKey)) {
@@ -78,8 +76,17 @@ function forAccount(userId) {
   };
 }
 
+function forAccount(userId) {
+  return openDirectory(new Directory(Paths.document, 'files', userId));
+}
+
+function forRemoteSessions() {
+  const removeAllFiles = async () => removeIfExists(remoteDirectory);
+  return { ...openDirectory(remoteDirectory), removeAllFiles };
+}
+
 async function measureFile(temporaryUri) {
   return new File(temporaryUri).size;
 }
 
-export const fileStore = { forAccount, measureFile };
+export const fileStore = { forAccount, forRemoteSessions, measureFile };

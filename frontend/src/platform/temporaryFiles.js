@@ -5,6 +5,8 @@ import { crypto } from './crypto';
 // The cache directories in which the native modules leave photos, invoices and PDFs.
 const MODULE_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'Print', 'uploads'];
 
+/** The files of sessions that others recorded. Access may have ended while the app was closed. */
+export const remoteDirectory = new Directory(Paths.cache, 'remote');
 const sharingDirectory = new Directory(Paths.cache, 'sharing');
 // Not in the cache, which the system may purge while a file is being hashed.
 const stagingDirectory = new Directory(Paths.document, 'staging');
@@ -37,5 +39,7 @@ export function removeSiblingFiles(uri) {
 
 export function removeTemporaryFiles() {
   const moduleDirectories = MODULE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
-  [...moduleDirectories, sharingDirectory, stagingDirectory].forEach(removeIfExists);
+  [...moduleDirectories, remoteDirectory, sharingDirectory, stagingDirectory].forEach(
+    removeIfExists,
+  );
 }

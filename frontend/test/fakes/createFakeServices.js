@@ -6,6 +6,7 @@ import { createFakeViewfinder, DateTimeDialog, PinMap, SignaturePad } from './fa
 import { createFakeConnection } from './fakeConnection';
 import { createFakeFileStore } from './fakeFileStore';
 import { createFakeServer } from './fakeServer';
+import { createFakeSockets } from './fakeSockets';
 import { createFakeKeyValueStore, createFakeSecureStore } from './fakeStorage';
 
 import { createEmitter } from '@/services/createEmitter';
@@ -32,7 +33,7 @@ async function printToPdf() {
 
 /**
  * One device in memory, with a fake `server` behind `httpClient`. Native calls are `jest.fn`s.
- * Tests also get `network.setOnline` and `appState.setForeground`.
+ * Tests also get `network.setOnline`, `appState.setForeground` and `sockets`.
  */
 export function createFakeServices({
   server = createFakeServer(),
@@ -54,6 +55,7 @@ export function createFakeServices({
     config: { apiUrl: 'https://api.example.com' },
     httpClient,
     network,
+    ...createFakeSockets(),
     fileStore,
     keyValueStore: createFakeKeyValueStore(),
     secureStore: createFakeSecureStore(),

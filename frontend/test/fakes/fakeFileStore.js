@@ -4,8 +4,8 @@ import { computeSha256 } from '../factories';
 
 import { createAppError } from '@/services/errors';
 
-
 const HEADER_BYTE_COUNT = 1024;
+const REMOTE_DIRECTORY = 'remote';
 
 /** `sendRequest` carries transfers to the fake server. */
 export function createFakeFileStore(sendRequest) {
@@ -66,9 +66,27 @@ export function createFakeFileStore(sendRequest) {
     };
   }
 
+  function getRemoteFiles() {
+    return getAccountFiles(REMOTE_DIRECTORY);
+  }
+
+  function forRemoteSessions() {
+    return {
+      ...forAccount(REMOTE_DIRECTORY),
+      removeAllFiles: async () => getRemoteFiles().clear(),
+    };
+  }
+
   async function measureFile(temporaryUri) {
     return temporaryFiles.get(temporaryUri).length;
   }
 
-  return { forAccount, measureFile, createTemporaryFile, getAccountFiles };
+  return {
+    forAccount,
+    forRemoteSessions,
+    measureFile,
+    createTemporaryFile,
+    getAccountFiles,
+    getRemoteFiles,
+  };
 }

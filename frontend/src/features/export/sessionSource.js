@@ -8,7 +8,7 @@ import { QUERY_KEYS } from '@/services/queryKeys';
  * @property {() => Promise<{clients: object[], workers: object[]}>} listChoices Each is `{id, name}`.
  * @property {(filter: object) => Promise<object[]>} listSummaries Unfinalised sessions included.
  * @property {(sessionId: string) => Promise<object>} getSession
- * @property {object} [evidenceSource] For photos that must stay out of the account's file store.
+ * @property {(filter: object, signal: AbortSignal) => Promise<object[]>} listFinalisedSessions
  */
 
 /** @returns {SessionSource} The sessions that the account recorded, from this device's store. */
@@ -19,11 +19,21 @@ export function createOwnSessionSource({ sessionStore, clientStore }) {
     return filterSummaries(summaries, { clientIds, fundingTypes });
   }
 
+  async function listFinalisedSessions(filter, signal) {
+    const sessions = [];
+    for (const { id, status } of await listSummaries(filter)) {
+      if (signal.aborted) return [];
+      if (status === 'finalised') sessions.push(await sessionStore.getSession(id));
+    }
+    return sessions;
+  }
+
   return {
     scope: 'own',
     queryKey: [...QUERY_KEYS.sessionLists, 'export'],
     listChoices: async () => ({ clients: await clientStore.listClients(), workers: [] }),
     listSummaries,
+    listFinalisedSessions,
     getSession: sessionStore.getSession,
   };
 }
@@ -31,10 +41,5 @@ export function createOwnSessionSource({ sessionStore, clientStore }) {
 /** Reads the finalised sessions that match `filter`, and stops early once `signal` aborts. */
 export async function loadFinalisedSessions(source, filter, signal) {
   if (filter.sessionId) return [await source.getSession(filter.sessionId)].filter(Boolean);
-  const sessions = [];
-  for (const { id, status } of await source.listSummaries(filter)) {
-    if (signal.aborted) return [];
-    if (status === 'finalised') sessions.push(await source.getSession(id));
-  }
-  return sessions;
+  return source.listFinalisedSessions(filter, signal);
 }

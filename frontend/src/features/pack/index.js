@@ -8,3 +8,4 @@ export { useExportArchive } from './hooks/useExportArchive';
 export { isUnfinished, useRecentExports } from './hooks/useExportJobs';
 export { usePackExport } from './hooks/usePackExport';
 export { useSessionPdf } from './hooks/useSessionPdf';
+export { toPrintableSession } from './toPrintableSession';

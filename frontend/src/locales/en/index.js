@@ -11,6 +11,7 @@ import navigation from './navigation.json';
 import pack from './pack.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
+import shared from './shared.json';
 import sync from './sync.json';
 import terminology from './terminology.json';
 
@@ -28,6 +29,7 @@ export const englishText = {
   pack,
   sessions,
   settings,
+  shared,
   sync,
   terminology,
 };

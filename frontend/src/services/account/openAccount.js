@@ -2,6 +2,8 @@ import { createClientStore } from '../clients/clientStore';
 import { createPdfExportLog } from '../exports/pdfExportLog';
 import { createAccountFiles } from '../files/accountFiles';
 import { createRecorder } from '../recording/createRecorder';
+import { createRemoteFiles } from '../remote/createRemoteFiles';
+import { createShareMonitor } from '../remote/createShareMonitor';
 import { createSessionStore } from '../sessions/sessionStore';
 import { createSyncEngine } from '../sync/syncEngine';
 import { createVerifier } from '../verification/createVerifier';
@@ -30,6 +32,8 @@ export function openAccount(services, identity) {
     sessionStore,
     clientStore,
     files: createAccountFiles({ fileStore: services.fileStore.forAccount(userId), api }),
+    remoteFiles: createRemoteFiles({ fileStore: services.fileStore.forRemoteSessions(), api }),
+    shareMonitor: createShareMonitor(api),
     pdfExportLog: createPdfExportLog({ storage, api }),
     attestationKeys: createAttestationKeys({ storage, api }),
   };

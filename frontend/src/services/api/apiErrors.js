@@ -4,6 +4,10 @@ export function isJsonObject(body) {
   return typeof body === 'object' && body !== null && !Array.isArray(body);
 }
 
+export function isList(body) {
+  return isJsonObject(body) && Array.isArray(body.items);
+}
+
 export function throwNetworkError(cause) {
   // The cause's own properties hold the request, with its token and body, so only its code is kept.
   throw createAppError('network_unavailable', `The request got no response (${cause.code}).`);
@@ -29,6 +33,10 @@ export function createResponseError({ status, body, headers = {} }) {
   if (status >= 500) return createAppError('server_unavailable', message, { status });
   if (status === 413) return createAppError('file_too_large', message, { status });
   return createUnexpectedResponseError(status);
+}
+
+export function isForbidden(error) {
+  return error?.code === 'forbidden';
 }
 
 /** Whether the server refused the request's content, so that an unchanged retry cannot succeed. */

@@ -1,7 +1,7 @@
 /** @import { components } from './schema' */
 /** @typedef {components['schemas']} Schemas */
 
-import { isJsonObject } from './apiErrors';
+import { isJsonObject, isList } from './apiErrors';
 import { createTransport } from './createTransport';
 
 const SESSION_PAGE_SIZE = 200;
@@ -13,10 +13,6 @@ function isNoContent(body, status) {
 
 function isUser(body) {
   return isJsonObject(body) && typeof body.id === 'string';
-}
-
-function isList(body) {
-  return isJsonObject(body) && Array.isArray(body.items);
 }
 
 function hasId(expectedId) {

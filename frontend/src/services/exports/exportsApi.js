@@ -2,7 +2,7 @@
 /** @typedef {components['schemas']['ExportJob']} ExportJob */
 /** @typedef {{scope?: string, fromDate?: string, toDate?: string, clientIds?: string[], workerIds?: string[], fundingType?: string}} ExportFilter */
 
-import { isJsonObject } from '../api/apiErrors';
+import { isList } from '../api/apiErrors';
 import { sendDownload } from '../api/sendDownload';
 
 import { pickPresentFields } from '@/domain/objects';
@@ -32,8 +32,7 @@ export function isSameExportFilter(first, second) {
 
 /** @returns {Promise<ExportJob[]>} The latest jobs, newest first. */
 export async function listExportJobs(api) {
-  const isExpected = (body) => isJsonObject(body) && Array.isArray(body.items);
-  return (await api.request({ url: '/exports', isExpected })).items;
+  return (await api.request({ url: '/exports', isExpected: isList })).items;
 }
 
 /** @returns {Promise<ExportJob>} Records a `pdf` job or queues an `archive` job. Idempotent. */

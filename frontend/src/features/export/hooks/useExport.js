@@ -33,7 +33,6 @@ export function useExport(source, initialFilter) {
         clientNames: listSelectedNames(t, clients, packFilter.clientIds),
         workerNames: listSelectedNames(t, workers, packFilter.workerIds),
       },
-      evidenceSource: source.evidenceSource,
     });
   }
 

@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
 import { ExportView } from '../components/ExportView';
+import { RemoteExport } from '../components/RemoteExport';
 import { createOwnSessionSource } from '../sessionSource';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
 import { useSessionCount } from '@/context/useSessions';
 import { useSyncStatus } from '@/context/useSyncStatus';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
@@ -15,11 +18,10 @@ import { getPresetRange } from '@/features/sessions/filters/datePresets';
 import { useToday } from '@/features/sessions/hooks/useToday';
 import { ROUTES } from '@/navigation/routes';
 
-/** Exports the account's own sessions. Route params, if any, are the initial ExportFilter. */
-export function ExportScreen({ navigation, route }) {
+function OwnExport({ initialFilter }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const account = useAccount();
-  const today = useToday();
   const { restore } = useSyncStatus();
   const countQuery = useSessionCount();
 
@@ -39,8 +41,22 @@ export function ExportScreen({ navigation, route }) {
   return (
     <ExportView
       source={createOwnSessionSource(account)}
-      initialFilter={route.params ?? getPresetRange('thisMonth', today)}
+      initialFilter={initialFilter}
       notice={restore && <RestoreProgress />}
     />
+  );
+}
+
+/** Route params, if any, are the initial ExportFilter. Its `scope` selects whose sessions. */
+export function ExportScreen({ route }) {
+  const { role } = useAuth().user;
+  const today = useToday();
+  const defaultScope = role === 'viewer' ? 'shared' : 'own';
+  const { scope = defaultScope, ...filter } = route.params ?? getPresetRange('thisMonth', today);
+
+  return scope === 'own' ? (
+    <OwnExport initialFilter={filter} />
+  ) : (
+    <RemoteExport scope={scope} initialFilter={filter} />
   );
 }

@@ -13,7 +13,7 @@ import { useServices } from '@/context/ServicesContext';
 /**
  * Prints evidence packs, records each as an ExportJob, and opens the share sheet for each part.
  *
- * `exportPack({loadSessions, filter, evidenceSource?})` resolves to `result`, which is
+ * `exportPack({loadSessions, filter})` resolves to `result`, which is
  * `{sessionCount, fileNames}`, or to `null` when it fails (see `error`) or is cancelled. It never
  * learns whether the user sent a file. `filter` is a PackFilter and an ExportFilter in one.
  * `progress` is `{completedCount, sessionCount}`, or `null` before the first session is ready.
@@ -24,7 +24,9 @@ export function usePackExport() {
   const { user } = useAuth();
   const queryClient = useQueryClient();
 
-  async function runExport({ loadSessions, filter, evidenceSource }, { signal, onProgress }) {
+  async function runExport({ loadSessions, filter }, { signal, onProgress }) {
+    const { scope = 'own' } = filter;
+    const files = scope === 'own' ? account.files : account.remoteFiles;
     const jobId = crypto.createUuid();
 
     // The job is saved first, because the system can end the app while the share sheet is open.
@@ -38,7 +40,7 @@ export function usePackExport() {
       { sessions: await loadSessions(signal), filter, user },
       {
         printer,
-        evidenceSource: evidenceSource ?? createEvidenceSource(account, imageProcessor),
+        evidenceSource: createEvidenceSource({ files, verifier: account.verifier }, imageProcessor),
         onPart: sharePart,
         onProgress,
         signal,

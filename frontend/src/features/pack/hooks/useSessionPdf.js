@@ -8,10 +8,11 @@ import { summariseSession } from '@/domain/sessionSummary';
 export function useSessionPdf() {
   const { exportPack, isExporting, error } = usePackExport();
 
-  function exportPdf(session) {
+  function exportPdf(session, scope = 'own') {
     const summary = summariseSession(toPrintableSession(session));
     const { id, localDate, clientId, clientName, fundingType } = summary;
     const filter = {
+      scope,
       fromDate: localDate,
       toDate: localDate,
       clientIds: [clientId],

@@ -52,7 +52,7 @@ export function LocationCard({ session }) {
     <Card style={styles.card}>
       {PinMap && pins.length > 0 && <PinMap pins={pins} isDark={isDark} style={styles.map} />}
       <Row isWrapping style={styles.edges}>
-        {SESSION_EDGES.map((edge) => (
+        {SESSION_EDGES.filter((edge) => session[`${edge}At`]).map((edge) => (
           <EdgeDetails key={edge} session={session} edge={edge} />
         ))}
       </Row>

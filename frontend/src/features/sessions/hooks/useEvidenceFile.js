@@ -4,14 +4,24 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
 import { INVOICE_FORMATS } from '@/domain/invoices';
+import { QUERY_KEYS } from '@/services/queryKeys';
 
 /** Every screen gets a session's files here. A file that the device lacks is downloaded first. */
 function useEvidenceFileSource(sessionId) {
-  const { files } = useAccount();
-  const getUri = (storageKey) => files.ensureFile(sessionId, storageKey);
+  const account = useAccount();
+
+  async function selectFiles() {
+    const isOwnSession = Boolean(await account.sessionStore.getSession(sessionId));
+    return isOwnSession ? account.files : account.remoteFiles;
+  }
+
+  async function getUri(storageKey) {
+    return (await selectFiles()).ensureFile(sessionId, storageKey);
+  }
 
   async function readBytes(storageKey) {
-    await getUri(storageKey);
+    const files = await selectFiles();
+    await files.ensureFile(sessionId, storageKey);
     return files.readBytes(storageKey);
   }
 
@@ -24,7 +34,7 @@ export function useEvidenceFileUri(sessionId, storageKey) {
   const { isOnline } = useSyncStatus();
 
   return useQuery({
-    queryKey: ['evidenceFile', sessionId, storageKey, isOnline],
+    queryKey: [...QUERY_KEYS.evidenceFile, sessionId, storageKey, isOnline],
     queryFn: () => getUri(storageKey),
     placeholderData: keepPreviousData,
     gcTime: 0,

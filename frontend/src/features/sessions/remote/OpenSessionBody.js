@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { EvidenceCards } from '../components/EvidenceCards';
+import { LocationCard } from '../components/LocationCard';
+import { NotesCard } from '../components/NotesCard';
+import { ScoreBreakdown } from '../components/ScoreBreakdown';
+import { ScoreRing } from '../components/ScoreRing';
+import { formatSessionDate } from '../sessionText';
+
+import { Banner } from '@/components/Banner';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+
+/** Shows an active or ended session read-only. It has no hash yet, so nothing is verified. */
+export function OpenSessionBody({ session, notices }) {
+  const { t } = useTranslation();
+  const { status, client, worker } = session;
+
+  return (
+    <>
+      <Row>
+        <Column isFlexible>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+            {client.name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {[session.serviceType, formatSessionDate(session)].join(', ')}
+          </Text>
+        </Column>
+        <ScoreRing score={session.proofScore} size={56} />
+      </Row>
+      <Banner
+        title={t(`shared.session.${status}.title`)}
+        message={t(`shared.session.${status}.message`, { name: worker.name })}
+      />
+      {notices}
+      <LocationCard session={session} />
+      <NotesCard text={session.notes} />
+      <EvidenceCards session={session} />
+      <SectionHeader title={t('sessions.score.title')} />
+      <ScoreBreakdown session={session} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+/** @import { components } from '../api/schema' */
+/** @typedef {components['schemas']} Schemas */
+
+import { isList } from '../api/apiErrors';
+
+const MAX_PAGE_SIZE = 200;
+const LARGE_PAGE_TIMEOUT_MS = 60_000;
+
+/**
+ * @param {Schemas['SessionPageRequest']} search
+ * @returns {Promise<Schemas['SessionPage']>} Newest first.
+ */
+export function searchSessions(api, search, options) {
+  const url = '/sessions/search';
+  return api.request({ method: 'post', url, data: search, isExpected: isList, ...options });
+}
+
+/** Reads every page of `search`, and keeps only `select(session)` of each session. */
+export async function searchAllSessions(api, search, { signal, select = (session) => session }) {
+  const results = [];
+  let page = { hasMore: true };
+  while (page.hasMore) {
+    const request = { ...search, cursor: page.nextCursor, limit: MAX_PAGE_SIZE };
+    page = await searchSessions(api, request, { signal, timeout: LARGE_PAGE_TIMEOUT_MS });
+    results.push(...page.items.map(select));
+  }
+  return results;
+}
+
+/** @returns {Promise<Schemas['SessionTotals']>} */
+export function getSessionTotals(api, search) {
+  return api.request({ method: 'post', url: '/sessions/totals', data: search });
+}
+
+/** @returns {Promise<Schemas['SharedClient'][]>} */
+export async function listSharedClients(api) {
+  return (await api.request({ url: '/shared-clients', isExpected: isList })).items;
+}
