@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from typing import Any
 
 from tests.access.scenario import ACCOUNT_NAMES, Scenario
+from tests.support.archives import build_archive
 from tests.support.factories import build_amendment, build_client, create_email
-from tests.support.teams import read_json
 
 SIGNED_IN = set(ACCOUNT_NAMES)
 EVERYONE = SIGNED_IN | {"anonymous"}
@@ -37,8 +37,10 @@ def use_body(**body):
     return lambda _scenario: {"json": body}
 
 
-def use_search(scope: str):
-    return lambda scenario: {"json": {"scope": scope, "clientIds": [scenario.ids["client_id"]]}}
+def use_search(scope: str, **fields):
+    return lambda scenario: {
+        "json": {"scope": scope, "clientIds": [scenario.ids["client_id"]], **fields}
+    }
 
 
 def use_amendment(scenario):
@@ -46,10 +48,9 @@ def use_amendment(scenario):
 
 
 def use_existing_export(scenario):
-    """The recorder requests an archive first."""
-    options = {"json": {"kind": "archive"}}
-    read_json(scenario.send("recorder", "PUT", f"/exports/{scenario.ids['export_id']}", **options))
-    return options
+    """The recorder builds an archive first."""
+    build_archive(scenario.recorder, export_id=scenario.ids["export_id"])
+    return {"json": {"kind": "archive"}}
 
 
 SESSION = "/sessions/{session_id}"
@@ -63,6 +64,7 @@ RULES = [
     Rule("GET /health/live", EVERYONE),
     Rule("GET /health/ready", EVERYONE),
     Rule("GET /attestation-keys", EVERYONE),
+    Rule("GET /verify/{session_id}/{content_hash}", EVERYONE, EVERYONE),
     Rule("POST /auth/request-code", EVERYONE, None, lambda _: {"json": {"email": create_email()}},
          ("rate_limited",)),
     Rule("POST /auth/verify", EVERYONE, None, use_body(email=create_email(), code="000000"),
@@ -95,7 +97,8 @@ RULES = [
     Rule(f"PUT {EXPORT}", RECORDER, None, use_existing_export),
     Rule(f"GET {EXPORT}", RECORDER, None, use_existing_export),
     Rule(f"POST {EXPORT}/cancel", RECORDER, None, use_existing_export),
-    Rule(f"GET {EXPORT}/archive", RECORDER, None, use_existing_export, ("export_not_ready",)),
+    Rule(f"GET {EXPORT}/archive", RECORDER, None, use_existing_export),
+    Rule(f"PUT {EXPORT}", VIEWER, VIEWER, use_search("shared", kind="archive")),
 
     Rule(f"GET {CLIENT}/shares", ADMIN, RECORDER),
     Rule(f"POST {CLIENT}/shares", ADMIN, RECORDER,

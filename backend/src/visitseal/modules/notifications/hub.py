@@ -22,14 +22,14 @@ class Subscription:
     """Repeats of a topic collapse, so a slow device cannot make a backlog grow."""
 
     def __init__(self) -> None:
-        self._topics: set[Topic] = set()
+        self._topics: set[str] = set()
         self._has_topics = asyncio.Event()
 
-    def add_topics(self, *topics: Topic) -> None:
+    def add_topics(self, *topics: str) -> None:
         self._topics.update(topics)
         self._has_topics.set()
 
-    async def take_topics(self) -> set[Topic]:
+    async def take_topics(self) -> set[str]:
         await self._has_topics.wait()
         self._has_topics.clear()
         topics, self._topics = self._topics, set()
@@ -85,4 +85,4 @@ class NotificationHub:
             async for notification in connection.notifies():
                 user_id, _, topic = notification.payload.partition(" ")
                 for subscription in self._subscriptions.get(user_id, ()):
-                    subscription.add_topics(Topic(topic))
+                    subscription.add_topics(topic)

@@ -8,6 +8,7 @@ from sqlalchemy import Select, bindparam, func, select
 from visitseal.database import Transaction
 from visitseal.modules.sessions.access import select_other_reader_ids
 from visitseal.modules.shares.models import ShareRow
+from visitseal.modules.shares.schemas import ShareStatus
 from visitseal.modules.users.models import UserRow
 
 CHANNEL = "notifications"
@@ -51,4 +52,4 @@ def notify_members(db: Transaction, topic: Topic, provider_id: UUID) -> None:
 def notify_viewers(db: Transaction, topic: Topic, client_id: UUID) -> None:
     is_viewer = UserRow.id == ShareRow.viewer_user_id
     viewer_ids = select(UserRow.id).join(ShareRow, is_viewer)
-    notify_users(db, topic, viewer_ids.filter_by(client_id=client_id, status="active"))
+    notify_users(db, topic, viewer_ids.filter_by(client_id=client_id, status=ShareStatus.ACTIVE))

@@ -51,6 +51,7 @@ async def _run_protocol(
         await database.run_transaction(authenticate_user, claims)
         await websocket.send_json({"type": "ready"})
         disconnection = asyncio.create_task(_wait_for_disconnection(websocket))
+        # Ends the wait for topics.
         disconnection.add_done_callback(lambda _: subscription.add_topics())
         try:
             while not disconnection.done():
@@ -78,7 +79,7 @@ async def _wait_for_disconnection(websocket: WebSocket) -> None:
             await _receive_text(websocket)
 
 
-async def _wait_for_topics(subscription: Subscription) -> set[Topic]:
+async def _wait_for_topics(subscription: Subscription) -> set[str]:
     """Return no topics when a ping is due."""
     try:
         return await asyncio.wait_for(subscription.take_topics(), PING_INTERVAL_SECONDS)
@@ -86,7 +87,7 @@ async def _wait_for_topics(subscription: Subscription) -> set[Topic]:
         return set()
 
 
-async def _send_topics(websocket: WebSocket, topics: set[Topic]) -> None:
+async def _send_topics(websocket: WebSocket, topics: set[str]) -> None:
     if not topics:
         await websocket.send_json({"type": "ping"})
     for topic in sorted(topics - {Topic.TOKENS}):
