@@ -40,6 +40,7 @@ export function createOwnSessionSource({ sessionStore, clientStore }) {
 
 /** Reads the finalised sessions that match `filter`, and stops early once `signal` aborts. */
 export async function loadFinalisedSessions(source, filter, signal) {
-  if (filter.sessionId) return [await source.getSession(filter.sessionId)].filter(Boolean);
-  return source.listFinalisedSessions(filter, signal);
+  const { sessionIds = [] } = filter;
+  if (sessionIds.length === 0) return source.listFinalisedSessions(filter, signal);
+  return (await Promise.all(sessionIds.map((id) => source.getSession(id)))).filter(Boolean);
 }

@@ -19,7 +19,7 @@ export const MAX_SESSIONS_PER_PART = 500;
  * @property {string[]} [clientNames] Absent or empty for all clients.
  * @property {string[]} [workerNames]
  * @property {string} [fundingType]
- * @property {string} [sessionId] Set for a pack of one chosen session.
+ * @property {string[]} [sessionIds] Set for a pack of one chosen session.
  */
 
 function getSortKey({ clientName, clientId, startAt }) {

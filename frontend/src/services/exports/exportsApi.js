@@ -1,13 +1,21 @@
 /** @import { components } from '../api/schema' */
 /** @typedef {components['schemas']['ExportJob']} ExportJob */
-/** @typedef {{scope?: string, fromDate?: string, toDate?: string, clientIds?: string[], workerIds?: string[], fundingType?: string}} ExportFilter */
+/** @typedef {{scope?: string, fromDate?: string, toDate?: string, clientIds?: string[], workerIds?: string[], sessionIds?: string[], fundingType?: string}} ExportFilter */
 
 import { isList } from '../api/apiErrors';
 import { sendDownload } from '../api/sendDownload';
 
 import { pickPresentFields } from '@/domain/objects';
 
-const FILTER_FIELDS = ['scope', 'fromDate', 'toDate', 'clientIds', 'workerIds', 'fundingType'];
+const FILTER_FIELDS = [
+  'scope',
+  'fromDate',
+  'toDate',
+  'clientIds',
+  'workerIds',
+  'sessionIds',
+  'fundingType',
+];
 
 const DOWNLOAD_ERROR_CODES = {
   404: 'not_found',
@@ -21,8 +29,8 @@ export function pickExportFilter(fields) {
 }
 
 function serialiseFilter(filter) {
-  const { scope = 'own', fromDate, toDate, fundingType, clientIds = [], workerIds = [] } = filter;
-  const idLists = [clientIds, workerIds].map((ids) => [...ids].sort());
+  const { scope = 'own', fromDate, toDate, fundingType, clientIds, workerIds, sessionIds } = filter;
+  const idLists = [clientIds, workerIds, sessionIds].map((ids = []) => [...ids].sort());
   return JSON.stringify([scope, fromDate, toDate, fundingType, idLists]);
 }
 

@@ -48,7 +48,6 @@ export function createPdfExportLog({ storage, api }) {
     const job = {
       scope: 'own',
       ...pickExportFilter(filter),
-      sessionId: filter.sessionId,
       id,
       kind: 'pdf',
       status: 'ready',

@@ -38,10 +38,11 @@ export function useExport(source, initialFilter) {
 
   /** Shows the choices of an earlier `job`, and runs it again unless its archive is still usable. */
   function repeatJob(job) {
-    const jobFilter = pickExportFilter(job);
+    // The screen has no control for `sessionIds`, so it must not stay in the filter.
+    const { sessionIds, ...jobFilter } = pickExportFilter(job);
     changeFilter(jobFilter);
     setFormat(job.kind);
-    if (job.kind === 'pdf') exportPack({ ...jobFilter, sessionId: job.sessionId });
+    if (job.kind === 'pdf') exportPack({ ...jobFilter, sessionIds });
     else if (job.status === 'ready') archive.downloadArchive(job);
     else if (isUnfinished(job)) archive.openJob(job);
     else archive.requestArchive(jobFilter);

@@ -57,6 +57,17 @@ it('starts from the filter in its route params', async () => {
   expect(screen.getByText('Last month')).toBeOnTheScreen();
 });
 
+it("takes History's filters", async () => {
+  await renderExport({ tab: ROUTES.HISTORY });
+  await pressButton('Filters');
+  await pressByRole('checkbox', 'NDIS');
+  await pressButton('Close');
+
+  await pressButton('Export sessions');
+
+  expect(await screen.findByText('1 session included')).toBeOnTheScreen();
+});
+
 it('leaves out a session that is not finalised', async () => {
   const { startAt, endAt } = buildVisit(MARGARET, '02-02');
 

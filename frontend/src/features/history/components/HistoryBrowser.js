@@ -17,11 +17,10 @@ import { FilterSheet } from '@/features/sessions/filters/FilterSheet';
 import { listFilterGroups } from '@/features/sessions/filters/filterGroups';
 import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
 
-export function HistoryBrowser() {
+export function HistoryBrowser({ filters, setFilters }) {
   const { t } = useTranslation();
   const { sessionStore, syncEngine } = useAccount();
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState({});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { query, summaries = [], openSession } = useOwnSessionList(filters, searchText);
   const groups = listFilterGroups(t, useClients().data ?? []);

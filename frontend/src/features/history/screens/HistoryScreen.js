@@ -1,10 +1,13 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import History from 'lucide-react-native/icons/history';
 import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryBrowser } from '../components/HistoryBrowser';
 
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
@@ -38,13 +41,30 @@ export function HistoryScreen({ navigation }) {
   const { syncEngine } = useAccount();
   const countQuery = useSessionCount();
   const hasSessions = countQuery.data > 0;
+  const [filters, setFilters] = useState({});
+
+  // An export takes one funding type, and has no filter for status or score.
+  function openExport() {
+    const { fromDate, toDate, clientIds, fundingTypes = [] } = filters;
+    const fundingType = fundingTypes.length === 1 ? fundingTypes[0] : undefined;
+    navigation.navigate(ROUTES.EXPORT_SESSIONS, { fromDate, toDate, clientIds, fundingType });
+  }
+
+  const exportButton = hasSessions && (
+    <IconButton icon={FileDown} label={t('export.open')} onPress={openExport} />
+  );
 
   return (
-    <Screen title={t('history.title')} isScrollable={!hasSessions} onRefresh={syncEngine.syncNow}>
+    <Screen
+      title={t('history.title')}
+      headerAction={exportButton}
+      isScrollable={!hasSessions}
+      onRefresh={syncEngine.syncNow}
+    >
       <QueryContent query={countQuery}>
         {() =>
           hasSessions ? (
-            <HistoryBrowser />
+            <HistoryBrowser filters={filters} setFilters={setFilters} />
           ) : (
             <EmptyHistory onStart={() => navigation.navigate(ROUTES.START_SESSION)} />
           )

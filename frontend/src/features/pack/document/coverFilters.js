@@ -31,8 +31,8 @@ function describePart(entries, sessionCount) {
 
 /** States how the sessions were chosen, so that a reader knows what the pack leaves out. */
 export function renderFilters(entries, { filter, partLabel, sessionCount }) {
-  const { clientNames = [], workerNames = [], fundingType, sessionId } = filter;
-  const scope = translate(sessionId ? 'cover.selectedSession' : 'cover.finalisedOnly');
+  const { clientNames = [], workerNames = [], fundingType, sessionIds = [] } = filter;
+  const scope = translate(sessionIds.length > 0 ? 'cover.selectedSession' : 'cover.finalisedOnly');
   return renderFacts([
     [translate('cover.dates'), describeDates(filter)],
     [translate('cover.clients'), renderNames(clientNames) ?? translate('cover.allClients')],

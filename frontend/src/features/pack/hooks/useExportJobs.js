@@ -37,7 +37,6 @@ export function useRecentExports() {
     queryFn: pdfExportLog.listJobs,
   });
 
-  // The device's copy wins, because only it has the `sessionId` of a single-session pack.
   const jobsById = new Map([...serverJobs, ...deviceJobs].map((job) => [job.id, job]));
   const jobs = [...jobsById.values()].sort((first, second) =>
     first.createdAt < second.createdAt ? 1 : -1,

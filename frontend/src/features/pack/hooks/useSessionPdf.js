@@ -18,7 +18,7 @@ export function useSessionPdf() {
       clientIds: [clientId],
       clientNames: [clientName],
       fundingType,
-      sessionId: id,
+      sessionIds: [id],
     };
     return exportPack({ loadSessions: async () => [session], filter });
   }
