@@ -1,9 +1,10 @@
 import { DomainError } from './errors';
-import { buildClientSnapshot, buildWorkerSnapshot, FORMAT_VERSION } from './evidenceRecord';
+import { buildClientSnapshot, FORMAT_VERSION } from './evidenceRecord';
 import { MAX_LENGTH } from './limits';
 import { getFix, SESSION_EDGES } from './locationFix';
 import { omitAbsentFields, pickPresentFields } from './objects';
 import { calculateProofScore } from './proofScore';
+import { buildSessionWorker } from './providers';
 import { sanitiseText } from './text';
 import { parseOptionalText, parseRequiredText, requireMaxLength } from './textFields';
 import {
@@ -53,7 +54,7 @@ export function buildActiveSession({ id, deviceId, user, client, details, nowMs 
     clientId: client.id,
     workerId: user.id,
     client: buildClientSnapshot(client),
-    worker: buildWorkerSnapshot(user),
+    worker: buildSessionWorker(user, client.providerId),
     visitingWorkerName: parseOptionalText(details.visitingWorkerName, MAX_LENGTH.name),
     serviceType: parseServiceType(details.serviceType),
     timeZone: getDeviceTimeZone(),
@@ -95,7 +96,7 @@ export function buildFinaliseChanges(session, { user, client, salt, prevHash, no
     ...Object.fromEntries(unexplainedEdges.map((edge) => [`${edge}LocationError`, 'unavailable'])),
     status: 'finalised',
     client: client ? buildClientSnapshot(client) : session.client,
-    worker: buildWorkerSnapshot(user),
+    worker: buildSessionWorker(user, (client ?? session).providerId, session.worker),
     salt,
     prevHash,
     finalisedAt: toInstant(Math.max(nowMs, Date.parse(session.endAt))),

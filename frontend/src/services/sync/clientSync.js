@@ -1,12 +1,29 @@
 import { isRefusal } from '../api/apiErrors';
 import { isSynced, markFailed, markSynced, omitSyncState } from '../storage/syncState';
 
+import { buildClientSnapshot } from '@/domain/evidenceRecord';
+import { pickPresentFields } from '@/domain/objects';
+import { canEditClient } from '@/domain/providers';
+
+const LOST_ACCESS_CODES = ['forbidden', 'membership_ended'];
+
+/** Holds only a session's snapshot of `client`, dated so that any real copy replaces it. */
+function buildStub(client) {
+  return {
+    ...buildClientSnapshot(client),
+    ...pickPresentFields(client, ['id', 'ownerId', 'providerId']),
+    isSelf: false,
+    archived: true,
+    updatedAt: new Date(0).toISOString(),
+  };
+}
+
 function toRequestBody(client) {
   const { isDeleted, ...fields } = omitSyncState(client);
   return { ...fields, archived: fields.archived || Boolean(isDeleted) };
 }
 
-export function createClientSync({ api, clientStore, sessionStore }) {
+export function createClientSync({ api, profileStore, clientStore, sessionStore }) {
   /** An edit made since `sent` was read stays queued. */
   function settleClient(sent, getNext) {
     return clientStore.mergeClients([sent.id], (local) =>
@@ -31,7 +48,7 @@ export function createClientSync({ api, clientStore, sessionStore }) {
 
   /**
    * Gives the server a client for `session`. If the device's copy is gone or refused, the session's
-   * snapshot stands in, dated so that any real copy replaces it.
+   * snapshot stands in.
    */
   async function resendClient(session) {
     const storedClients = await clientStore.listStoredClients();
@@ -41,12 +58,16 @@ export function createClientSync({ api, clientStore, sessionStore }) {
       return;
     }
     await api.putClient({
-      ...session.client,
-      id: session.clientId,
+      ...buildStub({ ...session.client, id: session.clientId }),
+      providerId: (client ?? session).providerId,
       isSelf: client?.isSelf ?? false,
       archived: !client,
-      updatedAt: new Date(0).toISOString(),
     });
+  }
+
+  /** A former member keeps no date of birth, address or notes of the provider's client. */
+  function retainClient(client) {
+    return canEditClient(profileStore.getUser(), client) ? client : markSynced(buildStub(client));
   }
 
   /** Replaces the stored clients with the server's, but keeps those that unfinished work needs. */
@@ -62,10 +83,10 @@ export function createClientSync({ api, clientStore, sessionStore }) {
     await clientStore.mergeClients(
       [...new Set([...storedIds, ...remoteById.keys()])],
       (local, id) => {
-        const hasLostAccess = local?.syncErrorCode === 'forbidden';
+        const hasLostAccess = LOST_ACCESS_CODES.includes(local?.syncErrorCode);
         if (local && !isSynced(local) && !hasLostAccess) return local;
         if (remoteById.has(id)) return markSynced(remoteById.get(id));
-        return requiredIds.has(id) ? local : null;
+        return local && requiredIds.has(id) ? retainClient(local) : null;
       },
     );
   }

@@ -1,16 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
+
+import { ClientBadges } from './ClientBadges';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/theme';
 
 export function ClientCard({ client, onPress }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
@@ -24,12 +22,7 @@ export function ClientCard({ client, onPress }) {
               {client.address}
             </Text>
           )}
-          <Row gap="xs" isWrapping>
-            <Badge label={t(`common.fundingType.${client.fundingType}`)} />
-            {client.syncState !== 'synced' && (
-              <Badge tone="warning" icon={CloudOff} label={t('clients.notSynced')} />
-            )}
-          </Row>
+          <ClientBadges client={client} />
         </Column>
         <ChevronRight size={20} color={colors.secondaryText} />
       </Row>

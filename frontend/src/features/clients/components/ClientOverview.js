@@ -1,18 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import Archive from 'lucide-react-native/icons/archive';
 import Cake from 'lucide-react-native/icons/cake';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ArchivedBanner } from './ArchivedBanner';
+import { ClientBadges } from './ClientBadges';
 import { ClientTotals } from './ClientTotals';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
@@ -53,21 +51,10 @@ export function ClientOverview({ client, summaries }) {
           >
             {client.name}
           </Text>
-          <Row gap="xs" isWrapping>
-            <Badge tone="brand" label={t(`common.fundingType.${client.fundingType}`)} />
-            {client.syncState !== 'synced' && (
-              <Badge tone="warning" icon={CloudOff} label={t('clients.notSynced')} />
-            )}
-          </Row>
+          <ClientBadges client={client} fundingTone="brand" />
         </Column>
       </Row>
-      {client.archived && (
-        <Banner
-          icon={Archive}
-          message={t('clients.archive.notice')}
-          action={{ label: t('clients.archive.restore'), onPress: restore.mutate }}
-        />
-      )}
+      {client.archived && <ArchivedBanner client={client} onRestore={restore.mutate} />}
       {restore.error && <ErrorBanner error={restore.error} />}
       {summaries.length > 0 && <ClientTotals summaries={summaries} />}
       {details.length > 0 && (

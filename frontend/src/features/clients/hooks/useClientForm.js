@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 
 import { useConfirmation } from '@/components/ConfirmProvider';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
@@ -12,6 +12,7 @@ import { useAuth } from '@/context/AuthContext';
 import { useLatestSessionByClient, useOpenSessions } from '@/context/useSessions';
 import { getDefaultFundingType } from '@/domain/fundingTypes';
 import { MAX_LENGTH } from '@/domain/limits';
+import { canManageClient } from '@/domain/providers';
 import { buildTextSchema } from '@/domain/textSchema';
 
 const clientSchema = object({
@@ -21,6 +22,7 @@ const clientSchema = object({
   fundingRef: buildTextSchema(MAX_LENGTH.fundingRef),
   address: buildTextSchema(MAX_LENGTH.address),
   notes: buildTextSchema(MAX_LENGTH.clientNotes),
+  isPrivate: boolean(),
 });
 
 function buildFormValues({
@@ -31,7 +33,13 @@ function buildFormValues({
   address = '',
   notes = '',
 }) {
-  return { name, dob, fundingType, fundingRef, address, notes };
+  return { name, dob, fundingType, fundingRef, address, notes, isPrivate: false };
+}
+
+function getRemovalKind({ providerId }, hasSessions) {
+  if (hasSessions) return 'archive';
+  // Only the server knows whether another member has recorded for a provider's client.
+  return providerId ? 'remove' : 'delete';
 }
 
 /** The form and the actions for `client`, or for a new client when it is absent. */
@@ -65,7 +73,14 @@ export function useClientForm(client) {
   const hasSessions =
     baseClient.id in latestSessions ||
     openSessions.some(({ clientId }) => clientId === baseClient.id);
-  const removalKind = hasSessions ? 'archive' : 'delete';
+  const removalKind = getRemovalKind(baseClient, hasSessions);
+  // Whose client it is can be chosen only at creation.
+  const offeredProvider = client || baseClient.isSelf ? undefined : user.provider;
+
+  function saveValues({ isPrivate, ...values }) {
+    const ownership = offeredProvider && !isPrivate && { providerId: offeredProvider.id };
+    change.mutate(() => clientStore.saveClient({ ...baseClient, ...values, ...ownership }));
+  }
 
   async function removeClient() {
     const isConfirmed = await requestConfirmation({
@@ -81,9 +96,10 @@ export function useClientForm(client) {
     control,
     error: change.error,
     isSaving: change.isPending,
-    saveClient: handleSubmit((values) =>
-      change.mutate(() => clientStore.saveClient({ ...baseClient, ...values })),
-    ),
+    saveClient: handleSubmit(saveValues),
+    offeredProvider,
+    canRemove:
+      Boolean(client) && !client.archived && !client.isSelf && canManageClient(user, client),
     restoreClient: () => change.mutate(() => clientStore.restoreClient(client.id)),
     removalKind,
     removeClient,

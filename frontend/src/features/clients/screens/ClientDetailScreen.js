@@ -14,19 +14,22 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
 import { useClient } from '@/context/useClients';
+import { canEditClient } from '@/domain/providers';
 import { SessionDayList } from '@/features/sessions/components/SessionDayList';
 import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
 import { ROUTES } from '@/navigation/routes';
 
 function ClientDetail({ client, navigation }) {
   const { t } = useTranslation();
+  const { user } = useAuth();
   const { syncEngine } = useAccount();
   const clientId = client.id;
   const filters = useMemo(() => ({ clientIds: [clientId] }), [clientId]);
   const { query, summaries = [], openSession } = useOwnSessionList(filters);
 
-  const editButton = (
+  const editButton = canEditClient(user, client) && (
     <IconButton
       icon={Pencil}
       label={t('clients.form.editTitle')}

@@ -1,20 +1,32 @@
-import Archive from 'lucide-react-native/icons/archive';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
+import { ArchivedBanner } from '../components/ArchivedBanner';
 import { ClientFields } from '../components/ClientFields';
+import { PrivateClientField } from '../components/PrivateClientField';
 import { useClientForm } from '../hooks/useClientForm';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { useClients } from '@/context/useClients';
 
 function ClientForm({ client }) {
   const { t } = useTranslation();
-  const { control, error, isSaving, saveClient, restoreClient, removalKind, removeClient } =
-    useClientForm(client);
+  const {
+    control,
+    error,
+    isSaving,
+    saveClient,
+    restoreClient,
+    offeredProvider,
+    canRemove,
+    removalKind,
+    removeClient,
+  } = useClientForm(client);
 
   const footer = (
     <>
@@ -25,15 +37,17 @@ function ClientForm({ client }) {
 
   return (
     <Screen title={t(client ? 'clients.form.editTitle' : 'clients.add')} footer={footer}>
-      {client?.archived && (
-        <Banner
-          icon={Archive}
-          message={t('clients.archive.notice')}
-          action={{ label: t('clients.archive.restore'), onPress: restoreClient }}
+      {client?.archived && <ArchivedBanner client={client} onRestore={restoreClient} />}
+      <ClientFields control={control} />
+      {offeredProvider && (
+        <FormField
+          control={control}
+          name="isPrivate"
+          component={PrivateClientField}
+          provider={offeredProvider}
         />
       )}
-      <ClientFields control={control} />
-      {client && !client.archived && !client.isSelf && (
+      {canRemove && (
         <Button
           variant="dangerText"
           label={t(`clients.${removalKind}.action`)}
@@ -47,13 +61,16 @@ function ClientForm({ client }) {
 export function ClientFormScreen({ route }) {
   const { t } = useTranslation();
   const clientsQuery = useClients();
+  const clientId = route.params?.clientId;
+  const client = clientsQuery.data?.find(({ id }) => id === clientId);
 
-  if (!clientsQuery.data) {
-    return (
-      <Screen title={t('clients.title')}>
-        <QueryContent query={clientsQuery} />
-      </Screen>
-    );
-  }
-  return <ClientForm client={clientsQuery.data.find(({ id }) => id === route.params?.clientId)} />;
+  // A client that sync has just removed must not be saved again as a new one.
+  if (clientsQuery.data && (client || !clientId)) return <ClientForm client={client} />;
+  return (
+    <Screen title={t('clients.title')}>
+      <QueryContent query={clientsQuery}>
+        {() => <EmptyState icon={UserX} title={t('errors.client_not_found')} />}
+      </QueryContent>
+    </Screen>
+  );
 }
