@@ -1,9 +1,15 @@
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
 import pytest
+from sqlalchemy import text
 
 from tests.support.account import get_error
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import count_blocked_connections, run_concurrently, wait_until
 from tests.support.factories import create_email
 from tests.support.teams import Team, post, read_json
+from visitseal.modules.providers.invitations import accept_invitation
+from visitseal.modules.users.repository import find_user_by_email
 
 SEAT_LIMIT_ERROR = (409, "seat_limit_reached")
 
@@ -38,23 +44,29 @@ def test_pending_invitations_take_seats(team, worker):
     assert get_error(team.invite_worker(create_email())) == SEAT_LIMIT_ERROR
 
 
-def test_simultaneous_invitations_for_the_fifth_seat_admit_one(team):
+def test_simultaneous_invitations_for_the_fifth_seat_admit_one(api, sql, team):
     invite_workers(team, 4)
 
-    responses = run_concurrently(team.invite_worker, [create_email(), create_email()])
+    with ThreadPoolExecutor() as executor, api.app.state.database.begin() as db:
+        # Lets both requests count the seats, and neither insert, until both are under way.
+        db.execute(text("LOCK provider_invitations IN SHARE MODE"))
+        responses = executor.map(team.invite_worker, [create_email(), create_email()])
+        wait_until(lambda: count_blocked_connections(sql) == 2)
 
     assert sorted(map(get_error, responses)) == [(200, None), SEAT_LIMIT_ERROR]
 
 
-def test_acceptance_during_invitations_frees_no_seat(team, account, invitation):
+def test_acceptance_during_an_invitation_frees_no_seat(api, sql, team, account, invitation):
     invite_workers(team, 4)
-    requests = [lambda: answer_invitation(account, invitation, "accept")]
-    requests += [lambda: team.invite_worker(create_email())] * 6
 
-    run_concurrently(lambda send: send(), requests)
+    with ThreadPoolExecutor() as executor, api.app.state.database.begin() as db:
+        accept_invitation(db, find_user_by_email(db, account.email), UUID(invitation["id"]))
+        # Makes the acceptance commit between a count of the workers and one of the invitations.
+        db.execute(text("LOCK provider_invitations"))
+        response = executor.submit(team.invite_worker, create_email())
+        wait_until(lambda: count_blocked_connections(sql) == 1)
 
-    details = team.get_details()
-    assert (len(details["workers"]), len(details["invitations"])) == (1, 4)
+    assert get_error(response.result()) == SEAT_LIMIT_ERROR
 
 
 def test_resending_an_invitation_takes_no_second_seat(team):
