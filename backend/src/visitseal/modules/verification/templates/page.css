@@ -57,6 +57,7 @@ footer strong { color: var(--text); }
 .icon { flex: none; width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 
 .verdict { display: grid; justify-items: center; gap: 8px; padding: 24px 16px; text-align: center; }
+.verdict p { text-wrap: balance; }
 .verdict p:not(.lead) { color: var(--muted); }
 .tile { display: flex; padding: 14px; border-radius: 50%; background: var(--fill); color: var(--ink); }
 .tile .icon { width: 36px; height: 36px; }
@@ -90,5 +91,5 @@ footer strong { color: var(--text); }
   .tile { padding: 0; }
   .notice, .badge { border: 1px solid; }
   .fact, .amendments li { margin-top: 6px; padding-top: 6px; }
-  .verdict, .notice, .fact, .amendments li, footer { break-inside: avoid; }
+  .verdict, .notice, .fact, .amendments li, .card:last-child, footer { break-inside: avoid; }
 }
