@@ -62,6 +62,18 @@ test('pack', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('offline');
 });
 
+test("from a client's page", async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ clients: [CLIENTS[1], CLIENTS[2]], sessions: [TODAY] });
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await getButton(page, /Margaret/).click();
+  await expect(getButton(page, 'Export sessions')).toBeVisible();
+  await captureScreen('from-client');
+
+  await getButton(page, 'Export sessions').click();
+  await expect(getShownText(page, '1 session included')).toBeVisible();
+  await captureScreen('preset');
+});
+
 test('unsynced session', async ({ page, device, signInAs, captureScreen }) => {
   await signInAs({ clients: [CLIENTS[1]], sessions: [TODAY] });
   await expect(getButton(page, /Margaret.*Finalised/)).toBeVisible();

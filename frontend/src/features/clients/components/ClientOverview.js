@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Cake from 'lucide-react-native/icons/cake';
+import FileDown from 'lucide-react-native/icons/file-down';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -11,6 +12,7 @@ import { ClientBadges } from './ClientBadges';
 import { ClientTotals } from './ClientTotals';
 
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
@@ -33,7 +35,7 @@ function listDetails({ fundingType, fundingRef, dob, address, notes }) {
 }
 
 /** Who the client is, and the totals of `summaries` once there are any. */
-export function ClientOverview({ client, summaries }) {
+export function ClientOverview({ client, onExport, summaries }) {
   const { t } = useTranslation();
   const { clientStore } = useAccount();
   const restore = useMutation({ mutationFn: () => clientStore.restoreClient(client.id) });
@@ -56,7 +58,12 @@ export function ClientOverview({ client, summaries }) {
       </Row>
       {client.archived && <ArchivedBanner client={client} onRestore={restore.mutate} />}
       {restore.error && <ErrorBanner error={restore.error} />}
-      {summaries.length > 0 && <ClientTotals summaries={summaries} />}
+      {summaries.length > 0 && (
+        <>
+          <ClientTotals summaries={summaries} />
+          <Button variant="secondary" icon={FileDown} label={t('export.open')} onPress={onExport} />
+        </>
+      )}
       {details.length > 0 && (
         <RowGroup>
           {details.map(({ key, icon, value }) => (

@@ -62,7 +62,13 @@ function ClientDetail({ client, navigation }) {
         summaries={summaries}
         onOpen={openSession}
         onRefresh={syncEngine.syncNow}
-        ListHeaderComponent={<ClientOverview client={client} summaries={summaries} />}
+        ListHeaderComponent={
+          <ClientOverview
+            client={client}
+            onExport={() => navigation.navigate(ROUTES.EXPORT_SESSIONS, filters)}
+            summaries={summaries}
+          />
+        }
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       />
     </Screen>

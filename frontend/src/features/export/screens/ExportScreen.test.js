@@ -68,6 +68,14 @@ it("takes History's filters", async () => {
   expect(await screen.findByText('1 session included')).toBeOnTheScreen();
 });
 
+it("selects all of a client's sessions from their page", async () => {
+  await renderExport({ route: { name: ROUTES.CLIENT_DETAIL, params: { clientId: MARGARET.id } } });
+
+  await pressButton('Export sessions');
+
+  expect(await screen.findByText('2 sessions included')).toBeOnTheScreen();
+});
+
 it('leaves out a session that is not finalised', async () => {
   const { startAt, endAt } = buildVisit(MARGARET, '02-02');
 
