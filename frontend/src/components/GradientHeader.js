@@ -35,13 +35,13 @@ export function GradientHeader({ topBar, isOverlapped, style, children }) {
 }
 
 /** A short status on the gradient. With `onPress` it is a button. */
-export function HeaderPill({ icon: Icon, label, onPress }) {
+export function HeaderPill({ icon: Icon, label, onPress, ...containerProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} hitSlop={spacing.sm} style={styles.pill}>
+    <Container {...containerProps} onPress={onPress} hitSlop={spacing.sm} style={styles.pill}>
       <Icon size={16} color={colors.onHeader} />
       <Text variant="captionStrong" color="onHeader" style={styles.pillLabel}>
         {label}

@@ -11,6 +11,7 @@ const DATE_PATTERNS = {
   heading: 'EEEE d MMMM',
   headingWithYear: 'EEEE d MMMM yyyy',
   dayAndMonth: 'd MMMM',
+  dayAndShortMonth: 'd MMM',
 };
 
 function padTwoDigits(value) {

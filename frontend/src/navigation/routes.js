@@ -8,6 +8,7 @@ export const ROUTES = Object.freeze({
   HISTORY: 'History',
   CLIENTS: 'Clients',
   EXPORT: 'Export',
+  DASHBOARD: 'Dashboard',
   SETTINGS: 'Settings',
 
   CLIENT_DETAIL: 'ClientDetail',
@@ -21,6 +22,13 @@ export const ROUTES = Object.freeze({
   SESSION_DETAIL: 'SessionDetail',
   REMOTE_SESSIONS: 'RemoteSessions',
   REMOTE_SESSION: 'RemoteSession',
+
+  TEAM: 'Team',
+  PROVIDER_FORM: 'ProviderForm',
+  INVITE_WORKER: 'InviteWorker',
+  WORKER: 'Worker',
+  INVITATION: 'Invitation',
+  MEMBERSHIP: 'Membership',
 
   PHOTO_CAMERA: 'PhotoCamera',
   IMAGE_VIEWER: 'ImageViewer',

@@ -25,6 +25,12 @@ import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionSc
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
 import { SyncStatusScreen } from '@/features/sync/screens/SyncStatusScreen';
+import { InvitationScreen } from '@/features/team/screens/InvitationScreen';
+import { InviteWorkerScreen } from '@/features/team/screens/InviteWorkerScreen';
+import { MembershipScreen } from '@/features/team/screens/MembershipScreen';
+import { ProviderFormScreen } from '@/features/team/screens/ProviderFormScreen';
+import { TeamScreen } from '@/features/team/screens/TeamScreen';
+import { WorkerScreen } from '@/features/team/screens/WorkerScreen';
 
 // For screens whose own horizontal strokes the iOS back gesture would take.
 const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
@@ -48,6 +54,12 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.SESSION_DETAIL, component: SessionDetailScreen },
   { name: ROUTES.REMOTE_SESSIONS, component: RemoteSessionsScreen },
   { name: ROUTES.REMOTE_SESSION, component: RemoteSessionScreen },
+  { name: ROUTES.TEAM, component: TeamScreen },
+  { name: ROUTES.PROVIDER_FORM, component: ProviderFormScreen },
+  { name: ROUTES.INVITE_WORKER, component: InviteWorkerScreen },
+  { name: ROUTES.WORKER, component: WorkerScreen },
+  { name: ROUTES.INVITATION, component: InvitationScreen },
+  { name: ROUTES.MEMBERSHIP, component: MembershipScreen },
   { name: ROUTES.PHOTO_CAMERA, component: PhotoCameraScreen },
   { name: ROUTES.IMAGE_VIEWER, component: ImageViewerScreen, options: WITHOUT_SWIPE_BACK },
   { name: ROUTES.SIGNATURE, component: SignatureScreen, options: WITHOUT_SWIPE_BACK },

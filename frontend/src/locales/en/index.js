@@ -13,6 +13,7 @@ import sessions from './sessions.json';
 import settings from './settings.json';
 import shared from './shared.json';
 import sync from './sync.json';
+import team from './team.json';
 import terminology from './terminology.json';
 
 export const englishText = {
@@ -31,5 +32,6 @@ export const englishText = {
   settings,
   shared,
   sync,
+  team,
   terminology,
 };

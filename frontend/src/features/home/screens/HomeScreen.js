@@ -17,6 +17,7 @@ import { useSyncStatus } from '@/context/useSyncStatus';
 import { getDeviceLocalDate, MINUTE_MS } from '@/domain/time';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { useNow } from '@/features/sessions/hooks/useNow';
+import { InvitationCards } from '@/features/team';
 import { ROUTES } from '@/navigation/routes';
 
 export function HomeScreen({ navigation }) {
@@ -59,6 +60,7 @@ export function HomeScreen({ navigation }) {
           }}
         />
       )}
+      <InvitationCards />
       <QueryContent query={query}>
         {() =>
           isRestoring && home.isEmpty ? <Skeleton /> : <HomeContent home={home} today={today} />

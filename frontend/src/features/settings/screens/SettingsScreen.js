@@ -19,6 +19,7 @@ import { SectorField } from '@/components/SectorField';
 import { useAuth } from '@/context/AuthContext';
 import { THEME_PREFERENCES, useThemePreference } from '@/context/ThemePreferenceContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { TeamSettings } from '@/features/team';
 import { ROUTES } from '@/navigation/routes';
 
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
@@ -51,6 +52,7 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate(ROUTES.SYNC_STATUS)}
         />
       </RowGroup>
+      <TeamSettings />
       <SectionHeader title={t('settings.sector')} />
       <SectorField
         label={t('settings.sector')}

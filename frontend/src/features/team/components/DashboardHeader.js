@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { WeekPicker } from './WeekPicker';
+import { WeekStats } from './WeekStats';
+
+import { GradientHeader, HeaderPill } from '@/components/GradientHeader';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { countUsedSeats } from '@/domain/providers';
+import { ROUTES } from '@/navigation/routes';
+import { spacing } from '@/theme';
+
+/** `provider` and `totals` are absent while they load. */
+export function DashboardHeader({ name, week, provider, totals, isOverlapped }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const seats = provider && { used: countUsedSeats(provider), limit: provider.seatLimit };
+
+  return (
+    <GradientHeader isOverlapped={isOverlapped} style={styles.content}>
+      <Column>
+        <Row gap="xs" style={styles.controls}>
+          <WeekPicker week={week} style={styles.weekPicker} />
+          <HeaderPill
+            icon={Users}
+            label={t(seats ? 'team.seats.short' : 'team.title', seats)}
+            aria-label={t(seats ? 'team.seats.label' : 'team.manage', seats)}
+            onPress={() => navigation.navigate(ROUTES.TEAM)}
+          />
+        </Row>
+        <Text
+          variant="title"
+          role="heading"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {name}
+        </Text>
+      </Column>
+      <WeekStats counts={totals} />
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+  controls: { justifyContent: 'space-between' },
+  // Lines the arrow up with the title, rather than the arrow's touch target.
+  weekPicker: { marginLeft: -spacing.lg },
+});

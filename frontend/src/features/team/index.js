@@ -1,0 +1,2 @@
+export { InvitationCards } from './components/InvitationCards';
+export { TeamSettings } from './components/TeamSettings';

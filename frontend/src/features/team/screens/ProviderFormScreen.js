@@ -1,0 +1,75 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FactList } from '../components/FactList';
+import { useProviderForm } from '../hooks/useProviderForm';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FormField } from '@/components/FormField';
+import { Screen } from '@/components/Screen';
+import { Column } from '@/components/Stack';
+import { useAuth } from '@/context/AuthContext';
+import { SaveFooter } from '@/features/sessions/components/SaveFooter';
+import { ROUTES } from '@/navigation/routes';
+
+function ProviderForm({ isNew }) {
+  const { t } = useTranslation();
+  const form = useProviderForm();
+
+  return (
+    <Screen
+      title={t(isNew ? 'team.form.createTitle' : 'team.form.editTitle')}
+      footer={<SaveFooter form={form} label={t(isNew ? 'team.form.create' : 'common.save')} />}
+    >
+      <Card>
+        <Column gap="md">
+          <FormField
+            control={form.control}
+            name="name"
+            label={t('team.form.name')}
+            autoCapitalize="words"
+            autoComplete="organization"
+            autoCorrect={false}
+          />
+          <FormField
+            control={form.control}
+            name="abn"
+            label={t('team.form.abn')}
+            hint={form.abnHint}
+            inputMode="numeric"
+            onChanged={form.checkAbn}
+          />
+        </Column>
+      </Card>
+      {isNew ? <FactList audience="admin" /> : <Banner message={t('team.form.editNotice')} />}
+    </Screen>
+  );
+}
+
+export function ProviderFormScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user } = useAuth();
+  // The provider exists just before this screen closes, which must not change its wording.
+  const [isNew] = useState(!user.provider);
+
+  if (!isNew || user.plan === 'provider') return <ProviderForm isNew={isNew} />;
+  return (
+    <Screen
+      title={t('team.form.createTitle')}
+      footer={
+        <Button label={t('team.seePlans')} onPress={() => navigation.navigate(ROUTES.PLANS)} />
+      }
+    >
+      <Banner
+        tone="brand"
+        icon={Lock}
+        title={t('team.locked.title')}
+        message={t('team.locked.message')}
+      />
+      <FactList audience="admin" />
+    </Screen>
+  );
+}
