@@ -2,6 +2,7 @@
 
 import secrets
 from contextlib import ExitStack
+from datetime import UTC, datetime
 
 import psycopg
 import pytest
@@ -17,8 +18,12 @@ from visitseal.database import begin_standalone_transaction
 from visitseal.migrations import upgrade_database
 from visitseal.modules.attestations.keyring import generate_private_key
 from visitseal.modules.auth.service import issue_token
+from visitseal.modules.plans.rules import Plan
+from visitseal.modules.plans.service import grant_plan
 from visitseal.modules.users.repository import create_user
 from visitseal.settings import Settings
+
+GRANT_ENDS_AT = datetime(2099, 1, 1, tzinfo=UTC)
 
 
 @pytest.fixture(scope="session")
@@ -90,9 +95,10 @@ def storage(api):
 
 @pytest.fixture
 def create_account(api):
-    def create():
+    def create(plan="free"):
         with api.app.state.database.begin() as db:
             user = create_user(db, create_email())
+            grant_plan(db, user.email, Plan(plan), GRANT_ENDS_AT)
             token = issue_token(db, api.app.state.settings, user)
         return Account(api, str(user.id), user.email, token)
 
@@ -101,9 +107,14 @@ def create_account(api):
 
 @pytest.fixture
 def account(create_account):
+    return create_account(plan="pro")
+
+
+@pytest.fixture
+def free_account(create_account):
     return create_account()
 
 
 @pytest.fixture
 def other_account(create_account):
-    return create_account()
+    return create_account(plan="pro")

@@ -14,6 +14,8 @@ from visitseal.modules.amendments.routes import router as amendments_router
 from visitseal.modules.attestations.keyring import create_keyring
 from visitseal.modules.attestations.routes import router as attestations_router
 from visitseal.modules.auth.routes import router as auth_router
+from visitseal.modules.billing.routes import router as billing_router
+from visitseal.modules.billing.verifiers import create_verifiers
 from visitseal.modules.clients.routes import router as clients_router
 from visitseal.modules.exports.routes import router as exports_router
 from visitseal.modules.files.routes import router as files_router
@@ -38,6 +40,7 @@ ROUTERS = (
     amendments_router,
     files_router,
     attestations_router,
+    billing_router,
     exports_router,
     verification_router,
     shares_router,
@@ -55,6 +58,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.notification_hub = NotificationHub(settings.database_url)
     app.state.storage = FileStorage(settings.storage_directory)
     app.state.celery_app = create_celery_app(settings)
+    app.state.receipt_verifiers = create_verifiers(settings)
     app.state.keyring = create_keyring(settings)
     return app
 

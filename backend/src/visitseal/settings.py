@@ -2,7 +2,15 @@ import base64
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    FilePath,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 PLACEHOLDER_MARKERS = ("change-me", "changeme", "change_me", "placeholder", "example")
@@ -61,6 +69,12 @@ class Settings(DatabaseSettings):
     sign_in_codes_per_email_per_hour: PositiveInt = 6
     sign_in_codes_per_ip_per_hour: PositiveInt = 60
     verifications_per_ip_per_hour: PositiveInt = 600
+
+    application_id: str = "au.com.visitseal.app"
+    apple_app_id: PositiveInt | None = None
+    apple_root_certificate_path: FilePath | None = None
+    google_service_account_path: FilePath | None = None
+    google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")
 
     @field_validator("attestation_signing_key")
     @classmethod

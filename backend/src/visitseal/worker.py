@@ -13,11 +13,14 @@ NIGHTLY = crontab(hour=17, minute=0)
 
 TASK_MODULES = (
     "visitseal.modules.auth.tasks",
+    "visitseal.modules.billing.tasks",
     "visitseal.modules.exports.tasks",
     "visitseal.modules.files.tasks",
     "visitseal.modules.invitation_emails.tasks",
 )
 SCHEDULES = {
+    "check_google_subscriptions": crontab(minute="*/5"),
+    "delete_old_apple_notifications": NIGHTLY,
     "requeue_stalled_exports": timedelta(seconds=30),
     "delete_consumed_messages": HOURLY,
     "delete_obsolete_archives": HOURLY,

@@ -118,6 +118,11 @@ RULES = [
     Rule("GET /invitations", SIGNED_IN),
     Rule("POST /invitations/{invitation_id}/accept", INVITEE),
     Rule("POST /invitations/{invitation_id}/decline", INVITEE),
+
+    Rule("POST /billing/receipts", SIGNED_IN, None, use_body(store="other", token="token"),
+         ("invalid_receipt",)),
+    Rule("POST /billing/apple-notifications", EVERYONE, None, use_body(signedPayload="payload"),
+         ("store_unavailable",)),
 ]
 # fmt: on
 

@@ -19,6 +19,8 @@ PUBLIC_PATHS = {
     "/auth/request-code",
     "/auth/verify",
     "/attestation-keys",
+    "/billing/apple-notifications",
+    "/verify/{session_id}/{content_hash}",
 }
 PROTECTED_OPERATIONS = [
     (method, path)

@@ -28,3 +28,12 @@ def test_unknown_email_is_refused():
 
     assert result.exit_code == 2
     assert "No account" in result.output
+
+
+def test_granting_free_ends_the_grant_and_keeps_its_paid_period(account):
+    grant_plan(account.email, "free", "2099-06-30")
+
+    profile = account.get("/me").json()
+
+    assert profile["plan"] == "free"
+    assert profile["planEndsAt"] < "2099"

@@ -51,8 +51,8 @@ def test_invalid_profile_is_refused(account, changes):
     assert get_error(update_profile(account, **changes)) == (422, "invalid_request")
 
 
-def test_update_cannot_change_the_plan(account):
-    response = update_profile(account, plan="pro", planEndsAt="2099-01-01T00:00:00.000Z")
+def test_update_cannot_change_the_plan(free_account):
+    response = update_profile(free_account, plan="pro", planEndsAt="2099-01-01T00:00:00.000Z")
 
     assert response.json()["plan"] == "free"
 

@@ -10,7 +10,8 @@ const UPLOADED_PREFIX = 'uploaded/';
 
 function toRequestBody(session) {
   const { amendments, attestation, ...fields } = omitSyncState(session);
-  return fields;
+  // It proves to a server restored from a backup that the plan covered this session.
+  return attestation ? { ...fields, previousAttestation: attestation } : fields;
 }
 
 /** `pushSession(id)` sends a session's files, the session, then its amendments. */

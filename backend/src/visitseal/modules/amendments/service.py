@@ -17,6 +17,7 @@ from visitseal.modules.attestations.service import extend_attestation
 from visitseal.modules.files import references as file_references
 from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.notifications.publishing import notify_session_readers
+from visitseal.modules.plans.enforcement import check_amendment_plan
 from visitseal.modules.providers.access import is_former_member, require_upload_access
 from visitseal.modules.sessions import repository as sessions
 from visitseal.modules.sessions.access import get_readable_session
@@ -58,6 +59,7 @@ def add_amendment(
     provider_id = UUID(session["providerId"]) if "providerId" in session else None
     if provider_id:
         require_upload_access(db, user, provider_id)
+    check_amendment_plan(db, user, upload, provider_id)
     db.add(AmendmentRow(position=len(session["amendments"]), **upload.model_dump()))
     db.flush()
     file_references.add_references(db, session_id, user.id, storage_keys)

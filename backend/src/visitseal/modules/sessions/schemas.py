@@ -23,6 +23,7 @@ from visitseal.modules.sessions.evidence_schemas import (
 from visitseal.schemas import (
     ApiModel,
     Instant,
+    JsonObject,
     Page,
     PersonName,
     RequestModel,
@@ -98,6 +99,12 @@ class SessionUpload(RequestModel):
     prev_hash: Sha256 | None = None
     finalised_at: Instant | None = None
     content_hash: Sha256 | None = None
+    previous_attestation: JsonObject | None = Field(
+        default=None,
+        exclude=True,
+        description="The attestation that the device holds. It exempts the record from the plan's"
+        " limits after the server is restored from a backup, and is not stored.",
+    )
 
     @model_validator(mode="before")
     @classmethod

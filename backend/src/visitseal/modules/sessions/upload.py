@@ -18,6 +18,7 @@ from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.files import references as file_references
 from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.notifications.publishing import notify_session_readers
+from visitseal.modules.plans.enforcement import check_session_plan
 from visitseal.modules.providers.access import is_former_member, require_upload_access
 from visitseal.modules.sessions import repository, upload_rules
 from visitseal.modules.sessions.changes import allocate_change_number
@@ -68,6 +69,7 @@ def save_session(
     had_clock_skew = stored is not None and stored.has_clock_skew
     has_clock_skew = had_clock_skew or is_clock_skewed(device_time, received_at)
     provider_id = _get_provider_id(db, user, upload, stored)
+    check_session_plan(db, keyring, user, upload, stored, provider_id)
     values = {
         **build_row_values(upload),
         **build_derived_values(apply_amendments(session, [])),

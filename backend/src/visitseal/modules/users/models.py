@@ -17,9 +17,11 @@ class UserRow(Base):
     role: Mapped[str | None]
     business_name: Mapped[str | None]
     abn: Mapped[str | None]
-    # The last paid plan and the end of its period; `get_effective_plan` gives the current plan.
+    # Copied from `subscriptions`: the highest paid plan, its end, and the end of a Pro period
+    # that outlasts it. `get_entitlement` gives the current plan.
     plan: Mapped[str] = mapped_column(server_default="free")
     plan_ends_at: Mapped[datetime | None]
+    pro_fallback_ends_at: Mapped[datetime | None]
     provider_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("providers.id", ondelete="SET NULL", use_alter=True), index=True
     )

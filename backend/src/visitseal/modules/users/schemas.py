@@ -85,6 +85,10 @@ class User(ApiModel):
     abn: str | None = None
     plan: Plan = Field(description="The plan in effect now.")
     plan_ends_at: Instant | None = None
+    plan_source: str | None = Field(
+        default=None, description="The store, or `operator`, of the account's own paid plan."
+    )
+    plan_will_renew: bool
     is_plan_from_provider: bool
     provider_id: UUID | None = None
     provider: UserProvider | None = None

@@ -1,4 +1,5 @@
 from visitseal.database import Transaction
+from visitseal.modules.plans.repository import find_subscription
 from visitseal.modules.plans.service import get_entitlement
 from visitseal.modules.providers import repository as providers
 from visitseal.modules.sessions import repository as sessions
@@ -14,6 +15,7 @@ CLEARABLE_FIELDS = ("business_name", "abn")
 def get_profile(db: Transaction, settings: Settings, user: UserRow) -> User:
     activate_shares(db, user)
     entitlement = get_entitlement(db, user)
+    subscription = find_subscription(db, user.id, entitlement.plan, entitlement.ends_at)
     return User(
         id=user.id,
         email=user.email,
@@ -24,6 +26,8 @@ def get_profile(db: Transaction, settings: Settings, user: UserRow) -> User:
         abn=user.abn,
         plan=entitlement.plan,
         plan_ends_at=entitlement.ends_at,
+        plan_source=subscription.source if subscription else None,
+        plan_will_renew=subscription is not None and subscription.will_renew,
         is_plan_from_provider=entitlement.is_from_provider,
         provider_id=user.provider_id,
         provider=_describe_provider(db, user),
