@@ -5,6 +5,7 @@ import { SignaturePad } from './components/SignaturePad';
 import { Viewfinder } from './components/Viewfinder';
 import { getDeviceSetting } from './deviceSettings';
 import { appState } from './services/appState';
+import { billing } from './services/billing';
 import { crypto } from './services/crypto';
 import { documentPicker } from './services/documentPicker';
 import { fileStore } from './services/fileStore';
@@ -18,7 +19,8 @@ import { sharing } from './services/sharing';
 /** The browser's counterpart of platform/createDeviceServices.js. */
 export function createBrowserServices() {
   return {
-    config: { apiUrl },
+    config: { apiUrl, supportEmail: 'support@example.com' },
+    billing,
     httpClient: createHttpClient(),
     keyValueStore: createKeyValueStore('visitseal-records'),
     secureStore: createKeyValueStore('visitseal-secrets'),

@@ -5,6 +5,7 @@ export const DEVICE_SETTING_OPTIONS = {
   location: ['accurate', 'inaccurate', 'denied', 'timeout', 'services_off', 'mocked'],
   network: ['online', 'offline'],
   camera: ['allowed', 'denied'],
+  purchase: ['success', 'cancel', 'failure', 'pending', 'unavailable'],
 };
 
 function readStoredSettings() {

@@ -4,5 +4,6 @@ export function readConfig() {
   if (!apiUrl.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, but is "${apiUrl}".`);
   }
-  return { apiUrl: apiUrl.replace(/\/+$/, '') };
+  const supportEmail = process.env.EXPO_PUBLIC_SUPPORT_EMAIL || undefined;
+  return { apiUrl: apiUrl.replace(/\/+$/, ''), supportEmail };
 }

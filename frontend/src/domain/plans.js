@@ -1,1 +1,38 @@
 export const FREE_SESSION_LIMIT = 10;
+
+/** Each plan includes the ones before it. */
+export const PLANS = Object.freeze(['free', 'pro', 'provider']);
+
+/** The lowest plan that has each paid feature. */
+export const PLAN_BY_FEATURE = Object.freeze({
+  signature: 'pro',
+  photo: 'pro',
+  invoice: 'pro',
+  export: 'pro',
+  sharing: 'pro',
+  team: 'provider',
+});
+
+/** `user.plan` is as of the last sync, so a device that is offline applies the end date itself. */
+export function getEffectivePlan({ plan, planEndsAt }, nowMs) {
+  return nowMs >= Date.parse(planEndsAt) ? 'free' : plan;
+}
+
+export function includesPlan(plan, requiredPlan) {
+  return PLANS.indexOf(plan) >= PLANS.indexOf(requiredPlan);
+}
+
+/** An open `session` keeps its evidence features if it started before the plan ended. */
+export function isFeatureLocked(user, feature, { nowMs, session }) {
+  if (session && Date.parse(session.startAt) < Date.parse(user.planEndsAt)) return false;
+  return !includesPlan(getEffectivePlan(user, nowMs), PLAN_BY_FEATURE[feature]);
+}
+
+export function hasReachedSessionLimit(plan, usedCount) {
+  return plan === 'free' && usedCount >= FREE_SESSION_LIMIT;
+}
+
+/** A member's plan is their provider's to change. */
+export function listUpgrades(plan, { isPlanFromProvider }) {
+  return plan !== 'free' && isPlanFromProvider ? [] : PLANS.slice(PLANS.indexOf(plan) + 1);
+}

@@ -14,6 +14,7 @@ export const ROUTES = Object.freeze({
   CLIENT_DETAIL: 'ClientDetail',
   CLIENT_FORM: 'ClientForm',
   EXPORT_SESSIONS: 'ExportSessions',
+  PLANS: 'Plans',
   SYNC_STATUS: 'SyncStatus',
 
   START_SESSION: 'StartSession',

@@ -18,6 +18,7 @@ import { SignatureScreen } from '@/features/evidence/screens/SignatureScreen';
 import { SignerScreen } from '@/features/evidence/screens/SignerScreen';
 import { UnsignedReasonScreen } from '@/features/evidence/screens/UnsignedReasonScreen';
 import { ExportScreen } from '@/features/export/screens/ExportScreen';
+import { PlansScreen } from '@/features/plans/screens/PlansScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
 import { RemoteSessionScreen } from '@/features/sessions/screens/RemoteSessionScreen';
 import { RemoteSessionsScreen } from '@/features/sessions/screens/RemoteSessionsScreen';
@@ -46,6 +47,7 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.CLIENT_DETAIL, component: ClientDetailScreen },
   { name: ROUTES.CLIENT_FORM, component: ClientFormScreen },
+  { name: ROUTES.PLANS, component: PlansScreen },
   { name: ROUTES.SYNC_STATUS, component: SyncStatusScreen },
   { name: ROUTES.EXPORT_SESSIONS, component: ExportScreen },
   { name: ROUTES.START_SESSION, component: StartSessionScreen },

@@ -7,6 +7,7 @@ import { SignaturePad } from './SignaturePad';
 import { appSettings } from './appSettings';
 import { appState } from './appState';
 import { appearance } from './appearance';
+import { billing } from './billing';
 import { camera } from './camera';
 import { crypto } from './crypto';
 import { documentPicker } from './documentPicker';
@@ -24,7 +25,7 @@ import { removeTemporaryFiles } from './temporaryFiles';
  * Creates the `services` prop of `App`. Call it once, at launch: it also removes the temporary
  * files of the previous run.
  *
- * @param {{apiUrl: string}} config
+ * @param {{apiUrl: string, supportEmail?: string}} config
  */
 export function createDeviceServices(config) {
   removeTemporaryFiles();
@@ -32,6 +33,7 @@ export function createDeviceServices(config) {
     appearance,
     appSettings,
     appState,
+    billing,
     camera,
     config,
     crypto,

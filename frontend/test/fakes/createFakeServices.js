@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { computeSha256 } from '../factories';
 
+import { createFakeBilling } from './fakeBilling';
 import { createFakeViewfinder, DateTimeDialog, PinMap, SignaturePad } from './fakeComponents';
 import { createFakeConnection } from './fakeConnection';
 import { createFakeFileStore } from './fakeFileStore';
@@ -52,7 +53,8 @@ export function createFakeServices({
 
   return {
     server,
-    config: { apiUrl: 'https://api.example.com' },
+    config: { apiUrl: 'https://api.example.com', supportEmail: 'support@example.com' },
+    billing: createFakeBilling(),
     httpClient,
     network,
     ...createFakeSockets(),

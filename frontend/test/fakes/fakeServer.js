@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccountRoutes } from './fakeAccountRoutes';
+import { createBillingRoutes } from './fakeBilling';
 import { createExportRoutes } from './fakeExportRoutes';
 import { respondWithError } from './fakeResponses';
 import { createSessionRoutes } from './fakeSessionRoutes';
@@ -30,6 +31,7 @@ export function createFakeServer() {
   const routes = {
     ...createAccountRoutes(database),
     ...createSessionRoutes(database),
+    ...createBillingRoutes(database),
     ...createExportRoutes(database),
   };
   const requests = [];

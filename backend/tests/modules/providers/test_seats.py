@@ -82,8 +82,8 @@ def test_declining_frees_the_seat(team, account, invitation):
     assert details["workers"] == details["invitations"] == []
 
 
-def test_invitation_alone_makes_nobody_a_member(account, invitation):
-    profile = read_json(account.get("/me"))
+def test_invitation_alone_makes_nobody_a_member(free_account, invitation):
+    profile = read_json(free_account.get("/me"))
 
     assert [item["id"] for item in profile["invitations"]] == [invitation["id"]]
     assert (profile.get("provider"), profile["plan"]) == (None, "free")

@@ -85,8 +85,8 @@ def test_share_cannot_be_revoked_through_another_client(owner, viewer):
     assert get_error(response) == (404, "not_found")
 
 
-def test_sharing_needs_a_paid_plan(account):
-    assert get_error(invite_viewer(account, create_email())) == (402, "plan_required")
+def test_sharing_needs_a_paid_plan(free_account):
+    assert get_error(invite_viewer(free_account, create_email())) == (402, "plan_required")
 
 
 def test_lapsed_plan_can_still_revoke(owner, viewer):

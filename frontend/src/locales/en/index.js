@@ -9,6 +9,7 @@ import history from './history.json';
 import home from './home.json';
 import navigation from './navigation.json';
 import pack from './pack.json';
+import plans from './plans.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
 import shared from './shared.json';
@@ -28,6 +29,7 @@ export const englishText = {
   home,
   navigation,
   pack,
+  plans,
   sessions,
   settings,
   shared,

@@ -1,6 +1,7 @@
 import { createClientStore } from '../clients/clientStore';
 import { createPdfExportLog } from '../exports/pdfExportLog';
 import { createAccountFiles } from '../files/accountFiles';
+import { createReceiptQueue } from '../plans/receiptQueue';
 import { createRecorder } from '../recording/createRecorder';
 import { createRemoteFiles } from '../remote/createRemoteFiles';
 import { createShareMonitor } from '../remote/createShareMonitor';
@@ -35,6 +36,7 @@ export function openAccount(services, identity) {
     remoteFiles: createRemoteFiles({ fileStore: services.fileStore.forRemoteSessions(), api }),
     shareMonitor: createShareMonitor(api),
     pdfExportLog: createPdfExportLog({ storage, api }),
+    receiptQueue: createReceiptQueue({ storage, api, profileStore }),
     attestationKeys: createAttestationKeys({ storage, api }),
   };
 

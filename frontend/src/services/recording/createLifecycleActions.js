@@ -1,3 +1,5 @@
+import { assertSessionAllowed } from '../plans/sessionUsage';
+
 import { createAmendments } from './createAmendments';
 
 import { DomainError } from '@/domain/errors';
@@ -12,7 +14,6 @@ import {
   reviseSession,
 } from '@/domain/openSession';
 import { listStorageKeys } from '@/domain/sessionFiles';
-
 
 const SALT_BYTE_COUNT = 16;
 
@@ -30,6 +31,7 @@ export function createLifecycleActions(dependencies) {
   async function startSession({ clientId, ...details }) {
     const client = await clientStore.getClient(clientId);
     if (!client) throw new DomainError('client_not_found');
+    await assertSessionAllowed(sessionStore, getUser());
     const id = crypto.createUuid();
     const session = await sessionStore.createSession(
       buildActiveSession({ id, deviceId, user: getUser(), client, details, nowMs: Date.now() }),

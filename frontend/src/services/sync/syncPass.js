@@ -19,6 +19,7 @@ function queueIfFailed(record) {
 export function createSyncPass(dependencies) {
   const { storage, profileStore, clientStore, sessionStore, pdfExportLog, onProgress } =
     dependencies;
+  const { receiptQueue } = dependencies;
   const clientSync = createClientSync(dependencies);
   const merger = createSessionMerger(dependencies);
   const sessionPush = createSessionPush({ ...dependencies, clientSync, merger });
@@ -56,20 +57,25 @@ export function createSyncPass(dependencies) {
   }
 
   async function pullIfDue() {
-    if (performance.now() < nextPullAtMs) return;
+    if (performance.now() < nextPullAtMs) return false;
     nextPullAtMs = performance.now() + MIN_PULL_INTERVAL_MS;
     await pull.pullChanges().catch((error) => {
       requestPull();
       throw error;
     });
+    return true;
   }
 
   async function runPass() {
     await pull.reportRestoreProgress();
     await requeueAfterAccountChange();
     let recordErrors = await pushChanges();
-    await pullIfDue();
+    const hasPulled = await pullIfDue();
 
+    if (hasPulled && (await receiptQueue.resendReceipts())) {
+      await requeueFailedRecords();
+      recordErrors = await pushChanges();
+    }
     while ((await requeueAfterAccountChange()) || (await pull.queueNextResendBatch())) {
       recordErrors = await pushChanges();
     }

@@ -17,12 +17,14 @@ import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useClient } from '@/context/useClients';
 import { canEditClient } from '@/domain/providers';
+import { useOpenStartSession } from '@/features/plans';
 import { SessionDayList } from '@/features/sessions/components/SessionDayList';
 import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
 import { ROUTES } from '@/navigation/routes';
 
 function ClientDetail({ client, navigation }) {
   const { t } = useTranslation();
+  const openStartSession = useOpenStartSession();
   const { user } = useAuth();
   const { syncEngine } = useAccount();
   const clientId = client.id;
@@ -40,7 +42,7 @@ function ClientDetail({ client, navigation }) {
     <Button
       label={t('sessions.start.title')}
       icon={Play}
-      onPress={() => navigation.navigate(ROUTES.START_SESSION, { clientId })}
+      onPress={() => openStartSession(clientId)}
     />
   );
   const emptyState = (

@@ -11,9 +11,17 @@ import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { ArchiveActions, useRecentExports } from '@/features/pack';
 
-function ExportFooter({ form: { format, filter, pack, exportPack, archive }, isEmpty }) {
+function ExportFooter({
+  form: { format, filter, pack, isPackLocked, exportPack, archive },
+  isEmpty,
+}) {
   return format === 'pdf' ? (
-    <PackActions pack={pack} isDisabled={isEmpty} onExport={() => exportPack(filter)} />
+    <PackActions
+      pack={pack}
+      isLocked={isPackLocked}
+      isDisabled={isEmpty}
+      onExport={() => exportPack(filter)}
+    />
   ) : (
     <ArchiveActions archive={archive} isEmpty={isEmpty} />
   );

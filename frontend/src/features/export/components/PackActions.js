@@ -3,9 +3,10 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { Text } from '@/components/Text';
 import { ProgressDialog } from '@/features/pack';
+import { LockableButton } from '@/features/plans';
 
 function PackProgress({ progress, onCancel }) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ function PackProgress({ progress, onCancel }) {
 }
 
 /** The button, progress and outcome of `pack`, the result of `usePackExport`. */
-export function PackActions({ pack, isDisabled, onExport }) {
+export function PackActions({ pack, isLocked, isDisabled, onExport }) {
   const { t } = useTranslation();
 
   return (
@@ -40,7 +41,13 @@ export function PackActions({ pack, isDisabled, onExport }) {
           message={t('export.pack.created', { count: pack.result.sessionCount })}
         />
       )}
-      <Button
+      {isLocked && (
+        <Text variant="caption" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>
+          {t('plans.exportHint')}
+        </Text>
+      )}
+      <LockableButton
+        isLocked={isLocked}
         label={t('export.pack.action')}
         icon={Share}
         isDisabled={isDisabled}

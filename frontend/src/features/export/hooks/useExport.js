@@ -7,6 +7,7 @@ import { loadFinalisedSessions } from '../sessionSource';
 import { useExportContents } from './useExportContents';
 
 import { isUnfinished, useExportArchive, usePackExport } from '@/features/pack';
+import { usePlanLock } from '@/features/plans';
 import { pickExportFilter } from '@/services/exports/exportsApi';
 
 /** The Export screen's choices and actions, for the sessions of `source`. */
@@ -16,6 +17,7 @@ export function useExport(source, initialFilter) {
   const [format, setFormat] = useState('pdf');
   const contentsQuery = useExportContents(source, filter, format);
   const pack = usePackExport();
+  const packLock = usePlanLock('export', { isExempt: source.scope === 'shared' });
   const archive = useExportArchive(filter);
 
   function changeFilter(nextFilter) {
@@ -24,7 +26,7 @@ export function useExport(source, initialFilter) {
     archive.openJob(null);
   }
 
-  function exportPack(packFilter) {
+  function createPack(packFilter) {
     const { clients, workers } = contentsQuery.data;
     return pack.exportPack({
       loadSessions: (signal) => loadFinalisedSessions(source, packFilter, signal),
@@ -34,6 +36,10 @@ export function useExport(source, initialFilter) {
         workerNames: listSelectedNames(t, workers, packFilter.workerIds),
       },
     });
+  }
+
+  function exportPack(packFilter) {
+    return packLock.runIfUnlocked(() => createPack(packFilter));
   }
 
   /** Shows the choices of an earlier `job`, and runs it again unless its archive is still usable. */
@@ -55,6 +61,7 @@ export function useExport(source, initialFilter) {
     setFormat,
     contentsQuery,
     pack,
+    isPackLocked: packLock.isLocked,
     exportPack,
     archive,
     repeatJob,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -13,27 +12,26 @@ import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useSessionCount } from '@/context/useSessions';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { useOpenStartSession } from '@/features/plans';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { getPresetRange } from '@/features/sessions/filters/datePresets';
 import { useToday } from '@/features/sessions/hooks/useToday';
-import { ROUTES } from '@/navigation/routes';
 
 function OwnExport({ initialFilter }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const account = useAccount();
   const { restore } = useSyncStatus();
+  const openStartSession = useOpenStartSession();
   const countQuery = useSessionCount();
 
   if (countQuery.data === 0 && !restore) {
-    const startSession = () => navigation.navigate(ROUTES.START_SESSION);
     return (
       <Screen title={t('export.title')} onRefresh={account.syncEngine.syncNow}>
         <EmptyState
           icon={FileDown}
           title={t('export.empty.title')}
           message={t('export.empty.message')}
-          action={{ label: t('sessions.start.title'), icon: Play, onPress: startSession }}
+          action={{ label: t('sessions.start.title'), icon: Play, onPress: openStartSession }}
         />
       </Screen>
     );

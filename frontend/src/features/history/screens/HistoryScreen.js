@@ -14,6 +14,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { useSessionCount } from '@/context/useSessions';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { useOpenStartSession } from '@/features/plans';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { ROUTES } from '@/navigation/routes';
 
@@ -39,6 +40,7 @@ function EmptyHistory({ onStart }) {
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
+  const openStartSession = useOpenStartSession();
   const countQuery = useSessionCount();
   const hasSessions = countQuery.data > 0;
   const [filters, setFilters] = useState({});
@@ -66,7 +68,7 @@ export function HistoryScreen({ navigation }) {
           hasSessions ? (
             <HistoryBrowser filters={filters} setFilters={setFilters} />
           ) : (
-            <EmptyHistory onStart={() => navigation.navigate(ROUTES.START_SESSION)} />
+            <EmptyHistory onStart={openStartSession} />
           )
         }
       </QueryContent>

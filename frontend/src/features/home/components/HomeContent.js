@@ -11,20 +11,18 @@ import { SessionSections } from './SessionSections';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useOpenStartSession } from '@/features/plans';
 import { getSessionRoute } from '@/features/sessions/sessionRoutes';
 import { ROUTES } from '@/navigation/routes';
 
 export function HomeContent({ home, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openStartSession = useOpenStartSession();
   const hasActiveSession = home.activeSummaries.length > 0;
 
   function openSession(summary) {
     navigation.navigate(...getSessionRoute(summary));
-  }
-
-  function openStartSession(clientId) {
-    navigation.navigate(ROUTES.START_SESSION, { clientId });
   }
 
   if (home.isEmpty) {

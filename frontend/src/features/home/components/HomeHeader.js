@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useAuth } from '@/context/AuthContext';
 import { FREE_SESSION_LIMIT } from '@/domain/plans';
 import { HOUR_MS } from '@/domain/time';
+import { usePlan } from '@/features/plans';
 
 function getDayPeriod(nowMs) {
   const hour = new Date(nowMs).getHours();
@@ -16,11 +17,16 @@ function getDayPeriod(nowMs) {
   return hour < 17 ? 'afternoon' : 'evening';
 }
 
-function buildStats(t, plan, home) {
+function buildStats(t, { plan, usedCount }, home) {
   const noValue = t('home.stats.noValue');
   const totals = home?.weekTotals;
   const usage =
-    home && t('home.stats.usage', { used: home.sessionCount, limit: FREE_SESSION_LIMIT });
+    usedCount === undefined
+      ? noValue
+      : t('home.stats.usage', {
+          used: Math.min(usedCount, FREE_SESSION_LIMIT),
+          limit: FREE_SESSION_LIMIT,
+        });
   const hours = totals && Math.round((totals.durationMs / HOUR_MS) * 10) / 10;
 
   return [
@@ -28,7 +34,7 @@ function buildStats(t, plan, home) {
     { value: hours ?? noValue, label: t('home.stats.hours') },
     { value: totals?.averageScore ?? noValue, label: t('home.stats.averageScore') },
     plan === 'free'
-      ? { value: usage ?? noValue, label: t('home.plans.free') }
+      ? { value: usage, label: t('home.plans.free') }
       : { value: t(`home.plans.${plan}`), label: t('home.stats.unlimited') },
   ];
 }
@@ -37,6 +43,7 @@ function buildStats(t, plan, home) {
 export function HomeHeader({ nowMs, home, isOverlapped }) {
   const { t } = useTranslation();
   const { user } = useAuth();
+  const planUsage = usePlan();
   const [firstName] = user.name.split(' ');
 
   return (
@@ -52,7 +59,7 @@ export function HomeHeader({ nowMs, home, isOverlapped }) {
         </Column>
         <SyncPill />
       </Row>
-      <HeaderStats stats={buildStats(t, user.plan, home)} />
+      <HeaderStats stats={buildStats(t, planUsage, home)} />
     </GradientHeader>
   );
 }

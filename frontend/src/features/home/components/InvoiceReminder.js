@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { useSessionSummaries } from '@/context/useSessions';
 import { addDays } from '@/domain/dateRanges';
 import { findLargestUninvoicedGroup } from '@/domain/invoices';
+import { usePlanLock } from '@/features/plans';
 import { useEvidenceEntryPoints } from '@/features/sessions/hooks/useEvidenceEntryPoints';
 
 const RECENT_DAY_COUNT = 31;
@@ -15,6 +16,7 @@ const MIN_SESSION_COUNT = 2;
 export function InvoiceReminder({ today }) {
   const { t } = useTranslation();
   const { openLinkInvoice } = useEvidenceEntryPoints();
+  const { isLocked } = usePlanLock('invoice');
   const { data = [] } = useSessionSummaries({
     fromDate: addDays(today, -RECENT_DAY_COUNT),
     toDate: today,
@@ -22,6 +24,7 @@ export function InvoiceReminder({ today }) {
   const summaries = findLargestUninvoicedGroup(data);
 
   return (
+    !isLocked &&
     summaries.length >= MIN_SESSION_COUNT && (
       <RowGroup>
         <ListRow

@@ -1,4 +1,3 @@
-import { useAuth } from '@/context/AuthContext';
 import { useOpenSessions, useSessionCount, useSessionSummaries } from '@/context/useSessions';
 import { getWeekRange } from '@/domain/dateRanges';
 import { calculateTotals, summariseSession } from '@/domain/sessionSummary';
@@ -7,7 +6,6 @@ import { useClientsByRecency } from '@/features/sessions/hooks/useClientsByRecen
 
 /** A query of everything that Home shows on `today`, a local date. */
 export function useHomeData(today) {
-  const { user } = useAuth();
   const queries = [
     useClientsByRecency(),
     useOpenSessions(),
@@ -28,8 +26,6 @@ export function useHomeData(today) {
       endedSummaries: openSummaries.filter(({ status }) => status === 'ended'),
       finalisedToday,
       weekTotals: calculateTotals(weekSummaries),
-      // The server's count lacks unsynced sessions, and the device's lacks those not yet restored.
-      sessionCount: Math.max(storedCount, user.sessionCount),
     };
   });
 }

@@ -15,6 +15,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
 import { getDeviceLocalDate, MINUTE_MS } from '@/domain/time';
+import { useOpenStartSession } from '@/features/plans';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { useNow } from '@/features/sessions/hooks/useNow';
 import { InvitationCards } from '@/features/team';
@@ -24,6 +25,7 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { needsSignIn } = useAuth();
   const { syncEngine } = useAccount();
+  const openStartSession = useOpenStartSession();
   const isRestoring = Boolean(useSyncStatus().restore);
   const nowMs = useNow(MINUTE_MS);
   const today = getDeviceLocalDate(nowMs);
@@ -34,11 +36,7 @@ export function HomeScreen({ navigation }) {
   const startsWithCard = home ? hasActiveSession || home.clients.length > 0 : !query.isError;
   // While a session runs, opening it is the primary action.
   const footer = home && !home.isEmpty && !hasActiveSession && (
-    <Button
-      label={t('sessions.start.title')}
-      icon={Play}
-      onPress={() => navigation.navigate(ROUTES.START_SESSION)}
-    />
+    <Button label={t('sessions.start.title')} icon={Play} onPress={openStartSession} />
   );
 
   return (

@@ -7,6 +7,7 @@ import { useEvidenceEntryPoints } from '../hooks/useEvidenceEntryPoints';
 
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import { LockBadge, usePlanLock } from '@/features/plans';
 import { ROUTES } from '@/navigation/routes';
 
 /** Links an invoice to, or voids, the account's own finalised session. */
@@ -14,6 +15,7 @@ export function AmendmentActions({ summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openLinkInvoice } = useEvidenceEntryPoints();
+  const { isLocked, runIfUnlocked } = usePlanLock('invoice');
 
   return (
     <RowGroup>
@@ -21,7 +23,8 @@ export function AmendmentActions({ summary }) {
         icon={Receipt}
         title={t(summary.hasInvoice ? 'evidence.link.replaceAction' : 'evidence.link.action')}
         subtitle={t('evidence.link.actionHint')}
-        onPress={() => openLinkInvoice([summary])}
+        trailing={isLocked ? <LockBadge feature="invoice" /> : undefined}
+        onPress={() => runIfUnlocked(() => openLinkInvoice([summary]))}
       />
       <ListRow
         icon={Ban}

@@ -12,6 +12,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getScoreBreakdown } from '@/domain/proofScore';
+import { LockBadge, usePlanLock } from '@/features/plans';
 import { spacing } from '@/theme';
 
 const ICONS = { photo: Camera, signature: Signature, invoice: Paperclip };
@@ -22,6 +23,7 @@ function EvidenceTile({ session, kind }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { openEvidence } = useEvidenceEntryPoints();
+  const { isLocked, runIfUnlocked } = usePlanLock(kind, { session });
   const { points, maxPoints } = getScoreBreakdown(session).find(({ key }) => key === kind);
   const isAdded = points > 0;
 
@@ -32,8 +34,8 @@ function EvidenceTile({ session, kind }) {
 
   return (
     <Card
-      aria-label={`${title}, ${status}`}
-      onPress={() => openEvidence(kind, session.id)}
+      aria-label={isLocked ? t('plans.lockedLabel', { label: title }) : `${title}, ${status}`}
+      onPress={() => runIfUnlocked(() => openEvidence(kind, session.id))}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <IconTile icon={isAdded ? CircleCheck : ICONS[kind]} tone={isAdded ? 'success' : 'brand'} />
@@ -42,9 +44,13 @@ function EvidenceTile({ session, kind }) {
           {title}
         </Text>
       </Column>
-      <Text variant="caption" color="secondaryText" isCentred>
-        {status}
-      </Text>
+      {isLocked ? (
+        <LockBadge feature={kind} />
+      ) : (
+        <Text variant="caption" color="secondaryText" isCentred>
+          {status}
+        </Text>
+      )}
     </Card>
   );
 }

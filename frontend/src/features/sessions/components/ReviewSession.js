@@ -22,6 +22,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Text } from '@/components/Text';
+import { FreePointsBanner } from '@/features/plans';
 
 export function ReviewSession({ session }) {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ export function ReviewSession({ session }) {
       {isLocating && <Banner icon={Locate} message={t('sessions.review.locating')} />}
       <LocationBanner location={location} />
       <FlagsBanner session={session} />
+      <FreePointsBanner session={session} />
       <ScoreBreakdown session={draftSession} isEditable />
       <FinishTimeRow finish={finish} />
       <NotesEditor notes={notes} />

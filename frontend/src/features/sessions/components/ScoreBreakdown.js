@@ -16,6 +16,7 @@ import { Text } from '@/components/Text';
 import { applyAmendments } from '@/domain/amendments';
 import { getScoreBreakdown, MIN_SCORED_NOTES_LENGTH } from '@/domain/proofScore';
 import { countCodePoints, trimText } from '@/domain/text';
+import { LockBadge, usePlanLock } from '@/features/plans';
 import { formatCount } from '@/locales/format';
 
 function describeNotes(t, { notes }) {
@@ -49,9 +50,9 @@ const ITEMS = {
   invoice: { icon: Receipt, describe: describeInvoice },
 };
 
-function ScoreRow({ session, item: { key, points, maxPoints }, onPress }) {
+function ScoreRow({ session, item: { key, points, maxPoints }, isLocked, onPress }) {
   const { t } = useTranslation();
-  const isAddable = Boolean(onPress) && points === 0;
+  const isAddable = Boolean(onPress) && !isLocked && points === 0;
   const title = t(`sessions.score.items.${key}`);
   const detail =
     isAddable && key === 'invoice'
@@ -68,19 +69,28 @@ function ScoreRow({ session, item: { key, points, maxPoints }, onPress }) {
     </Text>
   );
 
+  const label = t('sessions.score.itemLabel', { title, detail, points, maxPoints });
+
   return (
     <ListRow
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={t('sessions.score.itemLabel', { title, detail, points, maxPoints })}
+      aria-label={isLocked ? t('plans.lockedLabel', { label }) : label}
       icon={ITEMS[key].icon}
       tone={points === maxPoints ? 'brand' : 'warning'}
       title={title}
       subtitle={detail}
-      trailing={trailing}
+      trailing={isLocked ? <LockBadge feature={key} /> : trailing}
       onPress={onPress}
     />
   );
+}
+
+function EditableScoreRow({ session, item }) {
+  const { openEvidence } = useEvidenceEntryPoints();
+  const { isLocked, runIfUnlocked } = usePlanLock(item.key, { session });
+  const onPress = () => runIfUnlocked(() => openEvidence(item.key, session.id));
+  return <ScoreRow session={session} item={item} isLocked={isLocked} onPress={onPress} />;
 }
 
 /**
@@ -88,14 +98,12 @@ function ScoreRow({ session, item: { key, points, maxPoints }, onPress }) {
  * With `isEditable`, the rows of the evidence that can still be added open its screen.
  */
 export function ScoreBreakdown({ session, isEditable }) {
-  const { openEvidence } = useEvidenceEntryPoints();
-
   return (
     <RowGroup>
       {getScoreBreakdown(session).map((item) => {
         const canOpen = isEditable && EVIDENCE_KINDS.includes(item.key);
-        const onPress = canOpen ? () => openEvidence(item.key, session.id) : undefined;
-        return <ScoreRow key={item.key} session={session} item={item} onPress={onPress} />;
+        const Row = canOpen ? EditableScoreRow : ScoreRow;
+        return <Row key={item.key} session={session} item={item} />;
       })}
     </RowGroup>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,9 @@ import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
 import { getSyncErrorMessage } from '@/locales/errorMessages';
+import { ROUTES } from '@/navigation/routes';
+
+const PLAN_ERROR_CODES = ['plan_limit', 'plan_required'];
 
 function getWaitingCause({ isOnline, errorCode }, needsSignIn) {
   if (needsSignIn) return 'signedOut';
@@ -17,6 +21,7 @@ function getWaitingCause({ isOnline, errorCode }, needsSignIn) {
 /** Says why a session that is not synced is waiting, or why the server refused it. */
 export function SyncBanner({ session }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { syncEngine } = useAccount();
   const cause = getWaitingCause(useSyncStatus(), useAuth().needsSignIn);
   const retry = useMutation({ mutationFn: () => syncEngine.retrySession(session.id) });
@@ -26,6 +31,10 @@ export function SyncBanner({ session }) {
     ? t('sessions.sync.failed', { reason: getSyncErrorMessage(t, session.syncErrorCode) })
     : t(`sessions.sync.${retry.isPending ? 'sending' : cause}`);
   const canRetry = !retry.isPending && (isFailed || cause === 'unreachable');
+  const action =
+    isFailed && PLAN_ERROR_CODES.includes(session.syncErrorCode)
+      ? { label: t('plans.seePlans'), onPress: () => navigation.navigate(ROUTES.PLANS) }
+      : canRetry && { label: t('common.retry'), onPress: retry.mutate };
 
   return (
     <Banner
@@ -33,7 +42,7 @@ export function SyncBanner({ session }) {
       icon={CloudOff}
       title={t(`sessions.badges.${isFailed ? 'syncFailed' : 'notSynced'}`)}
       message={message}
-      action={canRetry && { label: t('common.retry'), onPress: retry.mutate }}
+      action={action}
     />
   );
 }

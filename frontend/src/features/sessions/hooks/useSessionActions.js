@@ -55,7 +55,7 @@ export function useFinaliseSession(session, notes, isLocating) {
 export function useDiscardSession(session, notes) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { recorder } = useAccount();
+  const { recorder, syncEngine } = useAccount();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const finish = useFinishCorrection(session);
@@ -71,6 +71,8 @@ export function useDiscardSession(session, notes) {
       });
       if (!isConfirmed) return;
       await recorder.discardSession(session.id);
+      // Pulls the server's session count, which the Free limit reads.
+      syncEngine.syncNow();
       notes.abandonDraft();
       showToast(t('sessions.discard.done'));
       navigation.goBack();

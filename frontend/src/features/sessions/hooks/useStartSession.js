@@ -7,12 +7,14 @@ import { getSessionRoute } from '../sessionRoutes';
 import { useConfirmation } from '@/components/ConfirmProvider';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
+import { ROUTES } from '@/navigation/routes';
+import { assertSessionAllowed } from '@/services/plans/sessionUsage';
 
 /** A mutation that starts a session and opens it, after asking to end the one that is running. */
 export function useStartSession() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { recorder, sessionStore, deviceId } = useAccount();
+  const { recorder, sessionStore, profileStore, deviceId } = useAccount();
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
 
@@ -44,12 +46,17 @@ export function useStartSession() {
 
   return useMutation({
     mutationFn: async (details) => {
+      // The recorder checks too, but only after the running session would have been ended.
+      await assertSessionAllowed(sessionStore, profileStore.getUser());
       for (const activeSession of await listActiveSessions()) {
         if (!(await offerToEnd(activeSession))) return;
       }
       const session = await recorder.startSession(details);
       haptics.signalImpact();
       navigation.replace(...getSessionRoute(session));
+    },
+    onError({ code }) {
+      if (code === 'plan_limit') navigation.replace(ROUTES.PLANS, { reason: 'sessionLimit' });
     },
   });
 }

@@ -19,6 +19,7 @@ import { useAccount } from '@/context/AccountContext';
 import { summariseSession } from '@/domain/sessionSummary';
 import { isServerDataLoss } from '@/domain/verification';
 import { useSessionPdf } from '@/features/pack';
+import { LockableButton, usePlanLock } from '@/features/plans';
 import { ROUTES } from '@/navigation/routes';
 import { isSynced } from '@/services/storage/syncState';
 
@@ -28,6 +29,7 @@ function SessionDetail({ session }) {
   const { syncEngine } = useAccount();
   const { verification, verifyAgain } = useVerification(session);
   const { exportPdf, isExporting, error } = useSessionPdf();
+  const exportLock = usePlanLock('export');
   const summary = summariseSession(session);
 
   const footer = (
@@ -42,11 +44,12 @@ function SessionDetail({ session }) {
             style={styles.action}
           />
         )}
-        <Button
+        <LockableButton
+          isLocked={exportLock.isLocked}
           label={t('sessions.detail.exportPdf')}
           icon={Share}
           isLoading={isExporting}
-          onPress={() => exportPdf(session)}
+          onPress={() => exportLock.runIfUnlocked(() => exportPdf(session))}
           style={styles.action}
         />
       </Row>

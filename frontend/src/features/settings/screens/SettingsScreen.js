@@ -19,6 +19,7 @@ import { SectorField } from '@/components/SectorField';
 import { useAuth } from '@/context/AuthContext';
 import { THEME_PREFERENCES, useThemePreference } from '@/context/ThemePreferenceContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { PlanRow } from '@/features/plans';
 import { TeamSettings } from '@/features/team';
 import { ROUTES } from '@/navigation/routes';
 
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings.title')} footer={error && <ErrorBanner error={error} />}>
       <RowGroup>
         <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+        <PlanRow />
         <ListRow
           icon={RefreshCw}
           tone={failedCount > 0 ? 'error' : 'brand'}

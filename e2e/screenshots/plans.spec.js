@@ -1,0 +1,67 @@
+import { test } from '../support/fixtures';
+import {
+  CLIENT,
+  endSession,
+  finaliseSession,
+  getButton,
+  getShownText,
+  startSession,
+} from '../support/visits';
+
+const OUTCOME_TEXTS = {
+  cancel: 'Purchase cancelled',
+  failure: 'could not complete the purchase',
+  pending: 'Waiting for payment',
+};
+
+async function openPlans(page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, /Free plan/).click();
+}
+
+test('purchase', async ({ page, device, signInAs, captureScreen }) => {
+  const sessions = Array.from({ length: 10 }, (_, index) => ({ daysAgo: index + 1 }));
+  await signInAs({ plan: 'free', clients: [CLIENT], sessions });
+  await getShownText(page, '10 of 10').waitFor();
+  await getButton(page, 'Start Session').click();
+  await getButton(page, 'Upgrade to Pro').waitFor();
+  await captureScreen('session-limit');
+
+  for (const [purchase, text] of Object.entries(OUTCOME_TEXTS)) {
+    await device.updateSettings({ purchase });
+    await getButton(page, 'Upgrade to Pro').click();
+    await page.getByText(text).waitFor();
+    await captureScreen(`purchase-${purchase}`);
+  }
+
+  await device.updateSettings({ purchase: 'success', network: 'offline' });
+  await getButton(page, 'Upgrade to Pro').click();
+  await getButton(page, 'Check again').waitFor();
+  await captureScreen('purchase-saved');
+
+  await device.updateSettings({ network: 'online' });
+  await getButton(page, 'Continue').waitFor();
+  await captureScreen('purchase-success');
+});
+
+test('unavailable', async ({ page, device, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: [CLIENT], sessions: [{ daysAgo: 1 }, { daysAgo: 2 }] });
+  await device.updateSettings({ purchase: 'unavailable' });
+  await openPlans(page);
+  await getButton(page, 'Email support').waitFor();
+  await captureScreen('unavailable');
+});
+
+test('locks', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: [CLIENT] });
+  await startSession(page);
+  await captureScreen('locked-live');
+  await endSession(page);
+  await captureScreen('locked-review');
+  await finaliseSession(page);
+  await captureScreen('locked-detail');
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Export' }).click();
+  await page.getByText('PDF packs need Pro').waitFor();
+  await captureScreen('locked-export');
+});

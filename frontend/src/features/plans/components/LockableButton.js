@@ -1,0 +1,15 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+
+/** A Button that shows a lock while `isLocked`. It then stays enabled, so that it can open Plans. */
+export function LockableButton({ isLocked, ...buttonProps }) {
+  const { t } = useTranslation();
+  const lockProps = isLocked && {
+    icon: Lock,
+    isDisabled: false,
+    'aria-label': t('plans.lockedLabel', { label: buttonProps.label }),
+  };
+  return <Button {...buttonProps} {...lockProps} />;
+}
