@@ -27,6 +27,11 @@ def cancel_invitation(team, invitation):
 
 
 @pytest.fixture
+def account(free_account):
+    return free_account
+
+
+@pytest.fixture
 def invitation(team, account):
     return read_json(team.invite_worker(account.email))
 
@@ -82,8 +87,8 @@ def test_declining_frees_the_seat(team, account, invitation):
     assert details["workers"] == details["invitations"] == []
 
 
-def test_invitation_alone_makes_nobody_a_member(free_account, invitation):
-    profile = read_json(free_account.get("/me"))
+def test_invitation_alone_makes_nobody_a_member(account, invitation):
+    profile = read_json(account.get("/me"))
 
     assert [item["id"] for item in profile["invitations"]] == [invitation["id"]]
     assert (profile.get("provider"), profile["plan"]) == (None, "free")
