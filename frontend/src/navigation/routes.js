@@ -9,12 +9,16 @@ export const ROUTES = Object.freeze({
   CLIENTS: 'Clients',
   EXPORT: 'Export',
   DASHBOARD: 'Dashboard',
+  SHARED: 'Shared',
   SETTINGS: 'Settings',
 
   CLIENT_DETAIL: 'ClientDetail',
   CLIENT_FORM: 'ClientForm',
   EXPORT_SESSIONS: 'ExportSessions',
   PLANS: 'Plans',
+  SHARING: 'Sharing',
+  INVITE_VIEWER: 'InviteViewer',
+  SHARED_WITH_ME: 'SharedWithMe',
   SYNC_STATUS: 'SyncStatus',
 
   START_SESSION: 'StartSession',

@@ -25,6 +25,9 @@ import { RemoteSessionsScreen } from '@/features/sessions/screens/RemoteSessions
 import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
+import { SharedWithMeScreen } from '@/features/shared/screens/SharedWithMeScreen';
+import { InviteViewerScreen } from '@/features/sharing/screens/InviteViewerScreen';
+import { SharingScreen } from '@/features/sharing/screens/SharingScreen';
 import { SyncStatusScreen } from '@/features/sync/screens/SyncStatusScreen';
 import { InvitationScreen } from '@/features/team/screens/InvitationScreen';
 import { InviteWorkerScreen } from '@/features/team/screens/InviteWorkerScreen';
@@ -48,6 +51,9 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.CLIENT_DETAIL, component: ClientDetailScreen },
   { name: ROUTES.CLIENT_FORM, component: ClientFormScreen },
   { name: ROUTES.PLANS, component: PlansScreen },
+  { name: ROUTES.SHARING, component: SharingScreen },
+  { name: ROUTES.INVITE_VIEWER, component: InviteViewerScreen },
+  { name: ROUTES.SHARED_WITH_ME, component: SharedWithMeScreen },
   { name: ROUTES.SYNC_STATUS, component: SyncStatusScreen },
   { name: ROUTES.EXPORT_SESSIONS, component: ExportScreen },
   { name: ROUTES.START_SESSION, component: StartSessionScreen },

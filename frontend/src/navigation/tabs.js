@@ -1,4 +1,5 @@
 import FileDown from 'lucide-react-native/icons/file-down';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
@@ -13,6 +14,7 @@ import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { SharedWithMeScreen } from '@/features/shared/screens/SharedWithMeScreen';
 import { DashboardScreen } from '@/features/team/screens/DashboardScreen';
 
 const HOME_TAB = {
@@ -45,6 +47,12 @@ const TEAM_TAB = {
   titleKey: 'team.title',
   icon: LayoutDashboard,
 };
+const SHARED_TAB = {
+  name: ROUTES.SHARED,
+  component: SharedWithMeScreen,
+  titleKey: 'shared.title',
+  icon: HeartHandshake,
+};
 const SETTINGS_TAB = {
   name: ROUTES.SETTINGS,
   component: SettingsScreen,
@@ -54,7 +62,7 @@ const SETTINGS_TAB = {
 
 const RECORDER_TABS = [HOME_TAB, HISTORY_TAB, CLIENTS_TAB, EXPORT_TAB, SETTINGS_TAB];
 const ADMIN_TABS = [HOME_TAB, HISTORY_TAB, CLIENTS_TAB, TEAM_TAB, SETTINGS_TAB];
-const VIEWER_TABS = [SETTINGS_TAB];
+const VIEWER_TABS = [SHARED_TAB, EXPORT_TAB, SETTINGS_TAB];
 
 export function listTabs(user) {
   if (isProviderAdmin(user)) return ADMIN_TABS;

@@ -3,7 +3,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { crypto } from './crypto';
 import { downloadToFile, uploadFromFile } from './fileTransfer';
 import { createPlatformError } from './platformError';
-import { createStagingFile, remoteDirectory, removeIfExists } from './temporaryFiles';
+import {
+  createStagingFile,
+  remoteDirectory,
+  removeIfExists,
+  removeRemoteFiles,
+} from './temporaryFiles';
 
 const HEADER_BYTE_COUNT = 1024;
 const STORAGE_KEY_PATTERN = /^[0-9a-f]{64}$/;
@@ -81,8 +86,7 @@ function forAccount(userId) {
 }
 
 function forRemoteSessions() {
-  const removeAllFiles = async () => removeIfExists(remoteDirectory);
-  return { ...openDirectory(remoteDirectory), removeAllFiles };
+  return { ...openDirectory(remoteDirectory), removeAllFiles: async () => removeRemoteFiles() };
 }
 
 async function measureFile(temporaryUri) {

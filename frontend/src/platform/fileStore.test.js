@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { fileStore } from './fileStore';
 import { downloadToFile, uploadFromFile } from './fileTransfer';
+import { createSharingFile, removeTemporaryFiles } from './temporaryFiles';
 
 import { computeSha256 } from '@test/factories';
 import { listFileNames, removeAllFiles, writeCacheFile } from '@test/native/files';
@@ -126,4 +127,26 @@ describe('downloadFile', () => {
 
     expect(listFileNames(Paths.document)).toEqual([]);
   });
+});
+
+describe('forRemoteSessions', () => {
+  const remoteFiles = fileStore.forRemoteSessions();
+
+  it.each([
+    ['on request', () => remoteFiles.removeAllFiles()],
+    ['at launch', removeTemporaryFiles],
+  ])(
+    "removes its files and the last export %s, and keeps the account's",
+    async (_, removeFiles) => {
+      await importContent();
+      downloadToFile.mockImplementation(async (file) => file.write(CONTENT));
+      await remoteFiles.downloadFile(STORAGE_KEY, REQUEST);
+      createSharingFile('pack.pdf').write(CONTENT);
+
+      await removeFiles();
+
+      expect(listFileNames(Paths.cache)).toEqual([]);
+      expect(await files.hasFile(STORAGE_KEY)).toBe(true);
+    },
+  );
 });

@@ -37,6 +37,11 @@ export function removeSiblingFiles(uri) {
     .forEach((sibling) => sibling.delete());
 }
 
+/** The copy that the last export left for the share sheet may hold the same records. */
+export function removeRemoteFiles() {
+  [remoteDirectory, sharingDirectory].forEach(removeIfExists);
+}
+
 export function removeTemporaryFiles() {
   const moduleDirectories = MODULE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
   [...moduleDirectories, remoteDirectory, sharingDirectory, stagingDirectory].forEach(

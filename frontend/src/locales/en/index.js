@@ -13,6 +13,7 @@ import plans from './plans.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
 import shared from './shared.json';
+import sharing from './sharing.json';
 import sync from './sync.json';
 import team from './team.json';
 import terminology from './terminology.json';
@@ -33,6 +34,7 @@ export const englishText = {
   sessions,
   settings,
   shared,
+  sharing,
   sync,
   team,
   terminology,

@@ -60,7 +60,18 @@ export function connectRemoteQueries(queryClient, { account, identity, services 
     checkAccess();
   }
 
+  function subscribeToSignIn() {
+    let hadToken = Boolean(identity.getToken());
+    return identity.subscribe(() => {
+      const hasToken = Boolean(identity.getToken());
+      if (hadToken && !hasToken) purgeData();
+      if (!hadToken && hasToken) checkAccess();
+      hadToken = hasToken;
+    });
+  }
+
   const disconnectors = [
+    subscribeToSignIn(),
     queryClient.getQueryCache().subscribe(handleCacheEvent),
     queryClient.getMutationCache().subscribe(handleCacheEvent),
     shareMonitor.subscribe(purgeData),

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { ArchivedBanner } from './ArchivedBanner';
 import { ClientBadges } from './ClientBadges';
 import { ClientTotals } from './ClientTotals';
+import { SharingRow } from './SharingRow';
 
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -77,6 +78,7 @@ export function ClientOverview({ client, onExport, summaries }) {
           ))}
         </RowGroup>
       )}
+      <SharingRow client={client} />
     </Column>
   );
 }

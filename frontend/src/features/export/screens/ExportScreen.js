@@ -3,7 +3,8 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
 import { ExportView } from '../components/ExportView';
-import { RemoteExport } from '../components/RemoteExport';
+import { SharedExport } from '../components/SharedExport';
+import { createRemoteSessionSource } from '../remoteSessionSource';
 import { createOwnSessionSource } from '../sessionSource';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -47,14 +48,13 @@ function OwnExport({ initialFilter }) {
 
 /** Route params, if any, are the initial ExportFilter. Its `scope` selects whose sessions. */
 export function ExportScreen({ route }) {
+  const account = useAccount();
   const { role } = useAuth().user;
   const today = useToday();
   const defaultScope = role === 'viewer' ? 'shared' : 'own';
   const { scope = defaultScope, ...filter } = route.params ?? getPresetRange('thisMonth', today);
 
-  return scope === 'own' ? (
-    <OwnExport initialFilter={filter} />
-  ) : (
-    <RemoteExport scope={scope} initialFilter={filter} />
-  );
+  if (scope === 'own') return <OwnExport initialFilter={filter} />;
+  if (scope === 'shared') return <SharedExport initialFilter={filter} />;
+  return <ExportView source={createRemoteSessionSource(account, scope)} initialFilter={filter} />;
 }

@@ -1,19 +1,18 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryListHeader } from './HistoryListHeader';
-import { HistorySearchBar } from './HistorySearchBar';
 
-import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { useClients } from '@/context/useClients';
 import { SessionDayList } from '@/features/sessions/components/SessionDayList';
 import { FilterSheet } from '@/features/sessions/filters/FilterSheet';
+import { NoMatchingSessions } from '@/features/sessions/filters/NoMatchingSessions';
+import { SessionSearchBar } from '@/features/sessions/filters/SessionSearchBar';
 import { listFilterGroups } from '@/features/sessions/filters/filterGroups';
 import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
 
@@ -42,23 +41,12 @@ export function HistoryBrowser({ filters, setFilters }) {
 
   function renderNoResults() {
     if (isAwaitingIndex) return <Skeleton />;
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('history.noResults.title')}
-        message={t(`history.noResults.${searchText ? 'searchMessage' : 'filterMessage'}`)}
-        action={{
-          label: t('history.noResults.action'),
-          variant: 'secondary',
-          onPress: clearCriteria,
-        }}
-      />
-    );
+    return <NoMatchingSessions searchText={searchText} onClear={clearCriteria} />;
   }
 
   return (
     <>
-      <HistorySearchBar
+      <SessionSearchBar
         searchText={searchText}
         onChangeText={setSearchText}
         onFocus={() => indexLoad.mutate()}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeContent } from '../components/HomeContent';
 import { HomeHeader } from '../components/HomeHeader';
+import { SharedWithMeRow } from '../components/SharedWithMeRow';
 import { useHomeData } from '../hooks/useHomeData';
 
 import { Banner } from '@/components/Banner';
@@ -64,6 +65,7 @@ export function HomeScreen({ navigation }) {
           isRestoring && home.isEmpty ? <Skeleton /> : <HomeContent home={home} today={today} />
         }
       </QueryContent>
+      <SharedWithMeRow />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function useSaveForm({ schema, defaultValues, saveValues, confirmSave = (
     isSaving: isPending,
     runAndClose,
     submitForm: form.handleSubmit(async (values) => {
-      if (await confirmSave()) runAndClose(() => saveValues(values));
+      if (await confirmSave(values)) runAndClose(() => saveValues(values));
     }),
   };
 }

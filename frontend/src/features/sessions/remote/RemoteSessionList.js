@@ -40,6 +40,13 @@ export function RemoteSessionList({ query, search, header, empty }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
 
+  async function loadNextPage() {
+    if (!query.hasNextPage) return;
+    // Fetching a page would cancel a running refetch, and lose the change that started it.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage();
+  }
+
   return (
     <SessionDayList
       ref={listRef}
@@ -47,7 +54,7 @@ export function RemoteSessionList({ query, search, header, empty }) {
       showsWorker
       onOpen={openSession}
       onRefresh={query.refetch}
-      onEndReached={() => query.hasNextPage && !query.isPlaceholderData && query.fetchNextPage()}
+      onEndReached={loadNextPage}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryContent query={query}>{() => empty}</QueryContent>}
       ListFooterComponent={<NextPageStatus query={query} />}

@@ -1,0 +1,105 @@
+import { addSession } from '../../dev/seed/addSession';
+import { addShare, revokeShare } from '../../dev/seed/addShare';
+import { expect, test } from '../support/fixtures';
+import { openSharing, submitInvitation, VIEWER } from '../support/sharing';
+import { getButton, getShownText } from '../support/visits';
+
+const MARGARET = { name: 'Margaret O’Connell' };
+const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh van der Merwe';
+const LONG_EMAIL = 'alexandria.konstantinopoulos@westernsydneycoordination.example.com';
+
+test('sharing a client', async ({ page, device, signInAs, createAccount, captureScreen }) => {
+  const owner = await signInAs({ clients: [MARGARET] });
+  await openSharing(page, MARGARET.name);
+  await expect(getShownText(page, 'Not shared with anyone')).toBeVisible();
+  await captureScreen('owner-empty');
+
+  await submitInvitation(page, LONG_EMAIL, 'Coordinator');
+  await captureScreen('owner-consent');
+  await getButton(page, /^Cancel$/).click();
+  await captureScreen('owner-invite');
+
+  await revokeShare(owner, await addShare(owner, { viewerEmail: 'declan@example.com' }));
+  await addShare(owner, { viewerEmail: 'siobhan@example.com' });
+  await createAccount({ ...VIEWER, email: 'siobhan@example.com' });
+  await getButton(page, 'Send invitation').click();
+  await getButton(page, 'Yes, invite').click();
+  await expect(getShownText(page, 'Pending')).toBeVisible();
+  await expect(page.getByText(`Invited ${LONG_EMAIL}`)).toBeHidden({ timeout: 10_000 });
+  await captureScreen('owner-list');
+
+  await getButton(page, 'Revoke access').click();
+  await captureScreen('owner-revoke');
+
+  await device.updateSettings({ network: 'offline' });
+  await getButton(page, 'Yes, revoke').click();
+  await captureScreen('owner-offline');
+});
+
+test('sharing on the Free plan', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: [MARGARET] });
+  await openSharing(page, MARGARET.name);
+  await expect(getShownText(page, 'Not shared with anyone')).toBeVisible();
+  await captureScreen('owner-locked');
+
+  await getButton(page, 'Back').click();
+  await captureScreen('owner-client-page');
+});
+
+test('shared with me', async ({ page, device, signInAs, createAccount, captureScreen }) => {
+  const owner = await createAccount({
+    clients: [MARGARET, { name: LONG_NAME, fundingType: 'private' }],
+    sessions: [
+      { daysAgo: 4, location: 'denied' },
+      { daysAgo: 2, isSigned: true, photos: ['meal', 'lounge'] },
+    ],
+  });
+  const { email: viewerEmail } = await signInAs(VIEWER);
+  await expect(getShownText(page, 'Nothing is shared with you')).toBeVisible();
+  await captureScreen('viewer-empty');
+
+  const share = await addShare(owner, { viewerEmail, role: 'coordinator' });
+  await addShare(owner, { viewerEmail, client: owner.clients[1] });
+  await expect(getButton(page, LONG_NAME)).toBeVisible();
+  await captureScreen('viewer-clients');
+
+  await page.getByRole('tab', { name: 'Export' }).click();
+  await expect(getButton(page, 'Export PDF')).toBeVisible();
+  await captureScreen('viewer-export');
+
+  await page.getByRole('tab', { name: 'Shared With Me' }).click();
+  await getButton(page, MARGARET.name).click();
+  await addSession(owner, { status: 'active', startAt: new Date().toISOString() });
+  await expect(getButton(page, 'In progress')).toBeVisible();
+  await captureScreen('viewer-sessions');
+
+  await getButton(page, 'In progress').click();
+  await expect(page.getByText('is still recording')).toBeVisible();
+  await captureScreen('viewer-active-session');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /Strong.*Finalised/).click();
+  await expect(getShownText(page, 'Verified')).toBeVisible();
+  await captureScreen('viewer-detail');
+
+  await revokeShare(owner, share);
+  await expect(getShownText(page, 'No longer shared with you')).toBeVisible();
+  await captureScreen('viewer-revoked');
+
+  await getButton(page, 'Done').click();
+  await device.updateSettings({ network: 'offline' });
+  await captureScreen('viewer-share-ended-offline');
+});
+
+test('shared with an account that records', async ({
+  page,
+  signInAs,
+  createAccount,
+  captureScreen,
+}) => {
+  const owner = await createAccount({ clients: [MARGARET] });
+  const { email } = await signInAs({ name: 'Liam Carter', clients: [{ name: 'Joan Fitzgerald' }] });
+  await addShare(owner, { viewerEmail: email });
+  await expect(getButton(page, 'Shared With Me')).toBeVisible();
+  await captureScreen('recorder-home');
+});
