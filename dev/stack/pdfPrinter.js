@@ -8,12 +8,15 @@ function formatInches(points) {
   return `${points / POINTS_PER_INCH}in`;
 }
 
-/** Prints HTML as the phone's print service would. Chromium starts with the first document. */
+/**
+ * Prints HTML as Android's print service would, with margins only from the document's `@page` rule.
+ * Chromium starts with the first document.
+ */
 export function createPdfPrinter() {
   let browserPromise = null;
 
   return {
-    async printToPdf(html, { width, height, margins }) {
+    async printToPdf(html, { width, height }) {
       browserPromise ??= chromium.launch({
         executablePath: findChromiumPath(),
         handleSIGINT: false,
@@ -26,9 +29,6 @@ export function createPdfPrinter() {
         return await page.pdf({
           width: formatInches(width),
           height: formatInches(height),
-          margin: Object.fromEntries(
-            Object.entries(margins).map(([side, points]) => [side, formatInches(points)]),
-          ),
           printBackground: true,
         });
       } finally {

@@ -1,14 +1,19 @@
+import { PAGE_SETUP } from '../pdf/pageSetup';
+
 import { html as css } from './html';
 
 import { lightColors as colors } from '@/theme/colors';
 
 const { tones } = colors;
+// Android takes the margins only from the `@page` rule, and iOS only from the print options.
+const { margins } = PAGE_SETUP;
 
 // WebKit prints larger than Chromium and splits flex and grid boxes badly, so widths are fluid and
 // whatever can cross a page is a block or a table. Borders and words carry the meaning, never a
 // fill alone, so that the pack reads in greyscale.
 // prettier-ignore
 export const STYLES = css`
+@page { margin: ${margins.top}pt ${margins.right}pt ${margins.bottom}pt ${margins.left}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; }
 html { -webkit-text-size-adjust: none; color-scheme: only light; }
 body { color: ${colors.text}; font: 12px/1.4 Helvetica, Roboto, Arial, sans-serif; overflow-wrap: break-word; }
