@@ -1,6 +1,8 @@
 /** @import { components } from './schema' */
 /** @typedef {components['schemas']} Schemas */
 
+import { omitSyncState } from '../storage/syncState';
+
 import { isJsonObject, isList } from './apiErrors';
 import { createTransport } from './createTransport';
 
@@ -93,8 +95,13 @@ export function createApi(options) {
     },
 
     /** @returns {Promise<Schemas['SessionDetail']>} */
-    getSession(sessionId) {
-      return request({ url: `/sessions/${sessionId}`, isExpected: hasId(sessionId) });
+    async getSession(sessionId) {
+      const session = await request({
+        url: `/sessions/${sessionId}`,
+        isExpected: hasId(sessionId),
+      });
+      // With a `syncState`, an edited row would pass for a device copy, which needs no attestation.
+      return omitSyncState(session);
     },
 
     /**

@@ -2,6 +2,7 @@
 /** @typedef {components['schemas']} Schemas */
 
 import { isList } from '../api/apiErrors';
+import { omitSyncState } from '../storage/syncState';
 
 const MAX_PAGE_SIZE = 200;
 const LARGE_PAGE_TIMEOUT_MS = 60_000;
@@ -10,9 +11,11 @@ const LARGE_PAGE_TIMEOUT_MS = 60_000;
  * @param {Schemas['SessionPageRequest']} search
  * @returns {Promise<Schemas['SessionPage']>} Newest first.
  */
-export function searchSessions(api, search, options) {
-  const url = '/sessions/search';
-  return api.request({ method: 'post', url, data: search, isExpected: isList, ...options });
+export async function searchSessions(api, search, options) {
+  const request = { method: 'post', url: '/sessions/search', data: search, isExpected: isList };
+  const page = await api.request({ ...request, ...options });
+  // As in `api.getSession`: an edited row must not pass for a device copy.
+  return { ...page, items: page.items.map(omitSyncState) };
 }
 
 /** Reads every page of `search`, and keeps only `select(session)` of each session. */
