@@ -1,5 +1,6 @@
 import { createEvidenceSource } from './createEvidenceSource';
 
+import { VERIFIED } from '@/domain/verification';
 import { createAppError } from '@/services/errors';
 import { buildFinalisedSession, buildPhoto } from '@test/factories';
 
@@ -13,8 +14,10 @@ function createSourceWithFailingDownloads(code) {
     throw createAppError(code, 'The download failed.');
   });
   const imageProcessor = { createThumbnail: async (uri) => `thumbnail of ${uri}` };
-  const source = createEvidenceSource({ files: { hasFile, ensureFile } }, imageProcessor);
-  return { ensureFile, loadThumbnail: (photo) => source.loadThumbnail(session, photo, 440) };
+  const verifier = { verifyLocalCopy: async () => VERIFIED };
+  const source = createEvidenceSource({ files: { hasFile, ensureFile }, verifier }, imageProcessor);
+  const loadThumbnail = (photo) => source.loadThumbnail(session, photo, 440);
+  return { ensureFile, loadThumbnail, verifySession: source.verifySession };
 }
 
 describe('createEvidenceSource', () => {
@@ -22,6 +25,17 @@ describe('createEvidenceSource', () => {
     const { loadThumbnail } = createSourceWithFailingDownloads(code);
 
     expect(await loadThumbnail(buildPhoto())).toBeNull();
+  });
+
+  it.each([
+    ['hash_mismatch', 'mismatch'],
+    ['network_unavailable', 'verified'],
+  ])('after a download fails with %s, the session has the status %s', async (code, status) => {
+    const { loadThumbnail, verifySession } = createSourceWithFailingDownloads(code);
+
+    await loadThumbnail(buildPhoto());
+
+    expect(await verifySession(session)).toMatchObject({ status });
   });
 
   it('stops downloading once the server is unreachable', async () => {
