@@ -1,0 +1,90 @@
+import { addTeamSession, createTeam } from '../dev/seed/createTeam';
+
+import { expect, test } from './support/fixtures';
+import { openDashboard } from './support/teams';
+import { getButton, getShownText } from './support/visits';
+
+import { computeSha256 } from '@test/factories';
+
+const LIVE_UPDATE_TIMEOUT_MS = 2000;
+const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 1 };
+const TEAM = {
+  clients: [{ name: 'Aroha Ngata' }, { name: 'Samir Haddad' }],
+  workers: [
+    { name: 'Mei Chen', sessions: [{ ...TODAY, isSigned: true, photos: ['meal'] }] },
+    { name: 'Liam Carter', sessions: [{ ...TODAY, clientIndex: 1, isSigned: true, location: 'denied' }] },
+  ],
+};
+
+async function signInToDashboard(device, stack) {
+  const team = await createTeam(stack, TEAM);
+  await device.signIn(team.admin.email);
+  await openDashboard(device.page);
+  await getButton(device.page, /^Mei Chen, 1 session/).waitFor();
+  return team;
+}
+
+function exportPdf(device) {
+  return device.captureSharedPdf(() => getButton(device.page, 'Export PDF').click());
+}
+
+test('the open dashboard shows a new session within 2 s', async ({ page, device, stack }) => {
+  const { admin, workers } = await signInToDashboard(device, stack);
+
+  await addTeamSession(admin, workers[0], { ...TODAY, startTime: '00:02' });
+
+  await expect(getButton(page, /^Mei Chen, 2 sessions/)).toBeVisible({
+    timeout: LIVE_UPDATE_TIMEOUT_MS,
+  });
+});
+
+test('a compliance count opens its sessions, down to a verified Detail', async ({ page, device, stack }) => {
+  await signInToDashboard(device, stack);
+
+  await getButton(page, 'No location: 1 session').click();
+
+  await expect(page.getByRole('heading', { name: 'No location' })).toBeVisible();
+  await expect(getButton(page, /Finalised/)).toHaveText([/Samir Haddad.*Liam Carter/s]);
+  await getButton(page, /Finalised/).click();
+  await expect(getShownText(page, 'Verified')).toBeVisible();
+});
+
+test('one pack holds every worker’s sessions under the provider’s name', async ({ page, device, stack }) => {
+  await signInToDashboard(device, stack);
+  await getButton(page, 'Export all workers').click();
+
+  const { pages, text } = await exportPdf(device);
+
+  expect(pages[0]).toContain('Banksia Supports ABN 51 824 753 556');
+  expect(text).toContain('Mei Chen');
+  expect(text).toContain('Liam Carter');
+});
+
+test('a pack of chosen workers holds nobody else’s sessions', async ({ page, device, stack }) => {
+  await signInToDashboard(device, stack);
+  await getButton(page, 'Export all workers').click();
+  await getButton(page, /^Workers/).click();
+  await page.getByRole('checkbox', { name: 'Liam Carter' }).click();
+  await getButton(page, 'Use 1 session').click();
+
+  const { text } = await exportPdf(device);
+
+  expect(text).toContain('Samir Haddad');
+  expect(text).not.toMatch(/Mei Chen|Aroha Ngata/);
+});
+
+test('one archive holds every worker’s sessions', async ({ page, device, stack }) => {
+  const { admin } = await signInToDashboard(device, stack);
+  await getButton(page, 'Export all workers').click();
+  await page.getByRole('radio', { name: /^Archive/ }).click();
+  await getButton(page, 'Prepare archive').click();
+  await expect(getShownText(page, 'Your archive is ready')).toBeVisible({ timeout: 60_000 });
+
+  const { bytes } = await device.captureSharedFile(() =>
+    getButton(page, 'Download and share').click(),
+  );
+
+  const { data: jobs } = await admin.api.get('/exports');
+  expect(jobs.items).toMatchObject([{ scope: 'provider', sessionCount: 2, mismatchCount: 0 }]);
+  expect(computeSha256(bytes)).toBe(jobs.items[0].sha256);
+});
