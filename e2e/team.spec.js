@@ -3,7 +3,13 @@ import { createTeam } from '../dev/seed/createTeam';
 
 import { expect, test } from './support/fixtures';
 import { openTeam, submitInvitation } from './support/teams';
-import { CLIENT, getButton, getShownText, recordVisit, waitForServerSession } from './support/visits';
+import {
+  CLIENT,
+  getButton,
+  getShownText,
+  recordVisit,
+  waitForServerSession,
+} from './support/visits';
 
 const ADDRESS = '14 Wattle Street, Haberfield';
 const ONE_WORKER_TEAM = { clients: [{ ...CLIENT, address: ADDRESS }], workers: [{}] };
@@ -27,7 +33,11 @@ async function recordVisitOffline(device) {
   await expect(getShownText(device.page, 'Not synced')).toBeVisible();
 }
 
-test('acceptance 12: a sixth worker is refused with a limit message', async ({ page, device, stack }) => {
+test('acceptance 12: a sixth worker is refused with a limit message', async ({
+  page,
+  device,
+  stack,
+}) => {
   const { admin } = await createTeam(stack, { workers: Array(5).fill({}) });
   await device.signIn(admin.email);
   await openTeam(page);
@@ -38,8 +48,16 @@ test('acceptance 12: a sixth worker is refused with a limit message', async ({ p
   expect((await getProvider(admin)).invitations).toEqual([]);
 });
 
-test('an admin sets up a provider, and the invited worker joins and gets its client', async ({ page, signInAs, createAccount, openDevice }) => {
-  const [worker] = await Promise.all([createAccount({ plan: 'free' }), signInAs({ name: 'Ruth Okafor', plan: 'provider' })]);
+test('an admin sets up a provider, and the invited worker joins and gets its client', async ({
+  page,
+  signInAs,
+  createAccount,
+  openDevice,
+}) => {
+  const [worker] = await Promise.all([
+    createAccount({ plan: 'free' }),
+    signInAs({ name: 'Ruth Okafor', plan: 'provider' }),
+  ]);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await getButton(page, /^Set up a team/).click();
   await page.getByRole('textbox', { name: 'Provider name' }).fill('Banksia Supports');
@@ -72,7 +90,11 @@ test('a worker records offline for a client that the admin added', async ({ devi
   await expect.poll(() => listTeamSessions(admin)).toMatchObject([{ status: 'finalised', worker }]);
 });
 
-test('a removed worker’s unsynced session arrives flagged, and the client leaves the device', async ({ page, device, stack }) => {
+test('a removed worker’s unsynced session arrives flagged, and the client leaves the device', async ({
+  page,
+  device,
+  stack,
+}) => {
   const { admin, workers } = await createTeam(stack, ONE_WORKER_TEAM);
   await device.signIn(workers[0].email);
   await recordVisitOffline(device);
@@ -88,7 +110,11 @@ test('a removed worker’s unsynced session arrives flagged, and the client leav
   await expect.poll(() => readDeviceStore(device)).not.toContain(ADDRESS);
 });
 
-test('a session with a private client stays out of the admin’s sight', async ({ page, device, stack }) => {
+test('a session with a private client stays out of the admin’s sight', async ({
+  page,
+  device,
+  stack,
+}) => {
   const { admin, workers } = await createTeam(stack, { workers: [{}] });
   await device.signIn(workers[0].email);
   await getButton(page, 'Add Client').click();

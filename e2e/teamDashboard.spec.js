@@ -12,7 +12,10 @@ const TEAM = {
   clients: [{ name: 'Aroha Ngata' }, { name: 'Samir Haddad' }],
   workers: [
     { name: 'Mei Chen', sessions: [{ ...TODAY, isSigned: true, photos: ['meal'] }] },
-    { name: 'Liam Carter', sessions: [{ ...TODAY, clientIndex: 1, isSigned: true, location: 'denied' }] },
+    {
+      name: 'Liam Carter',
+      sessions: [{ ...TODAY, clientIndex: 1, isSigned: true, location: 'denied' }],
+    },
   ],
 };
 
@@ -38,7 +41,11 @@ test('the open dashboard shows a new session within 2 s', async ({ page, device,
   });
 });
 
-test('a compliance count opens its sessions, down to a verified Detail', async ({ page, device, stack }) => {
+test('a compliance count opens its sessions, down to a verified Detail', async ({
+  page,
+  device,
+  stack,
+}) => {
   await signInToDashboard(device, stack);
 
   await getButton(page, 'No location: 1 session').click();
@@ -49,7 +56,11 @@ test('a compliance count opens its sessions, down to a verified Detail', async (
   await expect(getShownText(page, 'Verified')).toBeVisible();
 });
 
-test('one pack holds every worker’s sessions under the provider’s name', async ({ page, device, stack }) => {
+test('one pack holds every worker’s sessions under the provider’s name', async ({
+  page,
+  device,
+  stack,
+}) => {
   await signInToDashboard(device, stack);
   await getButton(page, 'Export all workers').click();
 

@@ -10,8 +10,16 @@ const CLIENTS = [
     address: '22 Banksia Road, Greenacre NSW 2190',
     notes: 'Ring the bell twice. Her hoist sling is in the hall cupboard.',
   },
-  { name: 'Samir Haddad', fundingRef: '431908264', address: '3/17 Haldon Street, Lakemba NSW 2195' },
-  { name: 'Grace Lombardi', fundingRef: '430347190', address: '58 Great North Road, Five Dock NSW 2046' },
+  {
+    name: 'Samir Haddad',
+    fundingRef: '431908264',
+    address: '3/17 Haldon Street, Lakemba NSW 2195',
+  },
+  {
+    name: 'Grace Lombardi',
+    fundingRef: '430347190',
+    address: '58 Great North Road, Five Dock NSW 2046',
+  },
   { name: 'Jack Thompson', fundingRef: '432016548', address: '7 Beamish Street, Campsie NSW 2194' },
 ];
 

@@ -19,6 +19,10 @@ export function countUsedSeats({ workers, invitations }) {
   return workers.length + invitations.length;
 }
 
+export function getBusinessDetails(provider) {
+  return { businessName: provider.name, abn: provider.abn };
+}
+
 /**
  * The worker snapshot of a session whose client belongs to `providerId`, or is private when that is
  * absent. A former member keeps the business details of `previousSnapshot`.
@@ -27,5 +31,5 @@ export function buildSessionWorker(user, providerId, previousSnapshot) {
   const { name, provider } = user;
   if (!providerId) return buildWorkerSnapshot(user);
   if (providerId !== user.providerId) return { ...previousSnapshot, name };
-  return buildWorkerSnapshot({ name, businessName: provider.name, abn: provider.abn });
+  return buildWorkerSnapshot({ name, ...getBusinessDetails(provider) });
 }

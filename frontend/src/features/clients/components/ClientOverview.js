@@ -11,6 +11,7 @@ import { ArchivedBanner } from './ArchivedBanner';
 import { ClientBadges } from './ClientBadges';
 import { ClientTotals } from './ClientTotals';
 import { SharingRow } from './SharingRow';
+import { TeamSessionsRow } from './TeamSessionsRow';
 
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -65,6 +66,7 @@ export function ClientOverview({ client, onExport, summaries }) {
           <Button variant="secondary" icon={FileDown} label={t('export.open')} onPress={onExport} />
         </>
       )}
+      <TeamSessionsRow client={client} />
       {details.length > 0 && (
         <RowGroup>
           {details.map(({ key, icon, value }) => (

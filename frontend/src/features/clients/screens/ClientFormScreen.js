@@ -38,7 +38,6 @@ function ClientForm({ client }) {
   return (
     <Screen title={t(client ? 'clients.form.editTitle' : 'clients.add')} footer={footer}>
       {client?.archived && <ArchivedBanner client={client} onRestore={restoreClient} />}
-      <ClientFields control={control} />
       {offeredProvider && (
         <FormField
           control={control}
@@ -47,6 +46,7 @@ function ClientForm({ client }) {
           provider={offeredProvider}
         />
       )}
+      <ClientFields control={control} />
       {canRemove && (
         <Button
           variant="dangerText"

@@ -9,6 +9,7 @@ import { DEVICE_JOBS_KEY } from './useExportJobs';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useServices } from '@/context/ServicesContext';
+import { getBusinessDetails } from '@/domain/providers';
 
 /**
  * Prints evidence packs, records each as an ExportJob, and opens the share sheet for each part.
@@ -27,6 +28,8 @@ export function usePackExport() {
   async function runExport({ loadSessions, filter }, { signal, onProgress }) {
     const { scope = 'own' } = filter;
     const files = scope === 'own' ? account.files : account.remoteFiles;
+    const preparer =
+      scope === 'provider' ? { ...user, ...getBusinessDetails(user.provider) } : user;
     const jobId = crypto.createUuid();
 
     // The job is saved first, because the system can end the app while the share sheet is open.
@@ -37,7 +40,7 @@ export function usePackExport() {
     }
 
     return createPack(
-      { sessions: await loadSessions(signal), filter, user },
+      { sessions: await loadSessions(signal), filter, user: preparer },
       {
         printer,
         evidenceSource: createEvidenceSource({ files, verifier: account.verifier }, imageProcessor),

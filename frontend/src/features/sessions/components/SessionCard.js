@@ -13,9 +13,9 @@ import { useTheme } from '@/theme';
 
 /**
  * A session summary in a list; `onPress` receives that summary. `showsDate` and `showsWorker` are
- * for lists that mix days or workers.
+ * for lists that mix days or workers, and `caption` replaces the lines below the client's name.
  */
-export function SessionCard({ summary, showsDate, showsWorker, onPress }) {
+export function SessionCard({ summary, showsDate, showsWorker, caption, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const workerName = summary.visitingWorkerName ?? (showsWorker && summary.workerName);
@@ -35,7 +35,7 @@ export function SessionCard({ summary, showsDate, showsWorker, onPress }) {
               {summary.clientName}
             </Text>
             <Text variant="caption" color="secondaryText">
-              {lines.filter(Boolean).join('\n')}
+              {caption ?? lines.filter(Boolean).join('\n')}
             </Text>
           </Column>
           <SessionBadges summary={summary} />

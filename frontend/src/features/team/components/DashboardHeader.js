@@ -13,6 +13,8 @@ import { countUsedSeats } from '@/domain/providers';
 import { ROUTES } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
+const MAX_TITLE_LENGTH = 36;
+
 /** `provider` and `totals` are absent while they load. */
 export function DashboardHeader({ name, week, provider, totals, isOverlapped }) {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function DashboardHeader({ name, week, provider, totals, isOverlapped }) 
           />
         </Row>
         <Text
-          variant="title"
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           role="heading"
           color="onHeader"
           numberOfLines={2}

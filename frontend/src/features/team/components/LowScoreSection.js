@@ -4,6 +4,7 @@ import { Banner } from '@/components/Banner';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SessionCard } from '@/features/sessions/components/SessionCard';
 import { useOpenRemoteSession } from '@/features/sessions/remote/useRemoteSessions';
+import { formatDate } from '@/locales/format';
 
 export function LowScoreSection({ summaries, onOpenAll }) {
   const { t } = useTranslation();
@@ -23,8 +24,7 @@ export function LowScoreSection({ summaries, onOpenAll }) {
         <SessionCard
           key={summary.id}
           summary={summary}
-          showsDate
-          showsWorker
+          caption={`${summary.workerName}, ${formatDate(summary.localDate, 'weekdayShort')}`}
           onPress={openSession}
         />
       ))}

@@ -42,5 +42,5 @@ export function WeekPicker({ week: { label, offset, setOffset }, style }) {
 const styles = StyleSheet.create({
   picker: { flexShrink: 1, gap: 0 },
   // A steady width keeps the arrows under the thumb from one week to the next.
-  label: { flexShrink: 1, minWidth: 112 },
+  label: { flexShrink: 1, minWidth: 120 },
 });

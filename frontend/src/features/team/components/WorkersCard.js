@@ -72,7 +72,7 @@ export function WorkersCard({ dashboard: { workers, totals }, week, onOpenWorker
           />
         ))}
       </Column>
-      <BandLegend counts={totals} />
+      {totals.sessionCount > 0 && <BandLegend counts={totals} />}
     </Card>
   );
 }

@@ -8,7 +8,12 @@ import { buildMember, PROVIDER, setServerUser } from '@test/teams';
 
 const ACCEPT_ROUTE = 'POST /invitations/invitation-1/accept';
 const invitations = [
-  { id: 'invitation-1', providerName: PROVIDER.name, invitedByName: 'Ruth Okafor', invitedByEmail: 'ruth@example.com' },
+  {
+    id: 'invitation-1',
+    providerName: PROVIDER.name,
+    invitedByName: 'Ruth Okafor',
+    invitedByEmail: 'ruth@example.com',
+  },
 ];
 
 async function openInvitation({ user = buildUser({ invitations }), ...options } = {}) {
@@ -25,12 +30,15 @@ function stubOutcome(server, route, user, response = NO_CONTENT) {
   });
 }
 
-it.each([ROUTES.HOME, ROUTES.SETTINGS])('says who invites and what the admin sees, from %s', async (tab) => {
-  await openInvitation({ tab });
+it.each([ROUTES.HOME, ROUTES.SETTINGS])(
+  'says who invites and what the admin sees, from %s',
+  async (tab) => {
+    await openInvitation({ tab });
 
-  expect(await screen.findByText(/ruth@example.com/)).toBeOnTheScreen();
-  expect(screen.getByText(/locations, notes, photos, signatures and invoices/)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(/ruth@example.com/)).toBeOnTheScreen();
+    expect(screen.getByText(/locations, notes, photos, signatures and invoices/)).toBeOnTheScreen();
+  },
+);
 
 it('shows the team in Settings after joining', async () => {
   const { server } = await openInvitation({ tab: ROUTES.SETTINGS });
@@ -50,7 +58,9 @@ it('makes a viewer who joins a worker', async () => {
   await pressButton('Join team');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
-  await waitFor(() => expect(server.database.users.get(USER_ID).role).toBe('worker'), { timeout: 5000 });
+  await waitFor(() => expect(server.database.users.get(USER_ID).role).toBe('worker'), {
+    timeout: 5000,
+  });
 });
 
 it('removes a declined invitation from Home', async () => {

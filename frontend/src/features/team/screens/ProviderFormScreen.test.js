@@ -46,7 +46,10 @@ it('creates the provider from cleaned details and shows the Team tab', async () 
   await pressButton('Create team');
 
   expect(await screen.findByRole('tab', { name: 'Team' })).toBeOnTheScreen();
-  expect(server.listRequests('POST /provider')[0].body).toEqual({ name: PROVIDER.name, abn: PROVIDER.abn });
+  expect(server.listRequests('POST /provider')[0].body).toEqual({
+    name: PROVIDER.name,
+    abn: PROVIDER.abn,
+  });
 });
 
 it('clears the ABN of an existing provider', async () => {
@@ -57,6 +60,8 @@ it('clears the ABN of an existing provider', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(server.listRequests('PUT /provider')).toMatchObject([{ body: { name: PROVIDER.name, abn: null } }]),
+    expect(server.listRequests('PUT /provider')).toMatchObject([
+      { body: { name: PROVIDER.name, abn: null } },
+    ]),
   );
 });

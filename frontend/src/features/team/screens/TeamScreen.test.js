@@ -7,9 +7,16 @@ import { buildWorker, renderAdminApp } from '@test/renderTeam';
 
 const INVITE_ROUTE = 'POST /provider/invitations';
 const CANCEL_ROUTE = 'DELETE /provider/invitations/invitation-1';
-const INVITATION = { id: 'invitation-1', email: 'mei@example.com', createdAt: '2027-01-05T02:00:00.000Z' };
+const INVITATION = {
+  id: 'invitation-1',
+  email: 'mei@example.com',
+  createdAt: '2027-01-05T02:00:00.000Z',
+};
 
-function renderTeam({ stubs, roster = { workers: [buildWorker()], invitations: [INVITATION] } } = {}) {
+function renderTeam({
+  stubs,
+  roster = { workers: [buildWorker()], invitations: [INVITATION] },
+} = {}) {
   return renderAdminApp({
     route: { name: ROUTES.TEAM },
     roster,
@@ -35,7 +42,9 @@ it('sends an invitation to the normalised address', async () => {
   await submitInvitation(' Sione@Example.com ');
 
   expect(await screen.findByText('Invitation sent to sione@example.com')).toBeOnTheScreen();
-  expect(server.listRequests(INVITE_ROUTE)).toMatchObject([{ body: { email: 'sione@example.com' } }]);
+  expect(server.listRequests(INVITE_ROUTE)).toMatchObject([
+    { body: { email: 'sione@example.com' } },
+  ]);
 });
 
 it('sends nothing to a malformed address', async () => {
