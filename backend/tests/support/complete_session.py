@@ -1,10 +1,11 @@
-"""A session that sets every field of the evidence record, and ways to address each one."""
+"""A live session that sets every field of its evidence record, and ways to address each one."""
 
 from contextlib import suppress
 from datetime import datetime, timedelta
 from types import SimpleNamespace
 from uuid import UUID
 
+from tests.support.claims import BILLING
 from tests.support.factories import (
     build_finalised_session,
     build_fix,
@@ -37,6 +38,7 @@ def build_complete_session(account, image: bytes, pdf: bytes):
         signature=build_signature(),
         unsignedReason="Asleep",
         invoice=build_invoice(pdf, invoiceNumber="INV-1042", amountCents=123450),
+        billing={**BILLING, "claimType": "telehealth"},
     )
 
 

@@ -18,22 +18,27 @@ const VALUE_PARSERS = {
   serviceType: parseServiceType,
   notes: parseNotes,
   invoice: String,
+  billing: String,
   void: String,
 };
+
+export function requireValidDuration(startAt, endAt) {
+  const durationMs = Date.parse(endAt) - Date.parse(startAt);
+  if (durationMs < 0) throw new DomainError('end_before_start');
+  if (durationMs > MAX_SESSION_DURATION_MS) throw new DomainError('duration_too_long');
+}
 
 function requireValidTimes(session, corrections, nowMs) {
   const timeCorrections = corrections.filter(({ field }) => TIME_FIELDS.includes(field));
   if (timeCorrections.length === 0) return;
-  if (timeCorrections.some(({ newValue }) => Date.parse(newValue) > nowMs)) {
-    throw new DomainError('time_in_future');
-  }
+  const isInFuture = timeCorrections.some(({ newValue }) => Date.parse(newValue) > nowMs);
+  // The times of a no-show are those of its booking, which may not have passed yet.
+  if (isInFuture && !session.noShow) throw new DomainError('time_in_future');
   const { startAt, endAt } = Object.assign(
     applyAmendments(session),
     ...timeCorrections.map(parseAmendment),
   );
-  const durationMs = Date.parse(endAt) - Date.parse(startAt);
-  if (durationMs < 0) throw new DomainError('end_before_start');
-  if (durationMs > MAX_SESSION_DURATION_MS) throw new DomainError('duration_too_long');
+  requireValidDuration(startAt, endAt);
 }
 
 function requireCapacity(session, corrections) {

@@ -1,6 +1,6 @@
 import canonicalize from 'canonicalize';
 
-import { serialiseInvoice } from './evidenceRecord';
+import { serialiseBilling, serialiseInvoice } from './evidenceRecord';
 import { pickPresentFields } from './objects';
 import { formatOffsetTime, parseOffsetTime } from './time';
 
@@ -40,6 +40,10 @@ const FIELD_CODECS = {
   invoice: {
     read: (session) => (session.invoice ? serialiseInvoice(session.invoice) : ''),
     parse: (value) => ({ invoice: { ...JSON.parse(value) } }),
+  },
+  billing: {
+    read: (session) => serialiseBilling(session.billing),
+    parse: (value) => ({ billing: value === '' ? undefined : { ...JSON.parse(value) } }),
   },
   void: {
     read: (session) => (session.isVoided ? 'true' : ''),

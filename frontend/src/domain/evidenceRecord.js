@@ -45,6 +45,9 @@ const INVOICE_FIELDS = [
   'amountCents',
   'storageKey',
 ];
+const BILLING_FIELDS = ['itemNumber', 'claimType', 'unit', 'rateCents', 'distanceM'];
+const NO_SHOW_FIELDS = ['kind', 'reason', 'isAtDoor', 'recordedAt'];
+const ENTERED_LATER_FIELDS = ['reason', 'recordedAt'];
 
 function pickCoordinates(object, fieldNames) {
   const entries = Object.entries(pickPresentFields(object, fieldNames));
@@ -72,6 +75,10 @@ export function buildEvidenceRecord(session) {
     })),
     signature: session.signature && pickPresentFields(session.signature, SIGNATURE_FIELDS),
     invoice: session.invoice && pickPresentFields(session.invoice, INVOICE_FIELDS),
+    billing: session.billing && pickPresentFields(session.billing, BILLING_FIELDS),
+    noShow: session.noShow && pickPresentFields(session.noShow, NO_SHOW_FIELDS),
+    enteredLater:
+      session.enteredLater && pickPresentFields(session.enteredLater, ENTERED_LATER_FIELDS),
   });
 }
 
@@ -83,4 +90,9 @@ export function serialiseEvidenceRecord(session) {
 /** The value of an `invoice` amendment. */
 export function serialiseInvoice(invoice) {
   return canonicalize(pickPresentFields(invoice, INVOICE_FIELDS));
+}
+
+/** The value of a `billing` amendment, which is empty when `billing` is absent. */
+export function serialiseBilling(billing) {
+  return billing ? canonicalize(pickPresentFields(billing, BILLING_FIELDS)) : '';
 }

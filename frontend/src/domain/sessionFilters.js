@@ -11,10 +11,16 @@ export function getHistoryStatus(summary) {
   return summary.isVoided ? 'voided' : summary.status;
 }
 
-function hasProblem({ status, proofScore, isVoided, isFlagged, syncState }) {
+/** A no-show has no band, because its score measures no visit. */
+function getSummaryBand({ noShowKind, proofScore }) {
+  return noShowKind ? null : getScoreBand(proofScore);
+}
+
+function hasProblem(summary) {
+  const { status, isVoided, isFlagged, syncState } = summary;
   if (syncState === 'failed') return true;
   if (isVoided || status === 'active') return false;
-  return status === 'ended' || isFlagged || getScoreBand(proofScore) === 'weak';
+  return status === 'ended' || isFlagged || getSummaryBand(summary) === 'weak';
 }
 
 /**
@@ -30,7 +36,7 @@ export function filterSummaries(summaries, filters) {
       isSelected(clientIds, summary.clientId) &&
       isSelected(fundingTypes, summary.fundingType) &&
       isSelected(statuses, getHistoryStatus(summary)) &&
-      isSelected(bands, getScoreBand(summary.proofScore)) &&
+      isSelected(bands, getSummaryBand(summary)) &&
       (!needsAttention || hasProblem(summary)),
   );
 }

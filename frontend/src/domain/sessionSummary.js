@@ -1,4 +1,5 @@
 import { applyAmendments, listAmendments } from './amendments';
+import { getClaimLine } from './claimLine';
 import { listFlags } from './flags';
 import { getFix, SESSION_EDGES } from './locationFix';
 import { omitAbsentFields } from './objects';
@@ -27,6 +28,9 @@ export function summariseSession(session) {
     proofScore: session.proofScore,
     contentHash: session.contentHash,
     hasInvoice: Boolean(amended.invoice),
+    claimLine: getClaimLine(amended),
+    noShowKind: session.noShow?.kind,
+    isEnteredLater: Boolean(session.enteredLater),
     isLocationMissing: SESSION_EDGES.every((edge) => !getFix(session, edge)),
     isAmended: listAmendments(session).length > 0,
     isVoided: amended.isVoided,
@@ -41,10 +45,11 @@ export function buildSearchText(session) {
   return foldForSearch(`${session.client.name}\n${applyAmendments(session).notes}`);
 }
 
-/** Totals leave out voided, discarded and still active sessions. `averageScore` is null for none. */
+/** Totals leave out no-shows and voided, discarded or active sessions. `averageScore` can be null. */
 export function calculateTotals(summaries) {
   const counted = summaries.filter(
-    ({ status, isVoided }) => !isVoided && (status === 'ended' || status === 'finalised'),
+    ({ status, isVoided, noShowKind }) =>
+      !isVoided && !noShowKind && (status === 'ended' || status === 'finalised'),
   );
   const sumField = (field) => counted.reduce((total, summary) => total + summary[field], 0);
   return {

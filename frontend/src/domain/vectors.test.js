@@ -1,6 +1,7 @@
 import applicationVectors from '../../../vectors/amendment-application.json';
 import amendmentVectors from '../../../vectors/amendment-hash.json';
 import attestationVectors from '../../../vectors/attestation.json';
+import claimLineVectors from '../../../vectors/claim-line.json';
 import durationVectors from '../../../vectors/duration.json';
 import recordVectors from '../../../vectors/evidence-record.json';
 import localTimeVectors from '../../../vectors/local-time.json';
@@ -8,6 +9,7 @@ import scoreVectors from '../../../vectors/proof-score.json';
 
 import { applyAmendments, serialiseAmendment } from './amendments';
 import { serialiseAttestation } from './attestation';
+import { getClaimLine } from './claimLine';
 import { serialiseEvidenceRecord } from './evidenceRecord';
 import { calculateProofScore, getScoreBand } from './proofScore';
 import {
@@ -71,4 +73,8 @@ it.each(durationVectors)('totals durations: $name', ({ intervals, durationMs, ho
 
   expect(totalMs).toBe(durationMs);
   expect(splitDuration(totalMs)).toEqual({ hours, minutes });
+});
+
+it.each(claimLineVectors)('builds the claim line: $name', ({ session, amendments, claimLine }) => {
+  expect(getClaimLine(applyAmendments({ ...session, amendments })) ?? null).toEqual(claimLine);
 });

@@ -3,6 +3,7 @@ import codecs
 import pytest
 
 from tests.support.archives import export_entries, read_csv_rows
+from tests.support.claims import BILLING, ENTERED_LATER, NO_SHOW
 from tests.support.complete_session import build_complete_session
 from tests.support.factories import build_amendment, build_finalised_session, build_image, build_pdf
 
@@ -87,3 +88,48 @@ def test_void_session_has_no_minutes(account):
     row = export_row(account)
 
     assert (row["Void"], row["Minutes"]) == ("Yes", "")
+
+
+def test_row_holds_the_claim(account):
+    client = {"name": "Kirra Walker", "fundingType": "ndis", "fundingRef": "430123456"}
+    end_at = "2027-01-11T23:30:00.000Z"
+    account.save_session(
+        build_finalised_session(account, client=client, billing=BILLING, endAt=end_at)
+    )
+
+    expected_cells = {
+        "Outcome": "Delivered",
+        "NDIS number": "430123456",
+        "Provider": "Priya Sharma",
+        "Date": "2027-01-12",
+        "Support item": "01_011_0107_1_1",
+        "Claim type": "Direct service",
+        "Quantity": "1.5",
+        "Unit": "Hour",
+        "Rate ($)": "70.23",
+        "Amount ($)": "105.35",
+        "Kilometres": "12.5",
+    }
+    assert export_row(account).items() >= expected_cells.items()
+
+
+def test_no_show_has_a_cancellation_claim_but_no_minutes_or_score(account):
+    account.save_session(build_finalised_session(account, noShow=NO_SHOW, billing=BILLING))
+
+    expected_cells = {
+        "Outcome": "No-show",
+        "Cancellation reason": "Health",
+        "Claim type": "Cancellation",
+        "Amount ($)": "140.46",
+        "Minutes": "",
+        "Proof Score": "",
+    }
+    assert export_row(account).items() >= expected_cells.items()
+
+
+def test_past_visit_is_marked_with_its_reason(account):
+    account.save_session(build_finalised_session(account, enteredLater=ENTERED_LATER))
+
+    row = export_row(account)
+
+    assert (row["Entered later"], row["Reason entered later"]) == ("Yes", "Phone battery was flat")

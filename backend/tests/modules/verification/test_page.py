@@ -3,6 +3,7 @@ import re
 
 import pytest
 
+from tests.support.claims import ENTERED_LATER, NO_SHOW
 from tests.support.factories import (
     build_active_session,
     build_amendment,
@@ -191,3 +192,21 @@ def test_database_outage_is_not_a_verdict(start_api, session):
     response = get_page(api, session)
 
     assert (response.status_code, get_heading(response)) == (503, "Try again shortly")
+
+
+def test_page_leads_with_a_no_show_and_shows_no_score_or_reason(api, account):
+    session = account.save_session(build_finalised_session(account, noShow=NO_SHOW))
+
+    response = get_page(api, session)
+
+    assert get_heading(response) == "No-show"
+    assert not re.search("Proof Score|health", get_text(response), re.IGNORECASE)
+
+
+def test_page_marks_a_past_visit_without_its_reason(api, account):
+    session = account.save_session(build_finalised_session(account, enteredLater=ENTERED_LATER))
+
+    page = get_text(get_page(api, session))
+
+    assert "Entered later" in page
+    assert ENTERED_LATER["reason"] not in page

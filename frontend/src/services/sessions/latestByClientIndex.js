@@ -2,10 +2,11 @@ import { createLazyValue } from '../storage/createLazyValue';
 
 const LATEST_BY_CLIENT_KEY = 'index/latestByClient';
 
-/** A voided session ranks below every other, so it is the latest only when nothing else exists. */
+/** A no-show or a voided session is the latest only when there is no delivered visit. */
 function outranks(summary, latest) {
   if (!latest || latest.id === summary.id) return true;
   if (summary.isVoided !== latest.isVoided) return latest.isVoided;
+  if (Boolean(summary.noShowKind) !== Boolean(latest.noShowKind)) return !summary.noShowKind;
   return summary.startAt > latest.startAt;
 }
 

@@ -59,6 +59,8 @@ def _parse_new_value(field: str, value: str) -> JsonObject:
             return {field: format_instant(local_time), f"{edge}UtcOffsetMin": utc_offset_min}
         case AmendedField.INVOICE:
             return {field: json.loads(value)}
+        case AmendedField.BILLING:
+            return {field: json.loads(value) if value else None}
         case AmendedField.VOID:
             return {"isVoided": True}
         case _:

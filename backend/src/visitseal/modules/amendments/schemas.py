@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter, model_validator
 
 from visitseal.hashing import serialise_canonically
+from visitseal.modules.sessions.claim_schemas import Billing
 from visitseal.modules.sessions.evidence_schemas import Invoice, Notes, ServiceType
 from visitseal.schemas import (
     Instant,
@@ -29,6 +30,7 @@ class AmendedField(StrEnum):
     SERVICE_TYPE = "serviceType"
     NOTES = "notes"
     INVOICE = "invoice"
+    BILLING = "billing"
     VOID = "void"
 
 
@@ -55,7 +57,9 @@ class Amendment(RequestModel):
             case AmendedField.SERVICE_TYPE:
                 SERVICE_TYPE_ADAPTER.validate_python(self.new_value)
             case AmendedField.INVOICE:
-                _check_invoice(self.new_value)
+                _check_canonical_form(Invoice, self.new_value)
+            case AmendedField.BILLING if self.new_value != "":
+                _check_canonical_form(Billing, self.new_value)
             case AmendedField.VOID if self.new_value != "true":
                 raise ValueError('newValue must be "true"')
         return self
@@ -67,6 +71,6 @@ def _check_offset_time(value: str) -> None:
     parse_instant(value)
 
 
-def _check_invoice(value: str) -> None:
-    if serialise_canonically(Invoice.model_validate_json(value).dump_json_object()) != value:
-        raise ValueError("newValue must be the canonical form of an invoice")
+def _check_canonical_form(schema: type[RequestModel], value: str) -> None:
+    if serialise_canonically(schema.model_validate_json(value).dump_json_object()) != value:
+        raise ValueError(f"newValue must be the canonical form of the {schema.__name__} object")

@@ -33,11 +33,11 @@ def check_session_plan(
     """The caller holds the account's lock and has checked `upload.content_hash`."""
     if upload.status is SessionStatus.DISCARDED:
         return
-    if _was_paid(db, user, provider_id, upload.start_at) or _was_attested(keyring, upload):
+    if _was_paid(db, user, provider_id, upload.recorded_at) or _was_attested(keyring, upload):
         return
     if upload.photos or upload.signature or upload.invoice:
         raise PlanRequiredError(
-            "photos, signature and invoice need a paid plan at startAt.", details=PRO_DETAILS
+            "photos, signature and invoice need a paid plan when recorded.", details=PRO_DETAILS
         )
     is_counted = stored is not None and stored.status != SessionStatus.DISCARDED
     if not is_counted and sessions.count_worker_sessions(db, user.id) >= FREE_SESSION_LIMIT:

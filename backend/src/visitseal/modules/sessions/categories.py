@@ -56,14 +56,17 @@ STATUS_CONDITIONS: dict[ListedStatus, ColumnElement[bool]] = {
     ListedStatus.FINALISED: (SessionRow.status == SessionStatus.FINALISED) & ~SessionRow.is_voided,
     ListedStatus.VOIDED: SessionRow.is_voided.is_(True),
 }
+IS_VISIT = ~_has_detail("noShow")
 BAND_CONDITIONS: dict[ScoreBand, ColumnElement[bool]] = {
-    ScoreBand.STRONG: SessionRow.proof_score >= MIN_STRONG_SCORE,
-    ScoreBand.FAIR: SessionRow.proof_score.between(MIN_FAIR_SCORE, MIN_STRONG_SCORE - 1),
-    ScoreBand.WEAK: SessionRow.proof_score < MIN_FAIR_SCORE,
+    ScoreBand.STRONG: IS_VISIT & (SessionRow.proof_score >= MIN_STRONG_SCORE),
+    ScoreBand.FAIR: IS_VISIT & SessionRow.proof_score.between(MIN_FAIR_SCORE, MIN_STRONG_SCORE - 1),
+    ScoreBand.WEAK: IS_VISIT & (SessionRow.proof_score < MIN_FAIR_SCORE),
 }
 
 # The sessions that totals include. An active session is still collecting its evidence.
-IS_COUNTED = STATUS_CONDITIONS[ListedStatus.ENDED] | STATUS_CONDITIONS[ListedStatus.FINALISED]
+IS_COUNTED = IS_VISIT & (
+    STATUS_CONDITIONS[ListedStatus.ENDED] | STATUS_CONDITIONS[ListedStatus.FINALISED]
+)
 
 _IS_MOCKED = _is_detail_true("startMocked") | _is_detail_true("endMocked")
 # Before the attestation, the flags that a device derives from the session itself
@@ -80,7 +83,8 @@ COMPLIANCE_CONDITIONS: dict[Compliance, ColumnElement[bool]] = {
     Compliance.NO_LOCATION: and_(
         IS_COUNTED, or_(~_has_detail("startLat"), ~_has_detail("endLat"), _IS_MOCKED)
     ),
-    Compliance.NOT_FINALISED: SessionRow.status.in_([SessionStatus.ACTIVE, SessionStatus.ENDED]),
+    Compliance.NOT_FINALISED: IS_VISIT
+    & SessionRow.status.in_([SessionStatus.ACTIVE, SessionStatus.ENDED]),
     Compliance.FLAGGED: IS_COUNTED & _HAS_FLAG,
 }
 

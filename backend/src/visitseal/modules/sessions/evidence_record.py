@@ -45,6 +45,9 @@ NESTED_FIELDS = {
         "amountCents",
         "storageKey",
     ),
+    "billing": ("itemNumber", "claimType", "unit", "rateCents", "distanceM"),
+    "noShow": ("kind", "reason", "isAtDoor", "recordedAt"),
+    "enteredLater": ("reason", "recordedAt"),
 }
 PHOTO_FIELDS = ("id", "takenAt", "lat", "lng", "sizeBytes", "storageKey", "sha256")
 COORDINATE_FIELDS = frozenset({"startLat", "startLng", "endLat", "endLng", "lat", "lng"})

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, func, insert, select, update
 
 from visitseal.database import Transaction
+from visitseal.modules.sessions.categories import IS_VISIT
 from visitseal.modules.sessions.document import DOCUMENT_TEXT
 from visitseal.modules.sessions.models import SessionRow
 from visitseal.modules.sessions.schemas import MAX_DURATION, SessionStatus, SessionUpload
@@ -35,6 +36,7 @@ _SELECT_HAS_OVERLAP = select(
     exists().where(
         SessionRow.worker_id == bindparam("worker_id"),
         SessionRow.status == SessionStatus.FINALISED,
+        IS_VISIT,
         SessionRow.start_at > bindparam("earliest_start_at"),
         SessionRow.start_at < bindparam("end_at"),
         SessionRow.end_at > bindparam("start_at"),
@@ -62,6 +64,9 @@ def update_session(db: Transaction, session_id: UUID, values: dict[str, Any]) ->
 
 
 def has_overlapping_session(db: Transaction, upload: SessionUpload) -> bool:
+    """A no-show overlaps nothing: the worker was free during its booked times."""
+    if upload.no_show:
+        return False
     parameters = {
         "worker_id": upload.worker_id,
         # The duration cap bounds the index scan, however long the worker's history is.

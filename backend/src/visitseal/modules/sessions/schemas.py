@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
@@ -7,6 +7,7 @@ from pydantic import Field, StrictBool, StringConstraints, model_validator
 
 from visitseal.modules.amendments.schemas import Amendment
 from visitseal.modules.attestations.schemas import Attestation
+from visitseal.modules.sessions.claim_schemas import Billing, EnteredLater, NoShow
 from visitseal.modules.sessions.evidence_schemas import (
     AccuracyM,
     ClientSnapshot,
@@ -93,6 +94,9 @@ class SessionUpload(RequestModel):
     signature: Signature | None = None
     unsigned_reason: Annotated[str, limit_text(500)] | None = None
     invoice: Invoice | None = None
+    billing: Billing | None = None
+    no_show: NoShow | None = None
+    entered_later: EnteredLater | None = None
     proof_score: Annotated[int, Field(strict=True, ge=0, le=100)] = 0
 
     salt: Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")] | None = None
@@ -105,6 +109,12 @@ class SessionUpload(RequestModel):
         description="The attestation that the device holds. It exempts the record from the plan's"
         " limits after the server is restored from a backup, and is not stored.",
     )
+
+    @property
+    def recorded_at(self) -> datetime:
+        """When the device created the session, which is not `start_at` when that was typed."""
+        manual_entry = self.no_show or self.entered_later
+        return manual_entry.recorded_at if manual_entry else self.start_at
 
     @model_validator(mode="before")
     @classmethod
@@ -128,6 +138,28 @@ class SessionUpload(RequestModel):
             raise ValueError(f"status {self.status} needs endAt and endUtcOffsetMin")
         if self.end_at and not timedelta(0) <= self.end_at - self.start_at <= MAX_DURATION:
             raise ValueError("endAt must be from 0 to 24 hours after startAt")
+        return self
+
+    @model_validator(mode="after")
+    def check_no_show(self) -> Self:
+        if self.no_show is None:
+            return self
+        if self.status is SessionStatus.ACTIVE or self.entered_later or self.signature:
+            raise ValueError("noShow excludes status active, enteredLater and signature")
+        if self.end_lat is not None or (self.start_lat is not None and not self.no_show.is_at_door):
+            raise ValueError("noShow allows only a start fix, and only with isAtDoor")
+        return self
+
+    @model_validator(mode="after")
+    def check_entered_later(self) -> Self:
+        if self.entered_later is None:
+            return self
+        has_ended = self.status is not SessionStatus.ACTIVE
+        if not (has_ended and self.end_at and self.end_at <= self.entered_later.recorded_at):
+            raise ValueError("enteredLater needs a session that ended by its recordedAt")
+        photo_coordinates = [value for photo in self.photos for value in (photo.lat, photo.lng)]
+        if any(value is not None for value in (self.start_lat, self.end_lat, *photo_coordinates)):
+            raise ValueError("enteredLater excludes coordinates")
         return self
 
     @model_validator(mode="after")

@@ -31,6 +31,6 @@ class SessionPage(Page[Session]):
 class SessionTotals(ApiModel):
     match_count: int
     finalised_count: int = Field(description="Voided sessions included, as in a pack.")
-    session_count: int = Field(description="Ended or finalised, and not voided.")
+    session_count: int = Field(description="Ended or finalised, and neither voided nor a no-show.")
     duration_ms: int
     average_score: int | None = None

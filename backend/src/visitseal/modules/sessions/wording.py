@@ -2,11 +2,25 @@
 
 from visitseal.modules.attestations.schemas import Flag
 from visitseal.modules.clients.schemas import FundingType
+from visitseal.modules.sessions.claim_schemas import NoShowKind
 
 FUNDING_LABELS: dict[str, str] = {
     FundingType.HCP: "Support at Home (HCP)",
     FundingType.NDIS: "NDIS",
     FundingType.PRIVATE: "Private",
+}
+
+NO_SHOW_LABELS: dict[str, str] = {
+    NoShowKind.NO_SHOW: "No-show",
+    NoShowKind.LATE_CANCELLATION: "Late cancellation",
+}
+
+CLAIM_TYPE_LABELS = {
+    "direct_service": "Direct service",
+    "cancellation": "Cancellation",
+    "travel": "Travel",
+    "non_face_to_face": "Non-face-to-face",
+    "telehealth": "Telehealth",
 }
 
 FLAG_DESCRIPTIONS: dict[str, str] = {

@@ -8,7 +8,7 @@ from visitseal.modules.amendments.rules import apply_amendments
 from visitseal.modules.amendments.schemas import AmendedField
 from visitseal.modules.clients.schemas import FundingType
 from visitseal.modules.sessions.times import get_duration, get_edge_time, to_local_time
-from visitseal.modules.sessions.wording import FLAG_DESCRIPTIONS
+from visitseal.modules.sessions.wording import FLAG_DESCRIPTIONS, NO_SHOW_LABELS
 from visitseal.schemas import JsonObject
 
 MAX_INITIAL_COUNT = 3
@@ -27,6 +27,9 @@ class PublicAmendment:
 @dataclass(frozen=True)
 class PublicSummary:
     is_voided: bool
+    # Without their reasons, which can hold health information
+    no_show_label: str | None
+    is_entered_later: bool
     worker_name: str | None
     business_name: str | None
     is_recorded_by_recipient: bool
@@ -50,6 +53,8 @@ def summarise_session(session: JsonObject) -> PublicSummary:
     is_by_recipient = "visitingWorkerName" in session or recorder["name"] == client["name"]
     return PublicSummary(
         is_voided=amended["isVoided"],
+        no_show_label=NO_SHOW_LABELS[session["noShow"]["kind"]] if "noShow" in session else None,
+        is_entered_later="enteredLater" in session,
         worker_name=session.get("visitingWorkerName") if is_by_recipient else recorder["name"],
         business_name=None if is_by_recipient else recorder.get("businessName"),
         is_recorded_by_recipient=is_by_recipient,

@@ -66,7 +66,7 @@
 </main>
 {% if result.summary %}
   <footer>
-    <p><strong>This page vouches only for what it shows.</strong> Compare it with your copy. For privacy it leaves out notes, photos, signatures, invoices and locations; an export archive lets you check those too.</p>
+    <p><strong>This page vouches only for what it shows.</strong> Compare it with your copy. For privacy it leaves out notes, photos, signatures, billing details, invoices and locations; an export archive lets you check those too.</p>
     <p>Times come from the recording phone. This check cannot prove that the phone reported them correctly.</p>
   </footer>
 {% endif %}

@@ -5,6 +5,7 @@
   "serviceType": "Service changed",
   "notes": "Notes changed",
   "invoice": "Invoice linked",
+  "billing": "Billing details changed",
   "void": "Session voided",
 } %}
 {% set band = summary.proof_score | score_band %}
@@ -18,9 +19,20 @@
     <p class="lead">This session was recorded in error. Do not count it as a delivered visit.</p>
     <p>The record and its voiding are verified: both are unchanged since our server received them.</p>
   {% endcall %}
+{% elif summary.no_show_label %}
+  {% call render_verdict("warning", "slash", summary.no_show_label) %}
+    <p class="lead">No support was delivered. Do not count this booking as a delivered visit.</p>
+    <p>The record is verified: it is unchanged since our server received it{{ ", apart from the amendments listed below" if summary.amendments }}.</p>
+  {% endcall %}
 {% else %}
   {% call render_verdict("success", "tick", "Verified") %}
     <p>This record is unchanged since our server received it{{ ", apart from the amendments listed below" if summary.amendments }}.</p>
+  {% endcall %}
+{% endif %}
+
+{% if summary.is_entered_later %}
+  {% call render_notice("warning", "clock", "Entered later") %}
+    <p>The times were typed in after the visit, and no location was recorded.</p>
   {% endcall %}
 {% endif %}
 
@@ -36,8 +48,9 @@
   <div class="session">
     <div>
       <h2><bdi>{{ summary.service_type }}</bdi></h2>
-      <p class="muted">{{ summary.start | date }}, {{ summary.duration | duration }}</p>
+      <p class="muted">{{ summary.start | date }}, {{ summary.duration | duration }}{{ " booked" if summary.no_show_label }}</p>
     </div>
+    {% if not summary.no_show_label %}
     <svg class="ring {{ band }}" viewBox="0 0 56 56" aria-hidden="true">
       <circle class="track" cx="28" cy="28" r="25" />
       {% if summary.proof_score %}
@@ -45,6 +58,7 @@
       {% endif %}
       <text x="28" y="34">{{ summary.proof_score }}</text>
     </svg>
+    {% endif %}
   </div>
   <dl>
     {% call render_fact("Support worker") %}
@@ -55,9 +69,11 @@
       {% call render_fact("Recorded by") %}The person supported, or someone acting for them{% endcall %}
     {% endif %}
     {% call render_fact(summary.client_term) %}<bdi>{{ summary.client_initials }}</bdi> <span class="zone">initials only</span>{% endcall %}
-    {% call render_fact("Start") %}{{ render_time(summary.start) }}{% endcall %}
-    {% call render_fact("End") %}{{ render_time(summary.end) }}{% endcall %}
-    {% call render_fact("Proof Score") %}{{ summary.proof_score }} of 100 <span class="badge {{ band }}">{{ band | capitalize }}</span>{% endcall %}
+    {% call render_fact("Booked start" if summary.no_show_label else "Start") %}{{ render_time(summary.start) }}{% endcall %}
+    {% call render_fact("Booked end" if summary.no_show_label else "End") %}{{ render_time(summary.end) }}{% endcall %}
+    {% if not summary.no_show_label %}
+      {% call render_fact("Proof Score") %}{{ summary.proof_score }} of 100 <span class="badge {{ band }}">{{ band | capitalize }}</span>{% endcall %}
+    {% endif %}
     {% call render_fact("Server receipt") %}{{ render_time(summary.received_at) }}{% endcall %}
   </dl>
 </section>
