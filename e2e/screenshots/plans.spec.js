@@ -11,7 +11,6 @@ import {
 const OUTCOME_TEXTS = {
   cancel: 'Purchase cancelled',
   failure: 'could not complete the purchase',
-  pending: 'Waiting for payment',
 };
 
 async function openPlans(page) {
@@ -33,6 +32,13 @@ test('purchase', async ({ page, device, signInAs, captureScreen }) => {
     await page.getByText(text).waitFor();
     await captureScreen(`purchase-${purchase}`);
   }
+
+  await device.updateSettings({ purchase: 'pending' });
+  await getButton(page, 'Upgrade to Pro').click();
+  await getButton(page, 'Continue').waitFor();
+  await captureScreen('purchase-pending');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Start Session').click();
 
   await device.updateSettings({ purchase: 'success', network: 'offline' });
   await getButton(page, 'Upgrade to Pro').click();

@@ -259,7 +259,7 @@ describe('a server restored from an empty backup', () => {
     [database.clients, database.sessions, database.files].forEach((table) => table.clear());
     database.epoch = 'restored';
     await syncEngine.syncNow();
-    return { database, syncEngine };
+    return { database, server, syncEngine };
   }
 
   it('gets a session back with its file and amendment', async () => {
@@ -274,6 +274,15 @@ describe('a server restored from an empty backup', () => {
 
     expect(database.sessions.get(session.id).amendments).toEqual(session.amendments);
     expect([database.files.size, syncEngine.getStatus().unsyncedCount]).toEqual([1, 0]);
+  });
+
+  it('is shown the attestation that exempts a session from the plan limits', async () => {
+    const session = attestSession(buildFinalisedSession());
+
+    const { server } = await restoreBackupAndSync({ sessions: [session] });
+
+    const { body } = server.listRequests('PUT /sessions/:id').at(-1);
+    expect(body.previousAttestation).toEqual(session.attestation);
   });
 
   it('gets back a client without sessions', async () => {

@@ -21,13 +21,13 @@ function MainAction({ checkout, offer }) {
   const navigation = useNavigation();
   const retry = useMutation({ mutationFn: useAccount().syncEngine.syncNow });
 
-  if (checkout.outcome === 'activated') {
-    return <Button label={t('plans.actions.continue')} onPress={navigation.goBack} />;
-  }
   // Buying is not offered meanwhile, so that nobody pays twice.
   if (checkout.isWaiting) {
     const label = t('plans.actions.checkAgain');
     return <Button label={label} isLoading={retry.isPending} onPress={retry.mutate} />;
+  }
+  if (['activated', 'pending'].includes(checkout.outcome)) {
+    return <Button label={t('plans.actions.continue')} onPress={navigation.goBack} />;
   }
   return (
     offer && (
