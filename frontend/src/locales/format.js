@@ -31,10 +31,10 @@ export function formatDate(localDate, style = 'standard') {
   return format(parseISO(localDate), DATE_PATTERNS[style]);
 }
 
-/** "9:02 am" */
+/** "9:02 am", with a no-break space so that a line never wraps inside it. */
 export function formatTime(instant, utcOffsetMin) {
   const { clock, period } = getClockParts(instant, utcOffsetMin);
-  return `${clock} ${period}`;
+  return `${clock}\u00a0${period}`;
 }
 
 /** "11 Jan 2027, 9:02 am" */

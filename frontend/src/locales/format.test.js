@@ -7,28 +7,34 @@ it('formats a date with its day first', () => {
 });
 
 it.each([
-  ['2027-06-30T22:00:00.000Z', 600, '8:00 am'],
-  ['2027-01-11T13:05:00.000Z', 660, '12:05 am'],
-  ['2027-01-11T01:30:00.000Z', 630, '12:00 pm'],
+  ['2027-06-30T22:00:00.000Z', 600, '8:00\u00a0am'],
+  ['2027-01-11T13:05:00.000Z', 660, '12:05\u00a0am'],
+  ['2027-01-11T01:30:00.000Z', 630, '12:00\u00a0pm'],
 ])('formats %s at offset %i as %s', (instant, utcOffsetMin, expected) => {
   expect(formatTime(instant, utcOffsetMin)).toBe(expected);
 });
 
 it.each([
-  ['one period', '2027-01-10T22:02:00.000Z', '2027-01-11T00:05:00.000Z', 660, '9:02 – 11:05 am'],
+  [
+    'one period',
+    '2027-01-10T22:02:00.000Z',
+    '2027-01-11T00:05:00.000Z',
+    660,
+    '9:02 – 11:05\u00a0am',
+  ],
   [
     'two periods',
     '2027-01-11T00:00:00.000Z',
     '2027-01-11T02:00:00.000Z',
     660,
-    '11:00 am – 1:00 pm',
+    '11:00\u00a0am – 1:00\u00a0pm',
   ],
   [
     'two dates and offsets',
     '2027-04-03T11:00:00.000Z',
     '2027-04-03T20:00:00.000Z',
     600,
-    'Sat 3 Apr, 10:00 pm – Sun 4 Apr, 6:00 am',
+    'Sat 3 Apr, 10:00\u00a0pm – Sun 4 Apr, 6:00\u00a0am',
   ],
 ])('formats a time range over %s', (_, startAt, endAt, endUtcOffsetMin, expected) => {
   expect(formatTimeRange({ startAt, startUtcOffsetMin: 660, endAt, endUtcOffsetMin })).toBe(
