@@ -9,7 +9,8 @@ import { HeaderPill } from '@/components/GradientHeader';
 import { useSyncStatus } from '@/context/useSyncStatus';
 import { ROUTES } from '@/navigation/routes';
 
-function describeStatus({ isOnline, isSyncing, errorCode, restore, unsyncedCount, failedCount }) {
+function describeStatus(status) {
+  const { isOnline, isSyncing, errorCode, restore, unsyncedCount, failedCount } = status;
   if (failedCount > 0) return { key: 'failed', count: failedCount, icon: CircleAlert };
   if (isOnline && isSyncing && (unsyncedCount > 0 || restore)) {
     return { key: 'syncing', icon: RefreshCw };
@@ -17,6 +18,8 @@ function describeStatus({ isOnline, isSyncing, errorCode, restore, unsyncedCount
   if (unsyncedCount > 0) return { key: 'waiting', count: unsyncedCount, icon: CloudOff };
   if (!isOnline) return { key: 'offline', icon: CloudOff };
   if (errorCode) return { key: 'stalled', icon: CloudOff };
+  // An empty queue says nothing about the server's records until one pass has finished.
+  if (!status.lastSyncedAt) return { key: 'syncing', icon: RefreshCw };
   return { key: 'synced', icon: CloudCheck };
 }
 

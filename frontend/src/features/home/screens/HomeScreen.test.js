@@ -10,8 +10,9 @@ import {
   buildSession,
   buildUser,
 } from '@test/factories';
+import { createSignedInServices } from '@test/fakes/createSignedInServices';
 import { storeSession } from '@test/fakes/fakeSessionRoutes';
-import { pressButton, renderSignedInApp } from '@test/renderApp';
+import { pressButton, renderApp, renderSignedInApp } from '@test/renderApp';
 import { resumeAppAt } from '@test/renderSession';
 
 // Local noon, so that the factories' sessions of 12 January are today's in every time zone.
@@ -108,6 +109,16 @@ it('marks unsynced work until the device reconnects', async () => {
 
   expect(await screen.findByText('All synced')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText('Not synced')).not.toBeOnTheScreen());
+});
+
+it('shows Syncing until the first pull has finished', async () => {
+  const services = await createSignedInServices();
+  services.server.stubRoute('GET /clients', () => new Promise(() => {}));
+
+  await renderApp(services);
+  await screen.findByRole('button', { name: 'Add Client' });
+
+  expect(screen.getByText('Syncing')).toBeOnTheScreen();
 });
 
 it("fetches another device's changes on pull to refresh", async () => {
