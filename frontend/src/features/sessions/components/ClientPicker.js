@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +14,7 @@ import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { createSearchMatcher, foldForSearch } from '@/domain/text';
+import { ROUTES } from '@/navigation/routes';
 
 const MAX_VISIBLE_CLIENT_COUNT = 6;
 
@@ -30,6 +33,7 @@ function ClientRow({ client, ...rowProps }) {
 
 function ClientList({ clients, onSelect }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [query, setQuery] = useState('');
 
   const isMatch = createSearchMatcher(query);
@@ -54,6 +58,14 @@ function ClientList({ clients, onSelect }) {
             ? t('sessions.start.moreClients', { count: hiddenCount })
             : t('sessions.start.noMatches', { query: query.trim() })}
         </Text>
+      )}
+      {hiddenCount <= 0 && (
+        <Button
+          label={t('sessions.addClient')}
+          icon={Plus}
+          variant="secondary"
+          onPress={() => navigation.navigate(ROUTES.CLIENT_FORM)}
+        />
       )}
     </Column>
   );

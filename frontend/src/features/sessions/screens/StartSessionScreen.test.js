@@ -75,6 +75,15 @@ it('finds one of many clients without typing accents', async () => {
   expect(screen.getByRole('button', { name: /Thanh Nguyễn/ })).toBeOnTheScreen();
 });
 
+it('offers to add a client when the search matches none', async () => {
+  await renderStart({ clients: buildClients([...'ABCDEFG']) });
+  await fillField('Search clients', 'Zoe');
+
+  await pressButton('Add Client');
+
+  expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
+});
+
 it('offers to add a client when every client is archived', async () => {
   await renderStart({ clients: [buildClient({ archived: true })] });
 
