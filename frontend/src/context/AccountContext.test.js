@@ -51,7 +51,7 @@ beforeEach(() => jest.useFakeTimers());
 
 it.each([
   ['useSession', () => useSession(session.id).data?.notes, 'Made lunch'],
-  ['useSessionSummaries', () => useSessionSummaries({ query: 'lunch' }).data?.length, 1],
+  ['useSessionSummaries', () => useSessionSummaries().data?.length, 1],
   ['useSyncStatus', () => useSyncStatus().unsyncedCount, 1],
 ])('updates %s after an offline save', async (_, useValue, expectedValue) => {
   const result = await renderAccountHook(useValue, { isOnline: false });

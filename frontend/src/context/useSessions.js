@@ -28,16 +28,35 @@ export function useOpenSessions() {
   return useSessionList(['open'], () => sessionStore.listOpenSessions());
 }
 
-/** Newest first. Either date may be absent; `query` searches notes and client names. */
-export function useSessionSummaries({ fromDate, toDate, query } = {}, queryOptions = {}) {
+const SUMMARY_QUERY_OPTIONS = {
+  placeholderData: keepPreviousData,
+  // The store returns the same object for an unchanged row, so a deep comparison adds nothing.
+  structuralSharing: false,
+};
+
+/** Newest first. Either date may be absent. */
+export function useSessionSummaries({ fromDate, toDate } = {}, queryOptions = {}) {
   const { sessionStore } = useAccount();
-  const filter = { fromDate, toDate, query };
-  return useSessionList(['summaries', filter], () => sessionStore.listSummaries(filter), {
-    placeholderData: keepPreviousData,
-    // The store returns the same object for an unchanged row, so a deep comparison adds nothing.
-    structuralSharing: false,
+  const range = { fromDate, toDate };
+  return useSessionList(['summaries', range], () => sessionStore.listSummaries(range), {
+    ...SUMMARY_QUERY_OPTIONS,
     ...queryOptions,
   });
+}
+
+/** `request` and `data` are those of `sessionStore.getSummaryPage`. */
+export function useSummaryPage(request, queryOptions) {
+  const { sessionStore } = useAccount();
+  return useSessionList(['summaryPage', request], () => sessionStore.getSummaryPage(request), {
+    ...SUMMARY_QUERY_OPTIONS,
+    ...queryOptions,
+  });
+}
+
+/** The totals of all the client's sessions on this device. */
+export function useClientTotals(clientId) {
+  const { sessionStore } = useAccount();
+  return useSessionList(['clientTotals', clientId], () => sessionStore.getClientTotals(clientId));
 }
 
 /** `data` maps a client's id to the summary of their latest finalised session. */

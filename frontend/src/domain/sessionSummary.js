@@ -45,16 +45,34 @@ export function buildSearchText(session) {
   return foldForSearch(`${session.client.name}\n${applyAmendments(session).notes}`);
 }
 
-/** Totals leave out no-shows and voided, discarded or active sessions. `averageScore` can be null. */
-export function calculateTotals(summaries) {
+function sumField(items, field) {
+  return items.reduce((total, item) => total + item[field], 0);
+}
+
+/** The unrounded sums of `summaries`, without no-shows and voided, discarded or active sessions. */
+export function calculateSubtotal(summaries) {
   const counted = summaries.filter(
     ({ status, isVoided, noShowKind }) =>
       !isVoided && !noShowKind && (status === 'ended' || status === 'finalised'),
   );
-  const sumField = (field) => counted.reduce((total, summary) => total + summary[field], 0);
   return {
     sessionCount: counted.length,
-    durationMs: sumField('durationMs'),
-    averageScore: counted.length > 0 ? Math.round(sumField('proofScore') / counted.length) : null,
+    durationMs: sumField(counted, 'durationMs'),
+    scoreSum: sumField(counted, 'proofScore'),
   };
+}
+
+/** Returns `{sessionCount, durationMs, averageScore}`. `averageScore` is null for no sessions. */
+export function combineSubtotals(subtotals) {
+  const sessionCount = sumField(subtotals, 'sessionCount');
+  const scoreSum = sumField(subtotals, 'scoreSum');
+  return {
+    sessionCount,
+    durationMs: sumField(subtotals, 'durationMs'),
+    averageScore: sessionCount > 0 ? Math.round(scoreSum / sessionCount) : null,
+  };
+}
+
+export function calculateTotals(summaries) {
+  return combineSubtotals([calculateSubtotal(summaries)]);
 }

@@ -1,78 +1,75 @@
 import { createLazyValue } from '../storage/createLazyValue';
 
+import { createKeyedIndex } from './keyedIndex';
+
 import { addDays, isDateInRange } from '@/domain/dateRanges';
 import { DAY_MS } from '@/domain/time';
 
+const DATES_KEY = 'index/dates';
 
-const DAY_PREFIX = 'index/day/';
-
-// For a longer range, listing the stored keys is cheaper than asking for each date.
+// For a longer range, reading the list of dates is cheaper than asking for each date.
 const MAX_ENUMERATED_DAY_COUNT = 400;
 
 /**
  * Session summaries under one key per local date, so that reading a week never reads the history.
- * Changes apply in memory, to dates that `loadDays` has loaded, and `flush` stores them.
+ * Changes apply in memory, and `flush` stores them.
  */
 export function createDayIndex(storage) {
-  const summariesByDate = new Map();
-  const unsavedDates = new Set();
-  const storedDates = createLazyValue(() => storage.listKeySuffixes(DAY_PREFIX));
+  const days = createKeyedIndex(storage, 'index/day/', []);
+  const knownDates = createLazyValue(async () => new Set(await storage.read(DATES_KEY)));
+  let hasUnsavedDates = false;
 
-  async function loadDays(dates) {
-    const missingDates = [...new Set(dates)].filter((date) => !summariesByDate.has(date));
-    const storedDays = await storage.readMany(missingDates.map((date) => DAY_PREFIX + date));
-    missingDates.forEach((date, index) => {
-      // A write may have loaded and changed this date during the read.
-      if (!summariesByDate.has(date)) summariesByDate.set(date, storedDays[index] ?? []);
-    });
-  }
-
+  /** The dates in `range` that may have sessions, latest first. */
   async function listDates(range) {
     const dayCount = (Date.parse(range.toDate) - Date.parse(range.fromDate)) / DAY_MS + 1;
     if (dayCount <= MAX_ENUMERATED_DAY_COUNT) {
-      return Array.from({ length: dayCount }, (_, dayOffset) => addDays(range.fromDate, dayOffset));
+      return Array.from({ length: dayCount }, (_, dayOffset) => addDays(range.toDate, -dayOffset));
     }
-    const knownDates = new Set([...(await storedDates.get()), ...summariesByDate.keys()]);
-    return [...knownDates].filter((date) => isDateInRange(date, range)).sort();
+    return selectDates(await knownDates.get(), range);
   }
 
   async function listSummariesOnDates(dates) {
-    await loadDays(dates);
-    return dates.flatMap((date) => summariesByDate.get(date));
+    await days.loadKeys(dates);
+    return dates.flatMap(days.getValue);
   }
 
   /** Newest first. */
   async function listSummaries(range) {
-    return listSummariesOnDates((await listDates(range)).reverse());
+    return listSummariesOnDates(await listDates(range));
   }
 
-  function replaceDay(date, summaries) {
-    summariesByDate.set(date, summaries);
-    unsavedDates.add(date);
+  function listOtherSummaries({ id, localDate }) {
+    return days.getValue(localDate).filter((summary) => summary.id !== id);
   }
 
-  function removeSummary(date, sessionId) {
-    const remainingSummaries = summariesByDate.get(date).filter(({ id }) => id !== sessionId);
-    replaceDay(date, remainingSummaries);
-  }
-
-  function putSummary(summary) {
-    const others = summariesByDate.get(summary.localDate).filter(({ id }) => id !== summary.id);
-    replaceDay(summary.localDate, [...others, summary].sort(compareNewestFirst));
-  }
-
-  async function clear() {
-    (await storedDates.get()).forEach((date) => replaceDay(date, []));
+  /** Removes each `{id, localDate}` of `removals`, then adds or replaces `summaries`. */
+  async function update(removals, summaries) {
+    const dates = await knownDates.get();
+    await days.loadKeys([...removals, ...summaries].map(({ localDate }) => localDate));
+    removals.forEach((removal) => days.setValue(removal.localDate, listOtherSummaries(removal)));
+    for (const summary of summaries) {
+      const { localDate } = summary;
+      days.setValue(localDate, [...listOtherSummaries(summary), summary].sort(compareNewestFirst));
+      hasUnsavedDates ||= !dates.has(localDate);
+      dates.add(localDate);
+    }
   }
 
   async function flush() {
-    await storage.writeMany(
-      [...unsavedDates].map((date) => [DAY_PREFIX + date, summariesByDate.get(date)]),
-    );
-    unsavedDates.clear();
+    await days.flush();
+    if (hasUnsavedDates) await storage.write(DATES_KEY, [...(await knownDates.get())].sort());
+    hasUnsavedDates = false;
   }
 
-  return { loadDays, listSummaries, listSummariesOnDates, removeSummary, putSummary, clear, flush };
+  return { listDates, listSummaries, listSummariesOnDates, update, clear: days.clear, flush };
+}
+
+/** Those of `dates` that are in `range`, latest first. */
+export function selectDates(dates, range) {
+  return [...dates]
+    .filter((date) => isDateInRange(date, range))
+    .sort()
+    .reverse();
 }
 
 export function compareNewestFirst(left, right) {

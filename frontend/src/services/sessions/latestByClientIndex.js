@@ -3,7 +3,7 @@ import { createLazyValue } from '../storage/createLazyValue';
 const LATEST_BY_CLIENT_KEY = 'index/latestByClient';
 
 /** A no-show or a voided session is the latest only when there is no delivered visit. */
-function outranks(summary, latest) {
+function hasHigherRank(summary, latest) {
   if (!latest || latest.id === summary.id) return true;
   if (summary.isVoided !== latest.isVoided) return latest.isVoided;
   if (Boolean(summary.noShowKind) !== Boolean(latest.noShowKind)) return !summary.noShowKind;
@@ -13,7 +13,7 @@ function outranks(summary, latest) {
 function addSummaries(latestByClientId, summaries) {
   const result = { ...latestByClientId };
   for (const summary of summaries) {
-    if (summary.status === 'finalised' && outranks(summary, result[summary.clientId])) {
+    if (summary.status === 'finalised' && hasHigherRank(summary, result[summary.clientId])) {
       result[summary.clientId] = summary;
     }
   }

@@ -1,6 +1,6 @@
-
 import { isSynced } from '../storage/syncState';
 
+import { createClientDayIndex } from './clientDayIndex';
 import { createDayIndex } from './dayIndex';
 import { createLatestByClientIndex } from './latestByClientIndex';
 import { applyChangesToOverview, EMPTY_OVERVIEW, INDEX_VERSION } from './overview';
@@ -28,6 +28,7 @@ function summariseStoredSession(session) {
  */
 export async function openSessionIndex({ storage, records }) {
   const dayIndex = createDayIndex(storage);
+  const clientDays = createClientDayIndex(storage, dayIndex);
   const latestByClient = createLatestByClientIndex(storage, dayIndex);
   let overview = await storage.read(OVERVIEW_KEY);
   let hasUnsavedChanges = false;
@@ -37,23 +38,26 @@ export async function openSessionIndex({ storage, records }) {
       .map((change, index) => ({ ...change, session: sessions[index] }))
       .filter(({ session }) => session)
       .map((change) => ({ ...change, summary: summariseStoredSession(change.session) }));
-    const movedChanges = changes.filter(({ previousDate }) => previousDate);
+    const removals = changes
+      .filter(({ previousDate }) => previousDate)
+      .map(({ id, previousDate, previousClientId }) => ({
+        id,
+        localDate: previousDate,
+        clientId: previousClientId,
+      }));
     const summaries = changes.map(({ summary }) => summary).filter(Boolean);
 
-    await dayIndex.loadDays([
-      ...movedChanges.map(({ previousDate }) => previousDate),
-      ...summaries.map(({ localDate }) => localDate),
-    ]);
-    movedChanges.forEach(({ id, previousDate }) => dayIndex.removeSummary(previousDate, id));
-    summaries.forEach(dayIndex.putSummary);
+    await dayIndex.update(removals, summaries);
     overview = applyChangesToOverview(overview, changes);
     hasUnsavedChanges = true;
+    await clientDays.update([...removals, ...summaries]);
     await latestByClient.update(summaries);
   }
 
   async function flush() {
     if (!hasUnsavedChanges) return;
     await dayIndex.flush();
+    await clientDays.flush();
     await latestByClient.flush();
     await storage.write(OVERVIEW_KEY, overview);
     hasUnsavedChanges = false;
@@ -79,6 +83,7 @@ export async function openSessionIndex({ storage, records }) {
       id: next.id,
       previousStatus: previous?.status,
       previousDate: previousSummaries[index]?.localDate,
+      previousClientId: previousSummaries[index]?.clientId,
     }));
     await flush();
     await storage.write(OVERVIEW_KEY, { ...overview, pendingChanges });
@@ -91,6 +96,7 @@ export async function openSessionIndex({ storage, records }) {
     overview = EMPTY_OVERVIEW;
     hasUnsavedChanges = true;
     await dayIndex.clear();
+    await clientDays.clear();
     latestByClient.clear();
     await records.scanSessions((sessions) => {
       const changes = sessions.map(({ id }) => ({ id }));
@@ -107,5 +113,5 @@ export async function openSessionIndex({ storage, records }) {
   }
   await tryFlush();
 
-  return { getOverview: () => overview, dayIndex, latestByClient, writeSessions };
+  return { getOverview: () => overview, dayIndex, clientDays, latestByClient, writeSessions };
 }

@@ -8,6 +8,7 @@ import {
   buildEndedSession,
   buildFinalisedSession,
   buildSession,
+  CLIENT_ID,
   USER_ID,
 } from '@test/factories';
 import { createFakeKeyValueStore } from '@test/fakes/fakeStorage';
@@ -68,6 +69,8 @@ async function readIndexes(store) {
     unsynced: await store.listUnsyncedSummaries(),
     open: await store.listOpenSessions(),
     latestByClientId: await store.getLatestByClientId(),
+    clientPage: await store.getSummaryPage({ filters: { clientIds: [CLIENT_ID] } }),
+    clientTotals: await store.getClientTotals(CLIENT_ID),
     lastContentHash: await store.getLastContentHash(),
     sessionCount: await store.getSessionCount(),
   };
@@ -81,7 +84,7 @@ function readRebuiltIndexes({ values }) {
 /** Runs `write` once for each number of storage writes that can succeed before the rest fail. */
 async function listInterruptedStores(write) {
   const results = [];
-  for (let writeCount = 0; writeCount <= 12; writeCount += 1) {
+  for (let writeCount = 0; writeCount <= 16; writeCount += 1) {
     const keyValueStore = createFakeKeyValueStore();
     const store = openStore(keyValueStore);
     await store.mergeSessions(

@@ -3,7 +3,6 @@ import { createLazyValue } from '../storage/createLazyValue';
 import { buildSearchText } from '@/domain/sessionSummary';
 import { createSearchMatcher } from '@/domain/text';
 
-
 /** An in-memory index of notes and client names, read from the records on first use. */
 export function createSessionSearch(records) {
   const textById = new Map();
@@ -22,11 +21,13 @@ export function createSessionSearch(records) {
     sessions.forEach((session) => textById.set(session.id, buildSearchText(session)));
   }
 
-  async function filterSummaries(summaries, query) {
+  /** Resolves with a predicate over summaries. An empty `query` matches all, and loads nothing. */
+  async function createMatcher(query) {
+    if (!query) return () => true;
     await loading.get();
     const isMatch = createSearchMatcher(query);
-    return summaries.filter(({ id }) => isMatch(textById.get(id) ?? ''));
+    return ({ id }) => isMatch(textById.get(id) ?? '');
   }
 
-  return { load: loading.get, updateSessions, filterSummaries };
+  return { load: loading.get, updateSessions, createMatcher };
 }

@@ -1,4 +1,3 @@
-
 import { createEmitter } from '../createEmitter';
 import { createAppError } from '../errors';
 import { createLazyValue } from '../storage/createLazyValue';
@@ -10,6 +9,7 @@ import { openSessionIndex } from './sessionIndex';
 import { createSessionRecords } from './sessionRecords';
 import { createSessionSearch } from './sessionSearch';
 import { isDiscarded, isFinalised, isOpen } from './sessionStatus';
+import { readSummaryPage } from './summaryPages';
 
 import { listAmendments } from '@/domain/amendments';
 
@@ -55,12 +55,27 @@ export function createSessionStore(storage) {
     return sessions.filter(isOpen).sort(compareNewestFirst);
   }
 
-  /** Newest first. Either date may be absent; `query` searches notes and client names. */
+  /**
+   * `{summaries, hasMore}`: at least the newest `minCount` matches of `filters` (as in
+   * `filterSummaries`) and `query`, which searches notes and client names.
+   */
+  async function getSummaryPage({ filters = {}, query, minCount = Infinity }) {
+    const isMatch = await search.createMatcher(query);
+    return readSummaryPage(await index.get(), { filters, isMatch, minCount });
+  }
+
+  /** Every match, newest first. Either date may be absent. */
   async function listSummaries({ fromDate, toDate, query } = {}) {
-    const { dayIndex } = await index.get();
-    const summaries = await dayIndex.listSummaries({ fromDate, toDate });
-    const matches = query ? await search.filterSummaries(summaries, query) : summaries;
-    return matches.filter((summary) => !isDiscarded(summary));
+    return (await getSummaryPage({ filters: { fromDate, toDate }, query })).summaries;
+  }
+
+  /** Loads all that a search reads, so that no keystroke waits for storage. */
+  async function loadSearchIndex() {
+    await Promise.all([search.load(), listSummaries()]);
+  }
+
+  async function getClientTotals(clientId) {
+    return (await index.get()).clientDays.getTotals(clientId);
   }
 
   /** Waiting and failed sessions, tombstones included, newest first. */
@@ -169,11 +184,13 @@ export function createSessionStore(storage) {
   return {
     getSession,
     listOpenSessions,
+    getSummaryPage,
     listSummaries,
+    getClientTotals,
     listUnsyncedSummaries,
     listSessionIds: records.listSessionIds,
     scanSessions: records.scanSessions,
-    loadSearchIndex: search.load,
+    loadSearchIndex,
     getLatestByClientId,
     hasClientSessions,
     getLastContentHash,

@@ -36,8 +36,8 @@ function listDetails({ fundingType, fundingRef, dob, address, notes }) {
   ].filter(({ value }) => value);
 }
 
-/** Who the client is, and the totals of `summaries` once there are any. */
-export function ClientOverview({ client, onExport, summaries }) {
+/** Who the client is, and their totals once they have sessions. */
+export function ClientOverview({ client, onExport, hasSessions }) {
   const { t } = useTranslation();
   const { clientStore } = useAccount();
   const restore = useMutation({ mutationFn: () => clientStore.restoreClient(client.id) });
@@ -60,9 +60,9 @@ export function ClientOverview({ client, onExport, summaries }) {
       </Row>
       {client.archived && <ArchivedBanner client={client} onRestore={restore.mutate} />}
       {restore.error && <ErrorBanner error={restore.error} />}
-      {summaries.length > 0 && (
+      {hasSessions && (
         <>
-          <ClientTotals summaries={summaries} />
+          <ClientTotals clientId={client.id} />
           <Button variant="secondary" icon={FileDown} label={t('export.open')} onPress={onExport} />
         </>
       )}

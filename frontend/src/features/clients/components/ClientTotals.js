@@ -3,18 +3,19 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { calculateTotals } from '@/domain/sessionSummary';
+import { useClientTotals } from '@/context/useSessions';
 import { formatCount, formatDuration } from '@/locales/format';
 import { createThemedStyles, spacing } from '@/theme';
 
-export function ClientTotals({ summaries }) {
+export function ClientTotals({ clientId }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sessionCount, durationMs, averageScore } = calculateTotals(summaries);
+  const totals = useClientTotals(clientId).data;
+  const noValue = t('clients.page.noScore');
   const valuesByKey = {
-    sessions: formatCount(sessionCount),
-    time: formatDuration(durationMs),
-    averageScore: averageScore ?? t('clients.page.noScore'),
+    sessions: totals ? formatCount(totals.sessionCount) : noValue,
+    time: totals ? formatDuration(totals.durationMs) : noValue,
+    averageScore: totals?.averageScore ?? noValue,
   };
 
   return (

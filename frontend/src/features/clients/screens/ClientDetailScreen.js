@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientOverview } from '../components/ClientOverview';
@@ -28,8 +28,8 @@ function ClientDetail({ client, navigation }) {
   const { user } = useAuth();
   const { syncEngine } = useAccount();
   const clientId = client.id;
-  const filters = useMemo(() => ({ clientIds: [clientId] }), [clientId]);
-  const { query, summaries = [], openSession } = useOwnSessionList(filters);
+  const filters = { clientIds: [clientId] };
+  const { query, summaries, loadMore, openSession } = useOwnSessionList({ filters });
 
   const editButton = canEditClient(user, client) && (
     <IconButton
@@ -63,12 +63,13 @@ function ClientDetail({ client, navigation }) {
       <SessionDayList
         summaries={summaries}
         onOpen={openSession}
+        onEndReached={loadMore}
         onRefresh={syncEngine.syncNow}
         ListHeaderComponent={
           <ClientOverview
             client={client}
             onExport={() => navigation.navigate(ROUTES.EXPORT_SESSIONS, filters)}
-            summaries={summaries}
+            hasSessions={summaries.length > 0}
           />
         }
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}

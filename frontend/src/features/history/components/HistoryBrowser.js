@@ -21,12 +21,17 @@ export function HistoryBrowser({ filters, setFilters }) {
   const { sessionStore, syncEngine } = useAccount();
   const [searchText, setSearchText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { query, summaries = [], openSession } = useOwnSessionList(filters, searchText);
+  // The sheet shows how many sessions match.
+  const { query, summaries, hasMore, loadMore, openSession } = useOwnSessionList({
+    filters,
+    searchText,
+    loadsAll: isSheetOpen,
+  });
   const groups = listFilterGroups(t, useClients().data ?? []);
 
   // Starts on focus, and takes seconds in a long history. The search itself reports a failure.
   const indexLoad = useMutation({ mutationFn: () => sessionStore.loadSearchIndex() });
-  const isAwaitingIndex = indexLoad.isPending && query.isPlaceholderData;
+  const isAwaitingIndex = searchText !== '' && indexLoad.isPending && query.isPlaceholderData;
 
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -56,6 +61,7 @@ export function HistoryBrowser({ filters, setFilters }) {
         ref={listRef}
         summaries={isAwaitingIndex ? [] : summaries}
         onOpen={openSession}
+        onEndReached={loadMore}
         onRefresh={syncEngine.syncNow}
         ListHeaderComponent={
           <HistoryListHeader filters={filters} groups={groups} onChange={setFilters} />
@@ -66,7 +72,7 @@ export function HistoryBrowser({ filters, setFilters }) {
         <FilterSheet
           filters={filters}
           groups={groups}
-          resultCount={summaries.length}
+          resultCount={hasMore ? undefined : summaries.length}
           onChange={setFilters}
           onClose={() => setIsSheetOpen(false)}
         />

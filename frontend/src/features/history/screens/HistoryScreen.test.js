@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { FlatList, Modal } from 'react-native';
 
+import { addDays } from '@/domain/dateRanges';
 import { ROUTES } from '@/navigation/routes';
 import {
   buildClient,
@@ -93,6 +94,33 @@ it('shows a session in its own local date and time', async () => {
   expect(screen.getByText(/8:00 – 8:50 am/)).toBeOnTheScreen();
 });
 
+describe('with a long history', () => {
+  const dailySessions = Array.from({ length: 40 }, (_, daysAgo) =>
+    buildFinalisedSession(
+      buildVisitFields(thanh, `${addDays('2027-02-10', -daysAgo)}T01:00:00.000Z`),
+    ),
+  );
+  const getList = () => screen.UNSAFE_getByType(FlatList);
+  const countListedSessions = () => getList().props.data.filter(({ id }) => id).length;
+
+  it('loads older sessions at the end of the list', async () => {
+    await renderHistory({ sessions: dailySessions });
+    await waitFor(() => expect(countListedSessions()).toBe(31));
+
+    await fireEventAsync(getList(), 'endReached');
+
+    await waitFor(() => expect(countListedSessions()).toBe(40));
+  });
+
+  it('counts the sessions beyond the first page in the filter sheet', async () => {
+    await renderHistory({ sessions: dailySessions });
+
+    await pressButton('Filters');
+
+    expect(await screen.findByRole('button', { name: 'Show 40 sessions' })).toBeOnTheScreen();
+  });
+});
+
 it('marks a session that has no location', async () => {
   const session = buildFinalisedSession({ startLat: undefined, endLat: undefined });
   await renderHistory({ sessions: [session] });
@@ -168,7 +196,7 @@ it('resets every filter from the sheet', async () => {
 
   await pressButton('Reset');
 
-  expect(screen.getByRole('button', { name: 'Show 2 sessions' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Show 2 sessions' })).toBeOnTheScreen();
 });
 
 it('closes the sheet on Android Back', async () => {
