@@ -39,7 +39,8 @@ export function createSessionRoutes(database) {
     if (body.status === 'active' && hasOtherActiveSession) {
       return respondWithError(409, 'active_session_exists');
     }
-    return acceptSession({ ...body, amendments: [] });
+    const { providerId } = database.clients.get(body.clientId) ?? {};
+    return acceptSession({ ...body, providerId, amendments: [] });
   }
 
   function putAmendment({ params, body }) {

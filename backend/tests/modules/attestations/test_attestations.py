@@ -59,6 +59,12 @@ def test_session_signed_with_a_retired_key_verifies(account, session_of_retired_
     assert account.get_session(session_of_retired_key["id"])["integrity"]["isIntact"]
 
 
+def test_page_verifies_a_session_signed_with_a_retired_key(account, session_of_retired_key):
+    path = "/verify/{id}/{contentHash}".format_map(session_of_retired_key)
+
+    assert "<h1>Verified</h1>" in account.api.get(path).text
+
+
 def test_amendment_is_signed_with_the_current_key(account, session_of_retired_key):
     amended = account.save_amendment(build_amendment(session_of_retired_key))
 

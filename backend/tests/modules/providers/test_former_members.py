@@ -74,6 +74,18 @@ def test_queued_client_is_accepted_as_the_providers(team, worker, build_session,
     assert session["providerId"] == team.id
 
 
+def test_teammate_records_for_a_client_that_a_former_member_recreated(
+    team, worker, remove_worker, create_account
+):
+    teammate = team.add_worker(create_account())
+    remove_worker()
+    client_id = add_client(worker, providerId=team.id, archived=True)
+
+    session = teammate.save_session(build_finalised_session(teammate, clientId=client_id))
+
+    assert session["providerId"] == team.id
+
+
 def test_private_session_is_not_flagged(worker, remove_worker):
     remove_worker()
 

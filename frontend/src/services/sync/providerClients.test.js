@@ -87,3 +87,19 @@ it('sends a client that the admin deleted again as the provider’s', async () =
 
   expect(device.server.database.clients.get(CLIENT_ID).providerId).toBe(PROVIDER.id);
 });
+
+it('recreates a client that a restore lost as the provider’s, after the device has dropped it', async () => {
+  const device = await createMemberDevice();
+  await finishSession(device, await startSession(device));
+  await device.syncEngine.syncNow();
+  await removeFromTeam(device);
+  const { database } = device.server;
+  [database.clients, database.sessions].forEach((table) => table.clear());
+  database.epoch = 'restored';
+  const clientsBeforeSync = await device.clientStore.listStoredClients();
+
+  await device.syncEngine.syncNow();
+
+  expect(clientsBeforeSync).toEqual([]);
+  expect(database.clients.get(CLIENT_ID).providerId).toBe(PROVIDER.id);
+});

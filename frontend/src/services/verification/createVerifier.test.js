@@ -16,7 +16,6 @@ import {
 import { createJpegBytes } from '@test/fakes/createFakeServices';
 import { openRecordingAccount } from '@test/recording';
 
-
 const PHOTO_BYTES = createJpegBytes();
 const STORAGE_KEY = computeSha256(PHOTO_BYTES);
 const otherSigner = createAttestationSigner('02'.repeat(32));
@@ -121,6 +120,17 @@ describe('attestation keys', () => {
     services.network.setOnline(false);
 
     expect(await verifier.verifyLocalCopy(signedByOtherKey)).toEqual(UNCHECKED);
+  });
+
+  it.each([
+    ['still publishes', [otherSigner.key, attestationSigner.key], 'verified'],
+    ['has withdrawn', [otherSigner.key], 'mismatch'],
+  ])('checks a record whose retired key the server %s', async (_name, keys, status) => {
+    const { verifier, api, attestationKeys } = await openRecordingAccount();
+    jest.spyOn(api, 'listAttestationKeys').mockResolvedValue(keys);
+    await attestationKeys.refreshKeys();
+
+    expect(await verifier.verifyLocalCopy(synced)).toMatchObject({ status });
   });
 
   it('fetches a rotated key once', async () => {
