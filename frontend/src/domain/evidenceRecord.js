@@ -26,12 +26,13 @@ const SESSION_FIELDS = [
 const COORDINATE_FIELDS = ['startLat', 'startLng', 'endLat', 'endLng'];
 const CLIENT_FIELDS = ['name', 'fundingType', 'fundingRef'];
 const WORKER_FIELDS = ['name', 'businessName', 'abn'];
-const PHOTO_FIELDS = ['id', 'takenAt', 'sizeBytes', 'storageKey', 'sha256'];
+const PHOTO_FIELDS = ['id', 'takenAt', 'utcOffsetMin', 'sizeBytes', 'storageKey', 'sha256'];
 const SIGNATURE_FIELDS = [
   'id',
   'signerName',
   'signerRole',
   'signedAt',
+  'utcOffsetMin',
   'width',
   'height',
   'sha256',

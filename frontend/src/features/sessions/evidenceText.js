@@ -4,14 +4,14 @@ import { formatDateTime, formatTime } from '@/locales/format';
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
 
-/** "9:24 am", in the session's local time. */
-export function formatEvidenceTime(session, instant) {
-  return formatTime(instant, session.startUtcOffsetMin);
+/** "9:24 am". A photo or signature without its own `utcOffsetMin` takes the session's at its start. */
+export function formatEvidenceTime(session, instant, utcOffsetMin = session.startUtcOffsetMin) {
+  return formatTime(instant, utcOffsetMin);
 }
 
-/** "11 Jan 2027, 9:24 am", in the session's local time. */
-export function formatEvidenceDateTime(session, instant) {
-  return formatDateTime(instant, session.startUtcOffsetMin);
+/** "11 Jan 2027, 9:24 am", with the offset of `formatEvidenceTime`. */
+export function formatEvidenceDateTime(session, instant, utcOffsetMin = session.startUtcOffsetMin) {
+  return formatDateTime(instant, utcOffsetMin);
 }
 
 /** "PDF, 52 KB" */

@@ -6,8 +6,7 @@ import { MAX_LENGTH, MAX_PHOTO_COUNT } from '@/domain/limits';
 import { listStorageKeys } from '@/domain/sessionFiles';
 import { buildSignatureDrawing } from '@/domain/signature';
 import { parseRequiredText } from '@/domain/textFields';
-import { toInstant } from '@/domain/time';
-
+import { getDeviceUtcOffsetMin, toInstant } from '@/domain/time';
 
 /** Adds evidence to an open session, and removes it. */
 export function createEvidenceActions({ services, editSession, evidenceFiles }) {
@@ -31,6 +30,7 @@ export function createEvidenceActions({ services, editSession, evidenceFiles }) 
     const photo = {
       id: crypto.createUuid(),
       takenAt: toInstant(takenAt),
+      utcOffsetMin: getDeviceUtcOffsetMin(takenAt),
       sizeBytes,
       storageKey,
       sha256: storageKey,
@@ -55,11 +55,13 @@ export function createEvidenceActions({ services, editSession, evidenceFiles }) 
   /** Replaces any earlier signature or reason for having none. */
   async function saveSignature(id, { signerName, signerRole, ...pad }) {
     const drawing = buildSignatureDrawing(pad);
+    const nowMs = Date.now();
     const signature = {
       id: crypto.createUuid(),
       signerName: parseRequiredText(signerName, MAX_LENGTH.name, 'signer_name_required'),
       signerRole,
-      signedAt: toInstant(Date.now()),
+      signedAt: toInstant(nowMs),
+      utcOffsetMin: getDeviceUtcOffsetMin(nowMs),
       ...drawing,
       sha256: await crypto.hashText(drawing.svgPath),
     };

@@ -1,4 +1,5 @@
 import { serialiseInvoice } from '@/domain/evidenceRecord';
+import { getDeviceUtcOffsetMin } from '@/domain/time';
 import {
   buildEndedSession,
   buildFinalisedSession,
@@ -149,6 +150,7 @@ describe('signatures', () => {
     expect(signed.signature).toMatchObject({
       signerName: 'Ann Wilson',
       signedAt: NOW,
+      utcOffsetMin: getDeviceUtcOffsetMin(Date.parse(NOW)),
       sha256: computeSha256('M1 2L30 40M1 2L30 40'),
     });
   });

@@ -12,7 +12,6 @@ import {
   computeSha256,
 } from '@test/factories';
 
-
 const dependencies = {
   crypto: { hashText: async (text) => computeSha256(text) },
   attestationKeys: { listKeys: async () => [attestationSigner.key], refreshKeys: async () => {} },
@@ -29,8 +28,8 @@ const finalised = buildFinalisedSession({
   startLocationError: 'timeout',
   endLocationError: 'denied',
   clockMovedBack: true,
-  photos: [buildPhoto({ lat: -33.88, lng: 151.15 })],
-  signature: buildSignature(),
+  photos: [buildPhoto({ lat: -33.88, lng: 151.15, utcOffsetMin: 660 })],
+  signature: buildSignature({ utcOffsetMin: 660 }),
   unsignedReason: 'Asleep',
   invoice: buildInvoice({ invoiceNumber: '1042', amountCents: 123_450 }),
 });

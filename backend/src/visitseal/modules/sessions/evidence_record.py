@@ -35,7 +35,16 @@ SESSION_FIELDS = (
 NESTED_FIELDS = {
     "client": ("name", "fundingType", "fundingRef"),
     "worker": ("name", "businessName", "abn"),
-    "signature": ("id", "signerName", "signerRole", "signedAt", "width", "height", "sha256"),
+    "signature": (
+        "id",
+        "signerName",
+        "signerRole",
+        "signedAt",
+        "utcOffsetMin",
+        "width",
+        "height",
+        "sha256",
+    ),
     "invoice": (
         "id",
         "fileName",
@@ -49,7 +58,7 @@ NESTED_FIELDS = {
     "noShow": ("kind", "reason", "isAtDoor", "recordedAt"),
     "enteredLater": ("reason", "recordedAt"),
 }
-PHOTO_FIELDS = ("id", "takenAt", "lat", "lng", "sizeBytes", "storageKey", "sha256")
+PHOTO_FIELDS = ("id", "takenAt", "utcOffsetMin", "lat", "lng", "sizeBytes", "storageKey", "sha256")
 COORDINATE_FIELDS = frozenset({"startLat", "startLng", "endLat", "endLng", "lat", "lng"})
 
 

@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints, model_validator
 
 from visitseal.modules.clients.schemas import FundingRef, FundingType
 from visitseal.modules.files.schemas import MAX_FILE_BYTES, FileType
-from visitseal.schemas import Instant, PersonName, RequestModel, Sha256, limit_text
+from visitseal.schemas import Instant, PersonName, RequestModel, Sha256, UtcOffsetMin, limit_text
 
 MIN_SIGNATURE_STROKE_COUNT = 2
 
@@ -41,6 +41,7 @@ class WorkerSnapshot(RequestModel):
 class Photo(RequestModel):
     id: UUID
     taken_at: Instant
+    utc_offset_min: UtcOffsetMin | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
     size_bytes: FileSize
@@ -59,6 +60,7 @@ class Signature(RequestModel):
     signer_name: Annotated[str, limit_text(120, min_length=1)]
     signer_role: Literal["client", "representative"]
     signed_at: Instant
+    utc_offset_min: UtcOffsetMin | None = None
     width: CanvasLength
     height: CanvasLength
     svg_path: Annotated[str, StringConstraints(max_length=50_000, pattern=r"^[ML0-9 ,.e-]*$")]

@@ -8,7 +8,14 @@ import { advanceTime, renderSession } from '@test/renderSession';
 
 const NOW = '2027-01-11T22:24:00.000Z';
 
-beforeEach(() => jest.setSystemTime(new Date(NOW)));
+let getTimezoneOffset;
+
+beforeEach(() => {
+  jest.setSystemTime(new Date(NOW));
+  getTimezoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+});
+
+afterEach(() => getTimezoneOffset.mockRestore());
 
 async function openCamera({ session = buildSession(), isAllowed = true } = {}) {
   const services = await renderSession(session);
@@ -23,18 +30,27 @@ it('reminds the worker to ask for consent', async () => {
   expect(await screen.findByText(/only if they agree/)).toBeOnTheScreen();
 });
 
-it('shows a kept photo on the session with the time of the shutter', async () => {
-  await openCamera();
-  await pressShutter();
-  await advanceTime(90_000);
+it.each([
+  ['during daylight saving', 660, '9:24 am'],
+  ['once daylight saving has ended', 600, '8:24 am'],
+])(
+  'shows a kept photo with the local time of the shutter %s',
+  async (_, utcOffsetMin, expectedTime) => {
+    getTimezoneOffset.mockReturnValue(-utcOffsetMin);
+    await openCamera();
+    await pressShutter();
+    await advanceTime(90_000);
 
-  await pressButton('Use photo');
-  await screen.findByText('1 of 20 added');
-  await pressButton('Done');
+    await pressButton('Use photo');
+    await screen.findByText('1 of 20 added');
+    await pressButton('Done');
 
-  expect(await screen.findByRole('button', { name: 'Add Photo, 1 added' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'View photo 1, taken at 9:24 am' })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('button', { name: 'Add Photo, 1 added' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: `View photo 1, taken at ${expectedTime}` }),
+    ).toBeOnTheScreen();
+  },
+);
 
 it('keeps only the second photo after Retake', async () => {
   const { services, session } = await openCamera();

@@ -18,7 +18,7 @@ export function renderPhotos(session, thumbnails) {
         </p>`;
     return html`<div class="photo">
       ${picture}
-      <p class="timestamp">${formatSessionInstant(photo.takenAt, session)}</p>
+      <p class="timestamp">${formatSessionInstant(session, photo.takenAt, photo.utcOffsetMin)}</p>
     </div>`;
   });
   const heading = translate('session.photos', { total: figures.length });
@@ -42,7 +42,7 @@ export function renderSignature(session) {
     <p class="strong">${signature.signerName}</p>
     <p class="muted small">
       ${translate(`session.signerRoles.${signature.signerRole}`)} ·
-      ${formatSessionInstant(signature.signedAt, session)}
+      ${formatSessionInstant(session, signature.signedAt, signature.utcOffsetMin)}
     </p>`;
 }
 

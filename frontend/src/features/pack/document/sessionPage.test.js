@@ -47,6 +47,18 @@ describe('a session page', () => {
     expect(await printSessionText(session)).toContain('9:30 am (UTC+11:00)');
   });
 
+  it.each([
+    [{ photos: [buildPhoto({ utcOffsetMin: 600 })] }, '8:30 am (UTC+10:00)'],
+    [{ signature: buildSignature({ utcOffsetMin: 600 }) }, '9:55 am (UTC+10:00)'],
+  ])(
+    'prints evidence from after daylight saving ended in its own offset (%#)',
+    async (evidence, expectedTime) => {
+      const session = buildFinalisedSession({ ...evidence, endUtcOffsetMin: 600 });
+
+      expect(await printSessionText(session)).toContain(expectedTime);
+    },
+  );
+
   it('labels the placeholder of a missing photo', async () => {
     const session = buildFinalisedSession({ photos: [buildPhoto()] });
 

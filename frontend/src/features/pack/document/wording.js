@@ -22,12 +22,12 @@ export function formatZonedDateTime(instant, utcOffsetMin) {
 }
 
 /**
- * Formats an instant that has no stored offset of its own, such as a photo's. If the offset changed
- * during the session, the instant of the change is unknown, so the offset used is named.
+ * Formats the time of a photo or signature. If the offset changed during the session, an hour may
+ * have occurred twice, so the offset is named.
  */
-export function formatSessionInstant(instant, { startUtcOffsetMin, endUtcOffsetMin }) {
-  const format = startUtcOffsetMin === endUtcOffsetMin ? formatDateTime : formatZonedDateTime;
-  return format(instant, startUtcOffsetMin);
+export function formatSessionInstant(session, instant, utcOffsetMin = session.startUtcOffsetMin) {
+  const hasOneOffset = session.startUtcOffsetMin === session.endUtcOffsetMin;
+  return (hasOneOffset ? formatDateTime : formatZonedDateTime)(instant, utcOffsetMin);
 }
 
 export function listInvoiceDetails({ invoiceNumber, amountCents, fileName }) {

@@ -34,10 +34,12 @@ export function PhotosCard({ session, onRemove }) {
   const { id: sessionId, photos } = session;
 
   function openViewer(initialIndex) {
-    const images = photos.map(({ storageKey, takenAt }, index) => ({
+    const images = photos.map(({ storageKey, takenAt, utcOffsetMin }, index) => ({
       storageKey,
       title: t('evidence.photos.position', { number: index + 1, total: photos.length }),
-      caption: t('evidence.photos.taken', { time: formatEvidenceDateTime(session, takenAt) }),
+      caption: t('evidence.photos.taken', {
+        time: formatEvidenceDateTime(session, takenAt, utcOffsetMin),
+      }),
     }));
     navigation.navigate(ROUTES.IMAGE_VIEWER, { sessionId, images, initialIndex });
   }
@@ -46,7 +48,7 @@ export function PhotosCard({ session, onRemove }) {
     <Card title={t('evidence.photos.title')}>
       <View style={styles.grid}>
         {photos.map((photo, index) => {
-          const time = formatEvidenceTime(session, photo.takenAt);
+          const time = formatEvidenceTime(session, photo.takenAt, photo.utcOffsetMin);
           const number = index + 1;
           return (
             <View key={photo.id} style={styles.cell}>

@@ -29,7 +29,7 @@ function describeNotes(t, { notes }) {
 function describeSignature(t, session) {
   const { signature } = session;
   if (!signature) return t('sessions.score.noSignature');
-  return `${signature.signerName}, ${formatEvidenceTime(session, signature.signedAt)}`;
+  return `${signature.signerName}, ${formatEvidenceTime(session, signature.signedAt, signature.utcOffsetMin)}`;
 }
 
 function describeInvoice(t, session) {

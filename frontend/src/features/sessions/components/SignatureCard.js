@@ -58,7 +58,7 @@ export function SignatureCard({ session }) {
           </Text>
           <Text variant="caption" color="secondaryText">
             {t(`evidence.signer.roles.${signature.signerRole}`)},{' '}
-            {formatEvidenceTime(session, signature.signedAt)}
+            {formatEvidenceTime(session, signature.signedAt, signature.utcOffsetMin)}
           </Text>
         </Column>
         {isSignaturePath(signature.svgPath) && <SignatureDrawing signature={signature} />}

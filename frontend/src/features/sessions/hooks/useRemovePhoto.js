@@ -14,7 +14,7 @@ export function useRemovePhoto(session) {
 
   return useMutation({
     mutationFn: async (photo) => {
-      const time = formatEvidenceTime(session, photo.takenAt);
+      const time = formatEvidenceTime(session, photo.takenAt, photo.utcOffsetMin);
       const isConfirmed = await requestConfirmation({
         title: t('evidence.photos.remove.title'),
         message: t('evidence.photos.remove.message', { time }),
