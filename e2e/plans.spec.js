@@ -17,6 +17,15 @@ function describeFreeAccount(sessionCount) {
   return { plan: 'free', clients: [CLIENT], sessions };
 }
 
+async function countStoredSessions(device) {
+  const storedKeys = await device.callStore('getAllKeys');
+  return storedKeys.filter((key) => key.includes('/session/')).length;
+}
+
+function waitForRestore(device, account) {
+  return expect.poll(() => countStoredSessions(device)).toBe(account.sessions.length);
+}
+
 async function openUpgradeScreen(page) {
   await getShownText(page, '10 of 10').waitFor();
   await getButton(page, 'Start Session').click();
@@ -28,13 +37,12 @@ test('acceptance 2: the 11th start on Free opens the upgrade screen and creates 
   signInAs,
 }) => {
   const account = await signInAs(describeFreeAccount(10));
-  await getShownText(page, 'All synced').waitFor();
+  await waitForRestore(device, account);
 
   await openUpgradeScreen(page);
 
   await expect(page.getByRole('heading', { name: LIMIT_HEADING })).toBeVisible();
-  const storedKeys = await device.callStore('getAllKeys');
-  expect(storedKeys.filter((key) => key.includes('/session/'))).toHaveLength(10);
+  expect(await countStoredSessions(device)).toBe(10);
   expect(await listServerSessions(account)).toHaveLength(10);
 });
 
@@ -59,7 +67,7 @@ test('buying Pro lets the 11th session start', async ({ page, signInAs }) => {
 
 test('upgrading syncs the session that the server refused', async ({ page, device, signInAs }) => {
   const account = await signInAs(describeFreeAccount(9));
-  await getShownText(page, 'All synced').waitFor();
+  await waitForRestore(device, account);
   await device.updateSettings({ network: 'offline' });
   await recordVisit(page);
   await addSession(account, { daysAgo: 1 });
