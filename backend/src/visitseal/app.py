@@ -17,6 +17,7 @@ from visitseal.modules.auth.routes import router as auth_router
 from visitseal.modules.billing.routes import router as billing_router
 from visitseal.modules.billing.verifiers import create_verifiers
 from visitseal.modules.clients.routes import router as clients_router
+from visitseal.modules.deletion.routes import router as deletion_router
 from visitseal.modules.exports.routes import router as exports_router
 from visitseal.modules.files.routes import router as files_router
 from visitseal.modules.files.storage import FileStorage
@@ -35,6 +36,7 @@ ROUTERS = (
     health_router,
     auth_router,
     users_router,
+    deletion_router,
     clients_router,
     sessions_router,
     amendments_router,

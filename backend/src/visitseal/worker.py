@@ -14,6 +14,7 @@ NIGHTLY = crontab(hour=17, minute=0)
 TASK_MODULES = (
     "visitseal.modules.auth.tasks",
     "visitseal.modules.billing.tasks",
+    "visitseal.modules.deletion.tasks",
     "visitseal.modules.exports.tasks",
     "visitseal.modules.files.tasks",
     "visitseal.modules.invitation_emails.tasks",
@@ -24,6 +25,7 @@ SCHEDULES = {
     "requeue_stalled_exports": timedelta(seconds=30),
     "delete_consumed_messages": HOURLY,
     "delete_obsolete_archives": HOURLY,
+    "purge_due_accounts": HOURLY,
     "delete_expired_credentials": NIGHTLY,
     "delete_unreferenced_files": NIGHTLY,
     "send_invitation_emails": crontab(minute="*/10"),

@@ -70,6 +70,10 @@ RULES = [
     Rule("POST /auth/verify", EVERYONE, None, use_body(email=create_email(), code="000000"),
          ("invalid_code",)),
     Rule("POST /auth/sign-out", SIGNED_IN),
+    Rule("POST /auth/sign-out-others", SIGNED_IN),
+    Rule("POST /me/deletion", SIGNED_IN),
+    Rule("DELETE /me/deletion", SIGNED_IN),
+    Rule("GET /account-deletions/{user_id}", EVERYONE),
     Rule("GET /me", SIGNED_IN),
     Rule("PATCH /me", SIGNED_IN, None, use_body(name="Priya Sharma")),
 

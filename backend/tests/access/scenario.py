@@ -57,6 +57,7 @@ class Scenario:
             "share_id": share["id"],
             "invitation_id": invitation["id"],
             "worker_id": self.recorder.id,
+            "user_id": self.recorder.id,
             "amendment_id": create_id(),
             "export_id": create_id(),
         }

@@ -38,6 +38,11 @@ def delete_token(db: Transaction, token_id: UUID) -> None:
     db.execute(delete(AccessTokenRow).where(AccessTokenRow.id == token_id))
 
 
+def delete_user_tokens(db: Transaction, user_id: UUID, kept_token_id: UUID | None = None) -> None:
+    is_revoked = AccessTokenRow.id.is_distinct_from(kept_token_id)
+    db.execute(delete(AccessTokenRow).where(AccessTokenRow.user_id == user_id, is_revoked))
+
+
 def delete_expired_credentials(db: Transaction, now: datetime) -> None:
     db.execute(delete(SignInCodeRow).where(SignInCodeRow.expires_at <= now))
     db.execute(delete(AccessTokenRow).where(AccessTokenRow.expires_at <= now))

@@ -28,3 +28,9 @@ async def verify_code(
 def sign_out(claims: TokenClaimsDep, db: TransactionDep) -> None:
     """Revokes the bearer token."""
     service.sign_out(db, claims)
+
+
+@router.post("/sign-out-others", status_code=204)
+def sign_out_other_devices(claims: TokenClaimsDep, db: TransactionDep) -> None:
+    """Revokes every token of the account except the bearer token."""
+    service.sign_out_other_devices(db, claims)

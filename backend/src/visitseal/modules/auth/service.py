@@ -58,6 +58,11 @@ def sign_out(db: Transaction, claims: TokenClaims) -> None:
     repository.delete_token(db, claims.token_id)
 
 
+def sign_out_other_devices(db: Transaction, claims: TokenClaims) -> None:
+    user = authenticate_user(db, claims)
+    repository.delete_user_tokens(db, user.id, kept_token_id=claims.token_id)
+
+
 def _issue_code(db: Transaction, settings: Settings, email: str, client_ip: str) -> str:
     enforce_rate_limit(db, f"code-ip:{client_ip}", settings.sign_in_codes_per_ip_per_hour)
     enforce_rate_limit(db, f"code-email:{email}", settings.sign_in_codes_per_email_per_hour)

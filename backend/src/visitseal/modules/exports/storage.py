@@ -1,3 +1,5 @@
+import shutil
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated
 from uuid import UUID
@@ -30,6 +32,10 @@ class ArchiveStorage:
         for attempt_number in range(1, job.attempt_number):
             self._get_attempt_path(job, attempt_number).unlink(missing_ok=True)
         return self.get_path(job)
+
+    def delete_user_archives(self, user_id: UUID) -> None:
+        with suppress(FileNotFoundError):
+            shutil.rmtree(self.get_user_directory(user_id))
 
     def list_paths(self) -> set[Path]:
         return set(self._exports_directory.glob("*/*.zip"))

@@ -10,7 +10,8 @@ from visitseal.database import Base
 class FileRow(Base):
     __tablename__ = "files"
 
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    # No foreign key: a file of a provider's session outlives its uploader's account.
+    owner_id: Mapped[UUID] = mapped_column(primary_key=True)
     storage_key: Mapped[str] = mapped_column(primary_key=True)
     mime: Mapped[str]
     size_bytes: Mapped[int]

@@ -9,6 +9,11 @@ from visitseal.database import Transaction
 from visitseal.modules.files.models import FileReferenceRow, FileRow
 from visitseal.modules.files.schemas import StoredFile
 
+IS_REFERENCED = exists().where(
+    FileReferenceRow.owner_id == FileRow.owner_id,
+    FileReferenceRow.storage_key == FileRow.storage_key,
+)
+
 
 def upsert_file(db: Transaction, owner_id: UUID, file: StoredFile) -> None:
     values = {"mime": file.mime, "size_bytes": file.size_bytes, "last_used_at": func.now()}
@@ -30,9 +35,5 @@ def find_session_file(db: Transaction, session_id: UUID, storage_key: str) -> Fi
 def lock_unreferenced_files(
     db: Transaction, used_before: datetime, limit: int
 ) -> Sequence[FileRow]:
-    is_referenced = exists().where(
-        FileReferenceRow.owner_id == FileRow.owner_id,
-        FileReferenceRow.storage_key == FileRow.storage_key,
-    )
-    query = select(FileRow).where(FileRow.last_used_at < used_before, ~is_referenced)
+    query = select(FileRow).where(FileRow.last_used_at < used_before, ~IS_REFERENCED)
     return db.scalars(query.limit(limit).with_for_update(skip_locked=True)).all()

@@ -57,6 +57,16 @@ class FileStorage:
         except FileNotFoundError:
             return None
 
+    def delete_owner_files(self, owner_id: UUID, kept_keys: set[str]) -> None:
+        """Also delete the owner's directory, unless a file is kept."""
+        directory = self._files_directory / str(owner_id)
+        for path in directory.glob("*"):
+            if path.name not in kept_keys:
+                path.unlink(missing_ok=True)
+        if not kept_keys:
+            with suppress(FileNotFoundError):
+                directory.rmdir()
+
     def delete_staged_files(self, modified_before: datetime) -> None:
         """Delete what a process that was killed during `write_file` left behind."""
         for path in self._staging_directory.iterdir():

@@ -23,7 +23,7 @@ def build_share_message(sender: UserRow) -> Message:
 def build_team_message(sender: UserRow, provider: ProviderRow) -> Message:
     return Message(
         "You have been invited to a team on VisitSeal",
-        f"{_describe_sender(sender)} has invited you to join {_join_lines(provider.name)}"
+        f"{_describe_sender(sender)} has invited you to join {join_lines(provider.name)}"
         " on VisitSeal.\n\n"
         "If you join, the team's admin will see the sessions that you record for the people the"
         " team supports, with their notes, locations, signatures, photos and invoices. The team"
@@ -34,9 +34,9 @@ def build_team_message(sender: UserRow, provider: ProviderRow) -> Message:
 
 
 def _describe_sender(sender: UserRow) -> str:
-    return f"{_join_lines(sender.name)} ({sender.email})" if sender.name else sender.email
+    return f"{join_lines(sender.name)} ({sender.email})" if sender.name else sender.email
 
 
-def _join_lines(text: str) -> str:
+def join_lines(text: str) -> str:
     """Keep typed text from passing as a paragraph of VisitSeal's own."""
     return " ".join(text.split())

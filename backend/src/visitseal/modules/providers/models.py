@@ -38,9 +38,8 @@ class FormerMemberRow(Base):
     provider_id: Mapped[UUID] = mapped_column(
         ForeignKey("providers.id", ondelete="CASCADE"), primary_key=True
     )
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
-    )
+    # No foreign key: the row names the worker of the provider's sessions after the account's purge.
+    user_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     # As it was on leaving: the provider does not follow a former member's profile.
     name: Mapped[str | None]
     left_at: Mapped[datetime]

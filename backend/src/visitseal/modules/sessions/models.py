@@ -35,7 +35,8 @@ class SessionRow(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    worker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # No foreign key: a provider's session outlives its worker's account.
+    worker_id: Mapped[UUID]
     # No foreign key: a tombstone outlives its client.
     client_id: Mapped[UUID]
     provider_id: Mapped[UUID | None] = mapped_column(ForeignKey("providers.id"))

@@ -64,6 +64,10 @@ def revoke_share(db: Transaction, user: UserRow, client_id: UUID, share_id: UUID
     share = next((share for share in shares if share.id == share_id), None)
     if share is None:
         raise NotFoundError(f"Client {client_id} has no share {share_id}.")
+    mark_share_revoked(db, share)
+
+
+def mark_share_revoked(db: Transaction, share: ShareRow) -> None:
     share.status = ShareStatus.REVOKED
     share.revoked_at = share.revoked_at or get_current_time()
     share.is_email_due = False

@@ -95,5 +95,6 @@ class User(ApiModel):
     invitations: list[ReceivedInvitation] = Field(description="Pending invitations to providers.")
     has_shared_clients: bool
     session_count: int = Field(description="Every session except discarded ones.")
+    purge_at: Instant | None = Field(default=None, description="Set while a deletion is pending.")
     verification_base_url: str = Field(description="The base of the QR codes in packs.")
     created_at: Instant

@@ -35,6 +35,7 @@ def get_profile(db: Transaction, settings: Settings, user: UserRow) -> User:
         has_shared_clients=has_shared_clients(db, user),
         session_count=sessions.count_worker_sessions(db, user.id),
         verification_base_url=str(settings.public_base_url).rstrip("/"),
+        purge_at=user.purge_at,
         created_at=user.created_at,
     )
 
