@@ -10,6 +10,7 @@ from visitseal.body_limit import BodyLimitMiddleware
 from visitseal.cache_control import NoStoreMiddleware
 from visitseal.database import Database
 from visitseal.errors import ErrorResponse, register_error_handlers
+from visitseal.log_redaction import install_log_redaction
 from visitseal.modules.amendments.routes import router as amendments_router
 from visitseal.modules.attestations.keyring import create_keyring
 from visitseal.modules.attestations.routes import router as attestations_router
@@ -53,6 +54,7 @@ ROUTERS = (
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Build the API from `settings`, which default to the environment's."""
+    install_log_redaction()
     settings = settings or Settings()
     app = build_api()
     app.state.settings = settings

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from celery.schedules import crontab
 
+from visitseal.log_redaction import install_log_redaction
 from visitseal.settings import Settings
 from visitseal.task_queue import create_celery_app
 
@@ -31,6 +32,7 @@ SCHEDULES = {
     "send_invitation_emails": crontab(minute="*/10"),
 }
 
+install_log_redaction()
 app = create_celery_app(Settings())
 app.conf.update(
     imports=TASK_MODULES,
