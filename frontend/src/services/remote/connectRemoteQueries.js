@@ -3,7 +3,9 @@ import { connectLiveUpdates } from '../live/connectLiveUpdates';
 import { subscribeToAvailability } from '../live/subscribeToAvailability';
 import { QUERY_KEYS } from '../queryKeys';
 
-const REMOTE_FILTER = { queryKey: QUERY_KEYS.remote };
+// A refused query waits until its screen opens again. Refetching it would start another purge.
+const isNotRefused = ({ state }) => !isForbidden(state.error);
+const REMOTE_FILTER = { queryKey: QUERY_KEYS.remote, predicate: isNotRefused };
 
 /** Changes that arrive during a refetch share the next one, so a slow request still completes. */
 function createRefetcher(queryClient) {
@@ -34,11 +36,9 @@ export function connectRemoteQueries(queryClient, { account, identity, services 
   const refetchQueries = createRefetcher(queryClient);
 
   async function purgeData() {
-    // A refused query would only be refused again, and start another purge.
-    const predicate = ({ state }) => !isForbidden(state.error);
-    queryClient.resetQueries({ ...REMOTE_FILTER, predicate });
+    queryClient.resetQueries(REMOTE_FILTER);
     await remoteFiles.purgeFiles();
-    queryClient.resetQueries({ queryKey: QUERY_KEYS.evidenceFile, predicate });
+    queryClient.resetQueries({ queryKey: QUERY_KEYS.evidenceFile, predicate: isNotRefused });
   }
 
   function checkAccess() {

@@ -81,6 +81,16 @@ it('drops the data of a query whose refetch gets a 403, and sends no further req
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
+it('does not refetch a refused query on later changes', async () => {
+  const { observeQuery, notifyChange } = await connectViewer();
+  const queryFn = jest.fn(rejectAsForbidden);
+  await observeQuery(queryFn);
+
+  await notifyChange('sessions');
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
 it('removes everything when a share ends while no screen shows it', async () => {
   const { shared, notifyChange, getHeldData } = await connectViewer();
   shared.clients = [];

@@ -38,8 +38,12 @@ export function OpenSessionBody({ session, notices }) {
       <LocationCard session={session} />
       <NotesCard text={session.notes} />
       <EvidenceCards session={session} />
-      <SectionHeader title={t('sessions.score.title')} />
-      <ScoreBreakdown session={session} />
+      {status === 'ended' && (
+        <>
+          <SectionHeader title={t('sessions.score.title')} />
+          <ScoreBreakdown session={session} />
+        </>
+      )}
     </>
   );
 }

@@ -91,4 +91,4 @@ export function RemoteSessionsScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });
