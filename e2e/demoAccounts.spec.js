@@ -12,3 +12,12 @@ test('seeding the demo accounts again adds no session', async ({ stack }) => {
   const freeAccount = await signInThroughApi(stack, 'free@example.com');
   expect(await listServerSessions(freeAccount)).toHaveLength(7);
 });
+
+test("the demo coordinator views two owners' clients", async ({ stack }) => {
+  await seedDemoAccounts(stack);
+
+  const { api } = await signInThroughApi(stack, 'coordinator@example.com');
+
+  const { items } = (await api.get('/shared-clients')).data;
+  expect(new Set(items.map(({ sharedByName }) => sharedByName)).size).toBe(2);
+});
