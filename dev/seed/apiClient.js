@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import axios from 'axios';
 
 import { waitUntil } from '../stack/waitUntil';
@@ -5,6 +7,9 @@ import { waitUntil } from '../stack/waitUntil';
 /** An axios instance for the stack's API whose errors name the request and the response body. */
 export function createApiClient(apiUrl, token) {
   const api = axios.create({
+    // A reused connection races the server's 5 s idle timeout, and fails with "socket hang up".
+    httpAgent: new Agent({ keepAlive: false }),
+
     baseURL: apiUrl,
     headers: token && { Authorization: `Bearer ${token}` },
     proxy: false,
