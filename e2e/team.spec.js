@@ -1,5 +1,5 @@
 import { createUniqueEmail } from '../dev/seed/createAccount';
-import { createTeam } from '../dev/seed/createTeam';
+import { addTeamSession, createTeam } from '../dev/seed/createTeam';
 
 import { expect, test } from './support/fixtures';
 import { openTeam, submitInvitation } from './support/teams';
@@ -108,6 +108,18 @@ test('a removed worker’s unsynced session arrives flagged, and the client leav
     .poll(() => listTeamSessions(admin))
     .toMatchObject([{ attestation: { flags: ['former_member'] } }]);
   await expect.poll(() => readDeviceStore(device)).not.toContain(ADDRESS);
+});
+
+test('a removed worker on Free can still upload a signed session with photos', async ({
+  stack,
+}) => {
+  const { admin, workers } = await createTeam(stack, ONE_WORKER_TEAM);
+  const startAt = new Date().toISOString();
+  await admin.api.delete(`/provider/workers/${workers[0].user.id}`);
+
+  await addTeamSession(admin, workers[0], { startAt, isSigned: true, photos: ['meal'] });
+
+  expect(await listTeamSessions(admin)).toHaveLength(1);
 });
 
 test('a session with a private client stays out of the admin’s sight', async ({

@@ -1,23 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { useAuth } from '@/context/AuthContext';
-import { ROUTES } from '@/navigation/routes';
+import { usePlanLock } from '@/features/plans';
 
 /** Shown to an admin whose Provider plan has lapsed. */
 export function PlanEndedBanner() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { plan } = useAuth().user;
+  const { isLocked, openPlans } = usePlanLock('team');
 
   return (
-    plan !== 'provider' && (
+    isLocked && (
       <Banner
         tone="warning"
         title={t('team.planEnded.title')}
         message={t('team.planEnded.message')}
-        action={{ label: t('team.seePlans'), onPress: () => navigation.navigate(ROUTES.PLANS) }}
+        action={{ label: t('team.seePlans'), onPress: openPlans }}
       />
     )
   );

@@ -7,11 +7,12 @@ import { InvitationCards } from './InvitationCards';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useAuth } from '@/context/AuthContext';
+import { usePlanLock } from '@/features/plans';
 import { ROUTES } from '@/navigation/routes';
 
-function getEntry({ provider, plan }) {
+function getEntry(provider, isLocked) {
   if (!provider) {
-    return { textKey: plan === 'provider' ? 'setUp' : 'locked', route: ROUTES.PROVIDER_FORM };
+    return { textKey: isLocked ? 'locked' : 'setUp', route: ROUTES.PROVIDER_FORM };
   }
   return provider.isAdmin
     ? { textKey: 'admin', route: ROUTES.TEAM }
@@ -23,7 +24,8 @@ export function TeamSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useAuth();
-  const { textKey, route } = getEntry(user);
+  const { isLocked } = usePlanLock('team');
+  const { textKey, route } = getEntry(user.provider, isLocked);
 
   return (
     <>

@@ -12,8 +12,8 @@ import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
+import { usePlanLock } from '@/features/plans';
 import { SaveFooter } from '@/features/sessions/components/SaveFooter';
-import { ROUTES } from '@/navigation/routes';
 
 function ProviderForm({ isNew }) {
   const { t } = useTranslation();
@@ -49,19 +49,18 @@ function ProviderForm({ isNew }) {
   );
 }
 
-export function ProviderFormScreen({ navigation }) {
+export function ProviderFormScreen() {
   const { t } = useTranslation();
   const { user } = useAuth();
+  const { isLocked, openPlans } = usePlanLock('team');
   // The provider exists just before this screen closes, which must not change its wording.
   const [isNew] = useState(!user.provider);
 
-  if (!isNew || user.plan === 'provider') return <ProviderForm isNew={isNew} />;
+  if (!isNew || !isLocked) return <ProviderForm isNew={isNew} />;
   return (
     <Screen
       title={t('team.form.createTitle')}
-      footer={
-        <Button label={t('team.seePlans')} onPress={() => navigation.navigate(ROUTES.PLANS)} />
-      }
+      footer={<Button label={t('team.seePlans')} onPress={openPlans} />}
     >
       <Banner
         tone="brand"

@@ -21,6 +21,14 @@ it('needs the Provider plan', async () => {
   expect(screen.queryByLabelText('Provider name')).toBeNull();
 });
 
+it('opens Plans at the Provider plan', async () => {
+  await renderForm(buildUser());
+
+  await pressButton('See plans');
+
+  expect(await screen.findByText('Run your team with Provider')).toBeOnTheScreen();
+});
+
 it.each([
   ['51 824', /^11 digits/],
   ['51 824 753 556', 'These digits make a valid ABN.'],

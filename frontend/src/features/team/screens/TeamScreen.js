@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { QueryContent } from '@/components/QueryContent';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
-import { useAuth } from '@/context/AuthContext';
+import { usePlanLock } from '@/features/plans';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { ROUTES } from '@/navigation/routes';
 import { useTheme } from '@/theme';
@@ -19,10 +19,10 @@ import { useTheme } from '@/theme';
 export function TeamScreen({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { user } = useAuth();
+  const { isLocked } = usePlanLock('team');
   const query = useProvider();
 
-  const inviteButton = query.data && user.plan === 'provider' && (
+  const inviteButton = query.data && !isLocked && (
     <Button
       label={t('team.invite.title')}
       icon={UserPlus}
