@@ -39,11 +39,11 @@ export function createApi(options) {
     },
 
     /** @returns {Promise<Schemas['SignIn']>} */
-    verifyCode(email, code) {
+    verifyCode(email, code, previousUserId) {
       return request({
         method: 'post',
         url: '/auth/verify',
-        data: { email, code },
+        data: { email, code, previousUserId },
         isExpected: (body) => isJsonObject(body) && isUser(body.user),
         isPublic: true,
       });

@@ -107,8 +107,11 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
     return publicApi.requestCode(normaliseEmail(email));
   }
 
-  async function verifyCode(email, code) {
-    await saveSignIn(await publicApi.verifyCode(normaliseEmail(email), normaliseSignInCode(code)));
+  async function verifyCode(typedEmail, code) {
+    const email = normaliseEmail(typedEmail);
+    // A server restored from before the sign-up needs the id that this device's records carry.
+    const previousUserId = state.user?.email === email ? state.user.id : undefined;
+    await saveSignIn(await publicApi.verifyCode(email, normaliseSignInCode(code), previousUserId));
   }
 
   function updateProfile(changes) {

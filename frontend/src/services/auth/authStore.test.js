@@ -26,6 +26,18 @@ describe('signing in', () => {
     expect(authStore.getState()).toMatchObject({ status: 'signedIn', user: { email } });
   });
 
+  it.each([
+    ['the signed-in email', email, USER_ID],
+    ['another email', 'liam@example.com', undefined],
+  ])('offers the stored user id only for its own email: %s', async (_name, address, expectedId) => {
+    const { services, server } = await createDevice();
+    const authStore = await restartAuth(services);
+
+    await authStore.verifyCode(address, SIGN_IN_CODE);
+
+    expect(server.listRequests('POST /auth/verify').at(-1).body.previousUserId).toBe(expectedId);
+  });
+
   it('rejects a wrong code', async () => {
     const authStore = await restartAuth(createFakeServices());
 

@@ -11,6 +11,8 @@ from visitseal.modules.auth.errors import InvalidCodeError, InvalidTokenError
 from visitseal.modules.auth.models import AccessTokenRow
 from visitseal.modules.auth.schemas import CodeVerification, SignIn
 from visitseal.modules.auth.tokens import TokenClaims, encode_token
+from visitseal.modules.deletion.schemas import DeletionStatus
+from visitseal.modules.deletion.service import get_deletion
 from visitseal.modules.rate_limits.service import enforce_rate_limit
 from visitseal.modules.users import repository as users
 from visitseal.modules.users.models import UserRow
@@ -90,8 +92,19 @@ def _redeem_code(
         return None
 
     db.delete(stored)
-    user = users.find_user_by_email(db, attempt.email) or users.create_user(db, attempt.email)
+    user = users.find_user_by_email(db, attempt.email) or _create_user(db, attempt)
     return SignIn(token=issue_token(db, settings, user), user=get_profile(db, settings, user))
+
+
+def _create_user(db: Transaction, attempt: CodeVerification) -> UserRow:
+    """An account that a restore lost needs its id back, because its records' hashes cover it."""
+    user_id = attempt.previous_user_id
+    is_unused = (
+        user_id is not None
+        and db.get(UserRow, user_id) is None
+        and get_deletion(db, user_id).status is not DeletionStatus.PURGED
+    )
+    return users.create_user(db, attempt.email, user_id if is_unused else None)
 
 
 def issue_token(db: Transaction, settings: Settings, user: UserRow) -> str:

@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -10,8 +10,8 @@ def find_user_by_email(db: Transaction, email: str) -> UserRow | None:
     return db.scalar(select(UserRow).where(UserRow.email == email))
 
 
-def create_user(db: Transaction, email: str) -> UserRow:
-    user = UserRow(email=email)
+def create_user(db: Transaction, email: str, user_id: UUID | None = None) -> UserRow:
+    user = UserRow(id=user_id or uuid4(), email=email)
     db.add(user)
     db.flush()
     return user
