@@ -11,8 +11,11 @@ import {
   CLIENT,
   endSession,
   finaliseSession,
+  getButton,
   listServerSessions,
+  recordVisit,
   startSession,
+  waitForServerSession,
 } from './support/visits';
 
 const execFileAsync = promisify(execFile);
@@ -22,9 +25,12 @@ function getFilesDirectory(stack) {
 }
 
 // These two follow docs/deployment.md.
-async function createBackup(stack, { dumpPath, filesDirectory }) {
+async function createBackup(stack, testInfo) {
+  const dumpPath = testInfo.outputPath('database.dump');
+  const filesDirectory = testInfo.outputPath('files');
   await execFileAsync('pg_dump', ['--format', 'custom', '--file', dumpPath, stack.databaseUrl]);
   await cp(getFilesDirectory(stack), filesDirectory, { recursive: true });
+  return { dumpPath, filesDirectory };
 }
 
 async function restoreBackup(stack, { dumpPath, filesDirectory }) {
@@ -41,6 +47,11 @@ async function restoreBackup(stack, { dumpPath, filesDirectory }) {
   await stack.startApi();
 }
 
+async function fetchVerdict(stack, { id, contentHash }) {
+  const response = await fetch(`${stack.apiUrl}/verify/${id}/${contentHash}`);
+  return /<h1>(.*)<\/h1>/.exec(await response.text())[1];
+}
+
 test("after yesterday's backup is restored, a phone puts today's session back", async ({
   page,
   device,
@@ -49,11 +60,7 @@ test("after yesterday's backup is restored, a phone puts today's session back", 
 }, testInfo) => {
   test.slow();
   const account = await signInAs({ clients: [CLIENT], sessions: [{ daysAgo: 2 }] });
-  const backup = {
-    dumpPath: testInfo.outputPath('database.dump'),
-    filesDirectory: testInfo.outputPath('files'),
-  };
-  await createBackup(stack, backup);
+  const backup = await createBackup(stack, testInfo);
   await startSession(page);
   await addPhotos(page, 1);
   await endSession(page);
@@ -61,13 +68,32 @@ test("after yesterday's backup is restored, a phone puts today's session back", 
   await expect
     .poll(() => listServerSessions(account))
     .toMatchObject([{ status: 'finalised' }, { status: 'finalised' }]);
-  const [, { id, contentHash }] = await listServerSessions(account);
-  const fetchPage = async () => (await fetch(`${stack.apiUrl}/verify/${id}/${contentHash}`)).text();
+  const [, session] = await listServerSessions(account);
 
   await device.updateSettings({ network: 'offline' });
   await restoreBackup(stack, backup);
-  expect(await fetchPage()).toContain('<h1>No record found</h1>');
+  expect(await fetchVerdict(stack, session)).toBe('No record found');
   await device.updateSettings({ network: 'online' });
 
-  await expect.poll(fetchPage, { timeout: 60_000 }).toContain('<h1>Verified</h1>');
+  await expect.poll(() => fetchVerdict(stack, session), { timeout: 60_000 }).toBe('Verified');
+});
+
+test('an account created after the backup gets its session back by signing in again', async ({
+  page,
+  device,
+  stack,
+  signInAs,
+}, testInfo) => {
+  test.slow();
+  const backup = await createBackup(stack, testInfo);
+  const account = await signInAs({ clients: [CLIENT] });
+  await recordVisit(page);
+  const session = await waitForServerSession(account);
+
+  await restoreBackup(stack, backup);
+  await page.reload();
+  await getButton(page, /^Sign in$/).click();
+  await device.signIn(account.email);
+
+  await expect.poll(() => fetchVerdict(stack, session), { timeout: 60_000 }).toBe('Verified');
 });
