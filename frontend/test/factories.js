@@ -180,8 +180,14 @@ export function createAttestationSigner(seedHex = '01'.repeat(32)) {
   const publicKey = Buffer.from(createPublicKey(privateKey).export({ format: 'jwk' }).x, 'base64');
   const keyId = computeSha256(publicKey).slice(0, 16);
 
+  function signDocument(fields) {
+    const attestation = { keyId, ...fields };
+    const signature = sign(null, Buffer.from(serialiseAttestation(attestation)), privateKey);
+    return { ...attestation, signature: signature.toString('base64') };
+  }
+
   function signAttestation(session, overrides) {
-    const attestation = {
+    return signDocument({
       type: 'session',
       sessionId: session.id,
       workerId: session.workerId,
@@ -190,14 +196,11 @@ export function createAttestationSigner(seedHex = '01'.repeat(32)) {
       firstSeenAt: session.startAt,
       receivedAt: session.finalisedAt,
       flags: [],
-      keyId,
       ...overrides,
-    };
-    const signature = sign(null, Buffer.from(serialiseAttestation(attestation)), privateKey);
-    return { ...attestation, signature: signature.toString('base64') };
+    });
   }
 
-  return { key: { keyId, publicKey: publicKey.toString('base64') }, signAttestation };
+  return { key: { keyId, publicKey: publicKey.toString('base64') }, signDocument, signAttestation };
 }
 
 export const attestationSigner = createAttestationSigner();

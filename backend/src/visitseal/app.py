@@ -23,6 +23,7 @@ from visitseal.modules.exports.routes import router as exports_router
 from visitseal.modules.files.routes import router as files_router
 from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.health.routes import router as health_router
+from visitseal.modules.incidents.routes import router as incidents_router
 from visitseal.modules.notifications.hub import NotificationHub
 from visitseal.modules.notifications.routes import router as notifications_router
 from visitseal.modules.providers.routes import router as providers_router
@@ -41,6 +42,7 @@ ROUTERS = (
     clients_router,
     sessions_router,
     amendments_router,
+    incidents_router,
     files_router,
     attestations_router,
     billing_router,

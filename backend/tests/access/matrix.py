@@ -16,6 +16,7 @@ ADMINS = {"admin", "other_admin"}
 MEMBERS = {"recorder", "colleague", "admin"}
 READERS = {"recorder", "admin", "active_viewer"}
 PRIVATE_READERS = {"recorder", "active_viewer"}
+INCIDENT_READERS = {"recorder", "admin"}
 INVITEE = {"unrelated_user"}
 
 
@@ -54,6 +55,7 @@ def use_existing_export(scenario):
 
 
 SESSION = "/sessions/{session_id}"
+INCIDENT = "/incidents/{incident_id}"
 CLIENT = "/clients/{client_id}"
 EXPORT = "/exports/{export_id}"
 VIEWER = {"active_viewer"}
@@ -91,6 +93,13 @@ RULES = [
     Rule("POST /sessions/search", ADMINS, ADMINS, use_search("provider")),
     Rule("POST /sessions/totals", VIEWER, VIEWER, use_search("shared")),
     Rule("POST /sessions/totals", ADMINS, None, use_search("provider")),
+
+    Rule("GET /incidents", SIGNED_IN, SIGNED_IN),
+    Rule(f"GET {INCIDENT}", INCIDENT_READERS, RECORDER),
+    Rule(f"PUT {INCIDENT}", RECORDER, RECORDER, lambda scenario: {"json": scenario.incident}),
+    Rule("POST /incidents/search", SIGNED_IN, SIGNED_IN, use_search("own")),
+    Rule("POST /incidents/search", VIEWER, VIEWER, use_search("shared")),
+    Rule("POST /incidents/search", ADMINS, ADMINS, use_search("provider")),
 
     Rule("PUT /files/{storage_key}", SIGNED_IN, None,
          lambda scenario: {"files": {"file": ("photo", scenario.image)}}),

@@ -7,6 +7,7 @@ from tests.support.factories import (
     create_id,
     hash_bytes,
 )
+from tests.support.incidents import save_incident
 from tests.support.teams import (
     Team,
     add_client,
@@ -46,6 +47,7 @@ class Scenario:
         share = self._create_shares(self.recorder if is_private else self.team.admin, client_id)
         self.image = self.recorder.save_file(build_image())
         self.session = self._record_sessions(client_id)
+        self.incident = save_incident(self.recorder, self.session)
         invitation = read_json(self.team.invite_worker(self.accounts["unrelated_user"].email))
 
         # The values of the routes' path parameters
@@ -54,6 +56,7 @@ class Scenario:
             "session_id": self.session["id"],
             "content_hash": self.session["contentHash"],
             "storage_key": hash_bytes(self.image),
+            "incident_id": self.incident["id"],
             "share_id": share["id"],
             "invitation_id": invitation["id"],
             "worker_id": self.recorder.id,

@@ -5,19 +5,20 @@ import pytest
 from tests.access.scenario import CLIENT_NOTES, OTHER_CLIENT_NAME, SESSION_NOTES, Scenario
 from tests.support.account import get_error
 from tests.support.archives import build_archive, download_archive, export_entries
+from tests.support.incidents import INCIDENT_DESCRIPTION
 from tests.support.teams import revoke_share
 
 
 def find_secrets(account, scope: str) -> set[str]:
-    content = b"".join(export_entries(account, scope=scope).values())
-    secrets = (SESSION_NOTES, CLIENT_NOTES, OTHER_CLIENT_NAME)
+    content = b"".join(export_entries(account, scope=scope, includesIncidents=True).values())
+    secrets = (SESSION_NOTES, CLIENT_NOTES, OTHER_CLIENT_NAME, INCIDENT_DESCRIPTION)
     return {secret for secret in secrets if secret.encode() in content}
 
 
 @pytest.mark.parametrize(
     ("is_private", "caller", "scope", "expected"),
     [
-        (False, "admin", "provider", {SESSION_NOTES}),
+        (False, "admin", "provider", {SESSION_NOTES, INCIDENT_DESCRIPTION}),
         (False, "other_admin", "provider", set()),
         (False, "colleague", "shared", set()),
         (False, "removed_worker", "own", set()),

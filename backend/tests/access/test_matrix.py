@@ -4,6 +4,7 @@ import pytest
 
 from tests.access.matrix import (
     EVERYONE,
+    INCIDENT_READERS,
     MEMBERS,
     PRIVATE_READERS,
     READERS,
@@ -13,6 +14,7 @@ from tests.access.matrix import (
 )
 from tests.access.scenario import CLIENT_NOTES, OTHER_CLIENT_NAME, SESSION_NOTES, Scenario
 from tests.support.factories import build_amendment
+from tests.support.incidents import INCIDENT_DESCRIPTION, save_incident
 from tests.support.notifications import collect_topics, connect_websocket
 from visitseal.app import ROUTERS
 
@@ -30,6 +32,7 @@ def list_secrets(is_private: bool) -> dict[str, set[str]]:
         SESSION_NOTES: PRIVATE_READERS if is_private else READERS,
         CLIENT_NOTES: RECORDER if is_private else MEMBERS,
         OTHER_CLIENT_NAME: RECORDER,
+        INCIDENT_DESCRIPTION: RECORDER if is_private else INCIDENT_READERS,
     }
 
 
@@ -76,20 +79,49 @@ def test_route_admits_only_its_callers_and_leaks_nothing(
     ]
 
 
-@pytest.mark.parametrize(("is_private", "readers"), [(False, READERS), (True, PRIVATE_READERS)])
-def test_session_change_reaches_only_its_other_readers(api, create_account, is_private, readers):
-    scenario = Scenario(api, create_account, is_private=is_private)
+def list_notified_callers(scenario, make_change) -> set[str]:
     with ExitStack() as stack:
         websockets = {
             name: stack.enter_context(connect_websocket(account))
             for name, account in scenario.accounts.items()
         }
-
-        scenario.recorder.save_amendment(build_amendment(scenario.session))
-
-        notified = {
+        make_change()
+        return {
             name
             for name, account in scenario.accounts.items()
             if "sessions" in collect_topics(account, websockets[name])
         }
+
+
+@pytest.mark.parametrize(("is_private", "readers"), [(False, READERS), (True, PRIVATE_READERS)])
+def test_session_change_reaches_only_its_other_readers(api, create_account, is_private, readers):
+    scenario = Scenario(api, create_account, is_private=is_private)
+
+    notified = list_notified_callers(
+        scenario, lambda: scenario.recorder.save_amendment(build_amendment(scenario.session))
+    )
+
     assert notified == readers - RECORDER
+
+
+@pytest.mark.parametrize(("is_private", "expected"), [(False, {"admin"}), (True, set())])
+def test_incident_notifies_only_the_admin(api, create_account, is_private, expected):
+    scenario = Scenario(api, create_account, is_private=is_private)
+
+    notified = list_notified_callers(
+        scenario, lambda: save_incident(scenario.recorder, scenario.session)
+    )
+
+    assert notified == expected
+
+
+@pytest.mark.parametrize("path", ["/sessions/{session_id}", "/verify/{session_id}/{content_hash}"])
+def test_incident_changes_nothing_that_a_viewer_reads(api, create_account, path):
+    scenario = Scenario(api, create_account, is_private=False)
+    viewer, url = scenario.accounts["active_viewer"], path.format(**scenario.ids)
+    initial_text = viewer.get(url).text
+
+    save_incident(scenario.recorder, scenario.session)
+
+    assert viewer.get(url).text == initial_text
+    assert "incident" not in initial_text.lower()

@@ -44,6 +44,11 @@ export const ROUTES = Object.freeze({
   INVOICE_CAMERA: 'InvoiceCamera',
   LINK_INVOICE: 'LinkInvoice',
 
+  RECORD_INCIDENT: 'RecordIncident',
+  UPDATE_INCIDENT: 'UpdateIncident',
+  INCIDENT: 'Incident',
+  INCIDENTS: 'Incidents',
+
   AMEND_SESSION: 'AmendSession',
   VOID_SESSION: 'VoidSession',
   FINISH_TIME: 'FinishTime',

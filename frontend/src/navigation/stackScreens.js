@@ -18,6 +18,10 @@ import { SignatureScreen } from '@/features/evidence/screens/SignatureScreen';
 import { SignerScreen } from '@/features/evidence/screens/SignerScreen';
 import { UnsignedReasonScreen } from '@/features/evidence/screens/UnsignedReasonScreen';
 import { ExportScreen } from '@/features/export/screens/ExportScreen';
+import { IncidentScreen } from '@/features/incidents/screens/IncidentScreen';
+import { IncidentsScreen } from '@/features/incidents/screens/IncidentsScreen';
+import { RecordIncidentScreen } from '@/features/incidents/screens/RecordIncidentScreen';
+import { UpdateIncidentScreen } from '@/features/incidents/screens/UpdateIncidentScreen';
 import { PlansScreen } from '@/features/plans/screens/PlansScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
 import { RemoteSessionScreen } from '@/features/sessions/screens/RemoteSessionScreen';
@@ -76,6 +80,10 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.INVOICE, component: InvoiceScreen },
   { name: ROUTES.INVOICE_CAMERA, component: InvoiceCameraScreen },
   { name: ROUTES.LINK_INVOICE, component: LinkInvoiceScreen },
+  { name: ROUTES.RECORD_INCIDENT, component: RecordIncidentScreen },
+  { name: ROUTES.UPDATE_INCIDENT, component: UpdateIncidentScreen },
+  { name: ROUTES.INCIDENT, component: IncidentScreen },
+  { name: ROUTES.INCIDENTS, component: IncidentsScreen },
   { name: ROUTES.AMEND_SESSION, component: AmendSessionScreen },
   { name: ROUTES.VOID_SESSION, component: VoidSessionScreen },
   { name: ROUTES.FINISH_TIME, component: FinishTimeScreen },

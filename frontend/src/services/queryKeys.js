@@ -6,6 +6,7 @@
 export const QUERY_KEYS = Object.freeze({
   clients: ['clients'],
   evidenceFile: ['evidenceFile'],
+  incidents: ['incidents'],
   remote: ['remote'],
   session: ['session'],
   sessionLists: ['sessionLists'],

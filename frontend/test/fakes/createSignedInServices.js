@@ -18,13 +18,15 @@ export async function openSignedInAccount(services) {
 }
 
 /**
- * Fake services for a device on which `user` is signed in and holds `clients`, `sessions` and
- * `files` (arrays of bytes). The server holds the synced ones too; a client is synced by default.
+ * Fake services for a device on which `user` is signed in and holds `clients`, `sessions`,
+ * `incidents` and `files` (arrays of bytes). The server holds the synced ones too; a client is
+ * synced by default.
  */
 export async function createSignedInServices({
   user = buildUser(),
   clients = [],
   sessions = [],
+  incidents = [],
   files = [],
   deviceId = DEVICE_ID,
   ...serviceOptions
@@ -34,7 +36,7 @@ export async function createSignedInServices({
   await services.keyValueStore.setItem('device/id', JSON.stringify(deviceId));
   await createAuthStore(services).saveSignIn({ token: issueToken(database, user), user });
 
-  const { storage, clientStore, sessionStore } = await openSignedInAccount(services);
+  const { storage, clientStore, sessionStore, incidentStore } = await openSignedInAccount(services);
   const storedClients = clients.map((client) => (client.syncState ? client : markSynced(client)));
   await storage.write('syncCheckpoint', { isRestored: true });
   await storage.write('attestationKeys', [attestationSigner.key]);
@@ -47,6 +49,10 @@ export async function createSignedInServices({
     database.clients.set(client.id, omitSyncState(client));
   }
   sessions.filter(isSynced).forEach((session) => storeSession(database, omitSyncState(session)));
+  for (const incident of incidents) {
+    await incidentStore.mergeIncident(incident.id, () => incident);
+    if (isSynced(incident)) database.incidents.set(incident.id, omitSyncState(incident));
+  }
   for (const bytes of files) {
     services.fileStore.getAccountFiles(user.id).set(computeSha256(bytes), bytes);
   }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createAccountRoutes } from './fakeAccountRoutes';
 import { createBillingRoutes } from './fakeBilling';
 import { createExportRoutes } from './fakeExportRoutes';
+import { createIncidentRoutes } from './fakeIncidentRoutes';
 import { respondWithError } from './fakeResponses';
 import { createSessionRoutes } from './fakeSessionRoutes';
 
@@ -23,6 +24,7 @@ export function createFakeServer() {
     userIdByToken: new Map(),
     clients: new Map(),
     sessions: new Map(),
+    incidents: new Map(),
     files: new Map(),
     exportJobs: new Map(),
     changeNumbers: new Map(),
@@ -32,6 +34,7 @@ export function createFakeServer() {
     ...createAccountRoutes(database),
     ...createSessionRoutes(database),
     ...createBillingRoutes(database),
+    ...createIncidentRoutes(database),
     ...createExportRoutes(database),
   };
   const requests = [];

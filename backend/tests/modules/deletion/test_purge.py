@@ -25,6 +25,7 @@ from tests.support.factories import (
     create_email,
     hash_bytes,
 )
+from tests.support.incidents import save_incident, search_incidents
 from tests.support.teams import Team, grant_plan, invite_viewer, read_json, share_client
 from visitseal.modules.deletion.tasks import purge_due_accounts, send_deletion_notices
 from visitseal.modules.exports.storage import ArchiveStorage
@@ -56,6 +57,7 @@ def record_private_work(account) -> None:
     image, pdf = account.save_file(create_image()), account.save_file(build_pdf())
     session = account.save_session(build_complete_session(account, image, pdf))
     account.save_amendment(build_amendment(session))
+    save_incident(account, session)
     account.save_session(build_active_session(account))
     account.get(f"/sessions/{session['id']}/files/{hash_bytes(image)}/thumbnail").raise_for_status()
     account.save_file(create_image())
@@ -66,7 +68,7 @@ def populate_account(team, former_worker, viewer, owner, mailbox) -> None:
     """Give the admin, whose deletion is then pending, a row in every table."""
     admin = team.admin
     record_private_work(admin)
-    record_photo_session(admin, team.client_id)
+    save_incident(admin, record_photo_session(admin, team.client_id))
     team.remove_worker(team.add_worker(former_worker))
     request_deletion(admin)
     send_deletion_notices()
@@ -126,6 +128,14 @@ def test_session_of_provider_verifies_after_purge_of_its_worker(api, sql, team, 
     assert team.admin.get_problems(session) == []
     assert team.admin.get(f"/sessions/{session['id']}/files/{hash_bytes(image)}").content == image
     assert "Verified" in api.get(f"/verify/{session['id']}/{session['contentHash']}").text
+
+
+def test_incident_of_provider_remains_after_purge_of_its_worker(sql, team, worker):
+    incident = save_incident(worker, record_photo_session(worker, team.client_id))
+
+    delete_account(sql, worker)
+
+    assert search_incidents(team.admin, "provider")["items"] == [incident]
 
 
 def test_purge_of_worker_without_provider_sessions_leaves_nothing(sql, worker, read_snapshot):

@@ -7,6 +7,7 @@ import evidence from './evidence.json';
 import exportText from './export.json';
 import history from './history.json';
 import home from './home.json';
+import incidents from './incidents.json';
 import navigation from './navigation.json';
 import pack from './pack.json';
 import plans from './plans.json';
@@ -28,6 +29,7 @@ export const englishText = {
   export: exportText,
   history,
   home,
+  incidents,
   navigation,
   pack,
   plans,

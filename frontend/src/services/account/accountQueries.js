@@ -9,7 +9,7 @@ export function createAccountQueryClient() {
 }
 
 /** Refreshes the queries that a store change affects. Returns a function that disconnects. */
-export function connectQueryClient(queryClient, { sessionStore, clientStore }) {
+export function connectQueryClient(queryClient, { sessionStore, clientStore, incidentStore }) {
   // Invalidation alone would let a first read that began before the change deliver stale data.
   async function refreshQueries(filters) {
     await queryClient.cancelQueries(filters);
@@ -18,6 +18,9 @@ export function connectQueryClient(queryClient, { sessionStore, clientStore }) {
 
   const unsubscribeFromClients = clientStore.subscribe(() => {
     refreshQueries({ queryKey: QUERY_KEYS.clients });
+  });
+  const unsubscribeFromIncidents = incidentStore.subscribe(() => {
+    refreshQueries({ queryKey: QUERY_KEYS.incidents });
   });
   const unsubscribeFromSessions = sessionStore.subscribe(({ sessionIds }) => {
     refreshQueries({ queryKey: QUERY_KEYS.sessionLists });
@@ -29,6 +32,7 @@ export function connectQueryClient(queryClient, { sessionStore, clientStore }) {
 
   return function disconnect() {
     unsubscribeFromClients();
+    unsubscribeFromIncidents();
     unsubscribeFromSessions();
     queryClient.clear();
   };

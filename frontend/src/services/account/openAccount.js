@@ -1,6 +1,9 @@
 import { createClientStore } from '../clients/clientStore';
 import { createPdfExportLog } from '../exports/pdfExportLog';
 import { createAccountFiles } from '../files/accountFiles';
+import { createIncidentRecorder } from '../incidents/incidentRecorder';
+import { createIncidentStore } from '../incidents/incidentStore';
+import { createIncidentVerifier } from '../incidents/incidentVerifier';
 import { createReceiptQueue } from '../plans/receiptQueue';
 import { createRecorder } from '../recording/createRecorder';
 import { createRemoteFiles } from '../remote/createRemoteFiles';
@@ -32,6 +35,7 @@ export function openAccount(services, identity) {
     profileStore,
     sessionStore,
     clientStore,
+    incidentStore: createIncidentStore(storage),
     files: createAccountFiles({ fileStore: services.fileStore.forAccount(userId), api }),
     remoteFiles: createRemoteFiles({ fileStore: services.fileStore.forRemoteSessions(), api }),
     shareMonitor: createShareMonitor(api),
@@ -39,10 +43,13 @@ export function openAccount(services, identity) {
     receiptQueue: createReceiptQueue({ storage, api, profileStore }),
     attestationKeys: createAttestationKeys({ storage, api }),
   };
+  const incidentVerifier = createIncidentVerifier({ ...account, services });
 
   return {
     ...account,
-    syncEngine: createSyncEngine({ ...account, services, identity }),
+    incidentVerifier,
+    incidentRecorder: createIncidentRecorder({ ...account, services }),
+    syncEngine: createSyncEngine({ ...account, incidentVerifier, services, identity }),
     recorder: createRecorder({ ...account, services, getUser: profileStore.getUser }),
     verifier: createVerifier({ ...account, services }),
   };

@@ -18,7 +18,7 @@ import { listStorageKeys } from '@/domain/sessionFiles';
 const SALT_BYTE_COUNT = 16;
 
 export function createLifecycleActions(dependencies) {
-  const { services, sessionStore, clientStore, deviceId, getUser } = dependencies;
+  const { services, sessionStore, clientStore, incidentStore, deviceId, getUser } = dependencies;
   const { editSession, updateOwnSession, captureLocation, evidenceFiles } = dependencies;
   const { crypto } = services;
 
@@ -89,10 +89,17 @@ export function createLifecycleActions(dependencies) {
     });
   }
 
+  /** An incident needs its session's times and evidence beside it. */
+  async function assertDiscardable(session) {
+    const incidents = await incidentStore.listSessionIncidents(session);
+    if (incidents.length > 0) throw new DomainError('session_has_incident');
+  }
+
   /** Any of the account's devices may discard an open session. */
   async function discardSession(id) {
     let storageKeys = [];
-    const tombstone = await sessionStore.updateSession(id, (session) => {
+    const tombstone = await sessionStore.updateSession(id, async (session) => {
+      await assertDiscardable(session);
       storageKeys = listStorageKeys(session);
       return buildTombstone(session);
     });
@@ -113,6 +120,7 @@ export function createLifecycleActions(dependencies) {
     saveNotes,
     endSession,
     finaliseSession,
+    assertDiscardable,
     discardSession,
     continueOnThisDevice,
   };

@@ -10,7 +10,9 @@ import { createSessionEditor } from './createSessionEditor';
  * Everything that writes to an account's sessions. No action uses the network, and each rejects
  * with an Error that has a snake_case `code`. `subscribe` reports changes of `getLocationAttempt`.
  */
-export function createRecorder({ services, sessionStore, clientStore, files, deviceId, getUser }) {
+export function createRecorder(dependencies) {
+  const { services, sessionStore, clientStore, incidentStore, files, deviceId, getUser } =
+    dependencies;
   const { editSession, updateOwnSession } = createSessionEditor({ sessionStore, deviceId });
   const locationCapture = createLocationCapture({ location: services.location, editSession });
   const evidenceFiles = createEvidenceFiles({ files, sessionStore });
@@ -21,6 +23,7 @@ export function createRecorder({ services, sessionStore, clientStore, files, dev
       services,
       sessionStore,
       clientStore,
+      incidentStore,
       deviceId,
       getUser,
       editSession,

@@ -12,9 +12,9 @@ function isConnectionFailure(error) {
   );
 }
 
-/** Returns `pushChanges()`, which sends the profile, then queued clients, then queued sessions. */
+/** Returns `pushChanges()`, which sends the profile, then queued clients, sessions and incidents. */
 export function createPush({ api, profileStore, clientStore, sessionStore, ...steps }) {
-  const { clientSync, sessionPush, onProgress } = steps;
+  const { clientSync, sessionPush, incidentStore, incidentSync, onProgress } = steps;
   let interruptedSessionId = null;
 
   async function pushProfile() {
@@ -62,13 +62,17 @@ export function createPush({ api, profileStore, clientStore, sessionStore, ...st
     }
 
     await pushProfile().catch(deferRecordError);
-    // Listed before the clients are, so that every one of these sessions follows its client.
+    // Listed before the clients are, so that every one of these records follows its client.
+    const incidents = (await incidentStore.listUnsyncedIncidents()).filter(isQueued);
     const sessionIds = await listQueuedSessionIds();
     for (const client of (await clientStore.listStoredClients()).filter(isQueued)) {
       await clientSync.pushClient(client).catch(deferRecordError);
     }
     for (const id of sessionIds) {
       await pushTrackedSession(id).catch(deferRecordError);
+    }
+    for (const incident of incidents) {
+      await incidentSync.pushIncident(incident).catch(deferRecordError);
     }
     return recordErrors;
   };

@@ -4,7 +4,8 @@ import { createSyncStatus } from './syncStatus';
 
 /** Keeps one account's stores and the server in step. docs/sync.md describes the rules. */
 export function createSyncEngine(dependencies) {
-  const { services, identity, profileStore, clientStore, sessionStore } = dependencies;
+  const { services, identity, profileStore, clientStore, sessionStore, incidentStore } =
+    dependencies;
   const { getStatus, subscribe, updateProgress, refreshStatus } = createSyncStatus(dependencies);
   const pass = createSyncPass({ ...dependencies, onProgress: updateProgress });
   const scheduler = createSyncScheduler({
@@ -21,6 +22,11 @@ export function createSyncEngine(dependencies) {
 
   async function retrySession(id) {
     await pass.requeueSession(id);
+    await syncNow();
+  }
+
+  async function retryIncident(id) {
+    await pass.requeueIncident(id);
     await syncNow();
   }
 
@@ -63,6 +69,7 @@ export function createSyncEngine(dependencies) {
     unsubscribers = [
       sessionStore.subscribe(handleStoreChange),
       clientStore.subscribe(handleStoreChange),
+      incidentStore.subscribe(handleStoreChange),
       profileStore.subscribe(handleStoreChange),
       services.network.subscribe(handleNetworkChange),
       subscribeToAppState(),
@@ -76,5 +83,15 @@ export function createSyncEngine(dependencies) {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { start, stop, syncNow, retrySession, retryAll, getStatus, refreshStatus, subscribe };
+  return {
+    start,
+    stop,
+    syncNow,
+    retrySession,
+    retryIncident,
+    retryAll,
+    getStatus,
+    refreshStatus,
+    subscribe,
+  };
 }

@@ -1,3 +1,4 @@
+import { createIncidentSync } from '../incidents/incidentSync';
 import { isSynced, markLocal } from '../storage/syncState';
 
 import { createClientSync } from './clientSync';
@@ -6,7 +7,7 @@ import { createPush } from './pushChanges';
 import { createSessionMerger } from './sessionMerger';
 import { createSessionPush } from './sessionPush';
 
-// Autosaves push every few seconds; without this, each would also make the pull's four requests.
+// Autosaves push every few seconds; without this, each would also make the pull's five requests.
 const MIN_PULL_INTERVAL_MS = 60_000;
 
 const ACCOUNT_STATE_KEY = 'syncAccountState';
@@ -23,7 +24,8 @@ export function createSyncPass(dependencies) {
   const clientSync = createClientSync(dependencies);
   const merger = createSessionMerger(dependencies);
   const sessionPush = createSessionPush({ ...dependencies, clientSync, merger });
-  const pushChanges = createPush({ ...dependencies, clientSync, sessionPush });
+  const incidentSync = createIncidentSync(dependencies);
+  const pushChanges = createPush({ ...dependencies, clientSync, sessionPush, incidentSync });
   const pull = createPull({ ...dependencies, clientSync, merger });
   let nextPullAtMs = -Infinity;
 
@@ -43,6 +45,7 @@ export function createSyncPass(dependencies) {
     await clientStore.mergeClients(getIds(await clientStore.listStoredClients()), queueIfFailed);
     const sessionIds = getIds(await sessionStore.listUnsyncedSummaries());
     await sessionStore.mergeSessions(sessionIds, queueIfFailed);
+    await incidentSync.requeueFailedIncidents();
   }
 
   /** A new sign-in or plan can undo a refusal. Returns whether either has changed. */
@@ -56,13 +59,15 @@ export function createSyncPass(dependencies) {
     return true;
   }
 
+  function retryPull(error) {
+    requestPull();
+    throw error;
+  }
+
   async function pullIfDue() {
     if (performance.now() < nextPullAtMs) return false;
     nextPullAtMs = performance.now() + MIN_PULL_INTERVAL_MS;
-    await pull.pullChanges().catch((error) => {
-      requestPull();
-      throw error;
-    });
+    await pull.pullChanges().catch(retryPull);
     return true;
   }
 
@@ -79,10 +84,20 @@ export function createSyncPass(dependencies) {
     while ((await requeueAfterAccountChange()) || (await pull.queueNextResendBatch())) {
       recordErrors = await pushChanges();
     }
+    // After any resend of the clients and sessions, which the server needs to place an incident.
+    if (hasPulled && (await incidentSync.pullIncidents().catch(retryPull))) {
+      recordErrors = await pushChanges();
+    }
     await pdfExportLog.reportPendingJobs();
     if (recordErrors.length > 0) throw recordErrors[0];
     onProgress({ lastSyncedAt: new Date().toISOString() });
   }
 
-  return { runPass, requestPull, requeueSession, requeueFailedRecords };
+  return {
+    runPass,
+    requestPull,
+    requeueSession,
+    requeueIncident: incidentSync.requeueIncident,
+    requeueFailedRecords,
+  };
 }

@@ -6,13 +6,18 @@ function toClientItem({ id, name, syncState, syncErrorCode }) {
   return { type: 'client', id, clientName: name, syncState, syncErrorCode };
 }
 
+function toIncidentItem(incident) {
+  const { id, clientName, syncState, syncErrorCode } = incident;
+  return { type: 'incident', id, clientName, syncState, syncErrorCode, incident };
+}
+
 /**
  * The status is `{isOnline, isSyncing, errorCode?, nextRetryAt?, lastSyncedAt?, restore, items,
  * unsyncedCount, failedCount}`. `restore` is `{restoredCount, totalCount}` or `null`. An item is
- * `{type: profile|client|session, id, syncState, syncErrorCode?}`, with a session's summary or a
- * client's `clientName`.
+ * `{type: profile|client|session|incident, id, syncState, syncErrorCode?}`, with a session's
+ * summary, or `clientName` and, for that type, the `incident`.
  */
-export function createSyncStatus({ profileStore, clientStore, sessionStore }) {
+export function createSyncStatus({ profileStore, clientStore, sessionStore, incidentStore }) {
   const { subscribe, emit } = createEmitter();
   const runExclusive = createLock();
   let progress = { isOnline: true, isSyncing: false, restore: null };
@@ -47,9 +52,11 @@ export function createSyncStatus({ profileStore, clientStore, sessionStore }) {
     return runExclusive(async () => {
       const clients = await clientStore.listStoredClients();
       const summaries = await sessionStore.listUnsyncedSummaries();
+      const incidents = await incidentStore.listUnsyncedIncidents();
       queuedItems = [
         ...clients.filter((client) => !isSynced(client)).map(toClientItem),
         ...summaries.map((summary) => ({ ...summary, type: 'session' })),
+        ...incidents.map(toIncidentItem),
       ];
       updateProgress({});
       return status;

@@ -16,6 +16,7 @@ from visitseal.modules.exports.storage import ArchiveStorage
 from visitseal.modules.files.models import FileReferenceRow, FileRow
 from visitseal.modules.files.repository import IS_REFERENCED
 from visitseal.modules.files.storage import FileStorage
+from visitseal.modules.incidents.models import IncidentRow
 from visitseal.modules.notifications.publishing import Topic, notify_members
 from visitseal.modules.providers.models import FormerMemberRow, ProviderInvitationRow, ProviderRow
 from visitseal.modules.providers.service import leave_provider
@@ -70,6 +71,7 @@ def _delete_provider(db: Transaction, provider: ProviderRow) -> Sequence[tuple[U
 def _delete_account_rows(db: Transaction, user: UserRow) -> None:
     is_own = or_(SessionRow.provider_id.is_(None), SessionRow.status == SessionStatus.DISCARDED)
     db.execute(delete(SessionRow).where(SessionRow.worker_id == user.id, is_own))
+    db.execute(delete(IncidentRow).filter_by(worker_id=user.id, provider_id=None))
     _delete_unreferenced_files(db, FileRow.owner_id == user.id)
     db.execute(delete(ClientRow).filter_by(owner_id=user.id))
     db.execute(delete(ExportJobRow).filter_by(user_id=user.id))

@@ -7,6 +7,7 @@ SIGNATURE_NAME = "manifest-signature.json"
 MANIFEST_NAME = "manifest.json"
 CSV_NAME = "sessions.csv"
 ACCOUNT_NAME = "account.json"
+INCIDENTS_NAME = "incidents.json"
 
 
 def build_file_path(storage_key: str, file_type: str) -> str:

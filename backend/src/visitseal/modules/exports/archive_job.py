@@ -12,9 +12,10 @@ from visitseal.modules.attestations.keyring import create_keyring
 from visitseal.modules.exports import contents
 from visitseal.modules.exports.archive_writer import ArchiveWriter, open_archive_writer
 from visitseal.modules.exports.attempts import Attempt, AttemptRevokedError, start_attempt
-from visitseal.modules.exports.schemas import ExportStatus
+from visitseal.modules.exports.schemas import ExportFilter, ExportStatus
 from visitseal.modules.exports.storage import ArchiveStorage
 from visitseal.modules.files.storage import READ_CHUNK_BYTES, FileStorage
+from visitseal.modules.incidents.service import list_incidents
 from visitseal.modules.sessions.filters import SessionFilter
 from visitseal.modules.users.models import UserRow
 from visitseal.settings import Settings
@@ -60,6 +61,9 @@ def _write_archive(
         session_ids = contents.list_session_ids(db, user, session_filter)
         is_unfiltered = session_filter == SessionFilter()
         account = contents.build_account_document(db, settings, user) if is_unfiltered else None
+        choice = ExportFilter.model_validate(job.session_filter).includes_incidents
+        includes_incidents = is_unfiltered if choice is None else choice
+        incidents = list_incidents(db, user, session_filter) if includes_incidents else []
     attempt.update_job(session_count=len(session_ids))
 
     keyring, storage = create_keyring(settings), FileStorage(settings.storage_directory)
@@ -72,6 +76,8 @@ def _write_archive(
                 attempt.send_heartbeat(completed_count=len(writer.session_ids))
         if account:
             writer.add_account(account)
+        if incidents:
+            writer.add_incidents(incidents)
         writer.finish(
             {
                 "exportId": str(job.id),

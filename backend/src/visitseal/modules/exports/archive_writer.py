@@ -65,8 +65,10 @@ class ArchiveWriter:
     def add_account(self, account: JsonObject) -> None:
         for session in account["openSessions"]:
             self._signed_hashes |= self._file_writer.add_files(session)
-        content = json.dumps(account, ensure_ascii=False, indent=2).encode()
-        self._add_signed_file(archive_format.ACCOUNT_NAME, BytesIO(content))
+        self._add_signed_json(archive_format.ACCOUNT_NAME, account)
+
+    def add_incidents(self, incidents: list[JsonObject]) -> None:
+        self._add_signed_json(archive_format.INCIDENTS_NAME, {"incidents": incidents})
 
     def finish(self, description: JsonObject) -> None:
         """Add the CSV, the manifest and its signature, which also covers `description`."""
@@ -84,6 +86,10 @@ class ArchiveWriter:
             }
         )
         self._archive.writestr(archive_format.SIGNATURE_NAME, json.dumps(signature, indent=2))
+
+    def _add_signed_json(self, name: str, document: JsonObject) -> None:
+        content = json.dumps(document, ensure_ascii=False, indent=2).encode()
+        self._add_signed_file(name, BytesIO(content))
 
     def _add_signed_file(self, name: str, source: BinaryIO) -> None:
         source.seek(0)

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StrictBool
 
 from visitseal.modules.sessions.filters import SessionFilter
 from visitseal.schemas import Instant, Page, Sha256
@@ -25,7 +25,13 @@ class ExportStatus(StrEnum):
 UNFINISHED_STATUSES = (ExportStatus.QUEUED, ExportStatus.RUNNING)
 
 
-class ExportRequest(SessionFilter):
+class ExportFilter(SessionFilter):
+    includes_incidents: StrictBool | None = Field(
+        default=None, description="When absent, only an archive without any filter has incidents."
+    )
+
+
+class ExportRequest(ExportFilter):
     """The device makes a `pdf`, possibly offline, and reports its time and size afterwards."""
 
     kind: ExportKind
@@ -35,7 +41,7 @@ class ExportRequest(SessionFilter):
     )
 
 
-class ExportJob(SessionFilter):
+class ExportJob(ExportFilter):
     id: UUID
     user_id: UUID
     kind: ExportKind

@@ -14,6 +14,7 @@ from visitseal.modules.exports.errors import (
 from visitseal.modules.exports.models import ExportJobRow
 from visitseal.modules.exports.schemas import (
     UNFINISHED_STATUSES,
+    ExportFilter,
     ExportJob,
     ExportJobPage,
     ExportKind,
@@ -22,7 +23,7 @@ from visitseal.modules.exports.schemas import (
 )
 from visitseal.modules.exports.storage import ArchiveStorage
 from visitseal.modules.rate_limits.service import enforce_rate_limit
-from visitseal.modules.sessions.filters import SessionFilter, require_filter_access
+from visitseal.modules.sessions.filters import require_filter_access
 from visitseal.modules.users.models import UserRow
 from visitseal.task_queue import TaskQueue
 
@@ -37,7 +38,7 @@ def save_export(
 ) -> ExportJob:
     now = get_current_time()
     is_archive = request.kind is ExportKind.ARCHIVE
-    session_filter = SessionFilter(**request.model_dump()).dump_json_object()
+    session_filter = ExportFilter(**request.model_dump()).dump_json_object()
     is_new = repository.insert_job_if_absent(
         db,
         id=job_id,

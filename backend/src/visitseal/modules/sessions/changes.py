@@ -29,12 +29,16 @@ def allocate_change_number(db: Transaction, user_id: UUID) -> int:
     return db.connection().execute(_INCREMENT_CHANGE_NUMBER, {"user_id": user_id}).scalar_one()
 
 
-def list_changes(db: Transaction, user: UserRow, cursor: str, limit: int) -> str:
-    """Return a `SessionChangePage` as JSON text."""
+def resolve_cursor(db: Transaction, cursor: str) -> tuple[str, int]:
+    """Return the current epoch, and the last change number of it that `cursor` covers."""
     epoch = str(db.execute(select(SyncEpochRow.id)).scalar_one())
     cursor_epoch, _, cursor_number = cursor.partition(".")
-    last_number = int(cursor_number) if cursor_epoch == epoch else 0
+    return epoch, int(cursor_number) if cursor_epoch == epoch else 0
 
+
+def list_changes(db: Transaction, user: UserRow, cursor: str, limit: int) -> str:
+    """Return a `SessionChangePage` as JSON text."""
+    epoch, last_number = resolve_cursor(db, cursor)
     query = (
         select(SessionRow.change_number, DOCUMENT_TEXT.label("document"))
         .where(SessionRow.worker_id == user.id, SessionRow.change_number > last_number)

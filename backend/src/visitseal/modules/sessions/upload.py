@@ -110,14 +110,18 @@ def _check_single_active_session(db: Transaction, upload: SessionUpload) -> None
 def _get_provider_id(
     db: Transaction, user: UserRow, upload: SessionUpload, stored: SyncState | None
 ) -> UUID | None:
-    """Return the provider that owns the session, if the caller may record for its client."""
     if upload.status is SessionStatus.DISCARDED:
         # A tombstone needs no client: the device may have deleted it already.
         return stored.provider_id if stored else None
+    return get_client_provider_id(db, user, upload.client_id)
+
+
+def get_client_provider_id(db: Transaction, user: UserRow, client_id: UUID) -> UUID | None:
+    """Return the provider that owns the client, if the caller may record for that client."""
     is_candidate = build_manage_condition(user) | ClientRow.provider_id.is_not(None)
-    client = clients.lock_client(db, upload.client_id, is_candidate, shared=True)
+    client = clients.lock_client(db, client_id, is_candidate, shared=True)
     if client is None:
-        raise ClientMissingError(f"Client {upload.client_id} must be uploaded first.")
+        raise ClientMissingError(f"Client {client_id} must be uploaded first.")
     if client.provider_id:
         require_upload_access(db, user, client.provider_id)
     return client.provider_id

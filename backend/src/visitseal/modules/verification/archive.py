@@ -12,11 +12,13 @@ from pydantic import ValidationError
 from visitseal.modules.attestations.keyring import compute_key_id, has_valid_signature
 from visitseal.modules.exports.archive_format import (
     FORMAT_VERSION,
+    INCIDENTS_NAME,
     MANIFEST_NAME,
     SIGNATURE_NAME,
     SIGNATURE_TYPE,
 )
 from visitseal.modules.files.schemas import MAX_FILE_BYTES
+from visitseal.modules.incidents.integrity import find_incident_problems
 from visitseal.modules.verification.archive_reader import (
     READ_ERRORS,
     ArchiveReader,
@@ -48,6 +50,10 @@ class ManifestEntry(ApiModel):
 
 class Manifest(ApiModel):
     sessions: list[ManifestEntry]
+
+
+class IncidentList(ApiModel):
+    incidents: list[JsonObject]
 
 
 @dataclass
@@ -90,6 +96,9 @@ def _verify_contents(reader: ArchiveReader, public_keys: dict[str, str]) -> Arch
     problems += _find_membership_problems(signature, manifest)
     problems += _find_session_problems(document["sessions"], public_keys)
     problems += _find_file_problems(reader, signature, manifest)
+    if INCIDENTS_NAME in signature.files:
+        max_bytes = MAX_UNTRUSTED_JSON_BYTES if INCIDENTS_NAME in altered_files else sys.maxsize
+        problems += _find_incident_problems(reader, max_bytes, public_keys)
     return ArchiveReport(problems, signature, len(reader.name_counts))
 
 
@@ -136,6 +145,19 @@ def _find_session_problems(entries: list[JsonObject], public_keys: dict[str, str
     for entry in entries:
         for problem in find_session_problems(entry, public_keys):
             yield f"session {entry['sessionId']}: {problem}"
+
+
+def _find_incident_problems(
+    reader: ArchiveReader, max_bytes: int, public_keys: dict[str, str]
+) -> Iterator[str]:
+    try:
+        document = _parse_document(IncidentList, reader.read_json(INCIDENTS_NAME, max_bytes))
+    except UnreadableEntryError as error:
+        yield f"{INCIDENTS_NAME}: {error}, so no incident was checked"
+        return
+    for incident in document.incidents:
+        for problem in find_incident_problems(incident, public_keys):
+            yield f"incident {incident.get('id')}: {problem}"
 
 
 def _find_file_problems(

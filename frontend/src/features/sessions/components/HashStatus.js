@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { formatDateTime } from '@/locales/format';
 
-const STATUS_STYLES = {
+export const STATUS_STYLES = {
   checking: { tone: 'neutral', icon: Shield },
   verified: { tone: 'success', icon: ShieldCheck },
   mismatch: { tone: 'error', icon: ShieldAlert },

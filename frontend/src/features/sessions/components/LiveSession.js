@@ -5,6 +5,8 @@ import { useDurationCapPrompt } from '../hooks/useDurationCap';
 import { useLocationCapture } from '../hooks/useLocationCapture';
 import { useNotesDraft } from '../hooks/useNotesDraft';
 import { useEndSession } from '../hooks/useSessionActions';
+import { RecordIncidentRow } from '../incidents/RecordIncidentRow';
+import { SessionIncidents } from '../incidents/SessionIncidents';
 
 import { ClientDetailsCard } from './ClientDetailsCard';
 import { DurationCapBanner } from './DurationCapBanner';
@@ -54,6 +56,8 @@ export function LiveSession({ session }) {
       <EvidenceTiles session={session} />
       <ScoreProgressCard session={{ ...session, notes: notes.text }} />
       <EditableEvidenceCards session={session} />
+      <SessionIncidents session={session} />
+      <RecordIncidentRow sessionId={session.id} />
       <ClientDetailsCard clientId={session.clientId} />
     </NotesScreen>
   );

@@ -7,6 +7,8 @@ import { useFinishCorrection } from '../hooks/useFinishCorrection';
 import { useLocationCapture } from '../hooks/useLocationCapture';
 import { useNotesDraft } from '../hooks/useNotesDraft';
 import { useDiscardSession, useFinaliseSession } from '../hooks/useSessionActions';
+import { RecordIncidentRow } from '../incidents/RecordIncidentRow';
+import { SessionIncidents } from '../incidents/SessionIncidents';
 
 import { EditableEvidenceCards } from './EvidenceCards';
 import { FinishTimeRow } from './FinishTimeRow';
@@ -63,6 +65,8 @@ export function ReviewSession({ session }) {
       <FinishTimeRow finish={finish} />
       <NotesEditor notes={notes} />
       <EditableEvidenceCards session={session} />
+      <SessionIncidents session={session} />
+      <RecordIncidentRow sessionId={session.id} />
       <Button
         label={t('sessions.discard.action')}
         icon={Trash}

@@ -18,21 +18,20 @@ function getWaitingCause({ isOnline, errorCode }, needsSignIn) {
   return errorCode ? 'unreachable' : 'sending';
 }
 
-/** Says why a session that is not synced is waiting, or why the server refused it. */
-export function SyncBanner({ session }) {
+/** Says why a record that is not synced is waiting, or why the server refused it. */
+export function RecordSyncBanner({ record, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { syncEngine } = useAccount();
   const cause = getWaitingCause(useSyncStatus(), useAuth().needsSignIn);
-  const retry = useMutation({ mutationFn: () => syncEngine.retrySession(session.id) });
+  const retry = useMutation({ mutationFn: onRetry });
 
-  const isFailed = session.syncState === 'failed';
+  const isFailed = record.syncState === 'failed';
   const message = isFailed
-    ? t('sessions.sync.failed', { reason: getSyncErrorMessage(t, session.syncErrorCode) })
+    ? t('sessions.sync.failed', { reason: getSyncErrorMessage(t, record.syncErrorCode) })
     : t(`sessions.sync.${retry.isPending ? 'sending' : cause}`);
   const canRetry = !retry.isPending && (isFailed || cause === 'unreachable');
   const action =
-    isFailed && PLAN_ERROR_CODES.includes(session.syncErrorCode)
+    isFailed && PLAN_ERROR_CODES.includes(record.syncErrorCode)
       ? { label: t('plans.seePlans'), onPress: () => navigation.navigate(ROUTES.PLANS) }
       : canRetry && { label: t('common.retry'), onPress: retry.mutate };
 
@@ -45,4 +44,10 @@ export function SyncBanner({ session }) {
       action={action}
     />
   );
+}
+
+export function SyncBanner({ session }) {
+  const { syncEngine } = useAccount();
+
+  return <RecordSyncBanner record={session} onRetry={() => syncEngine.retrySession(session.id)} />;
 }

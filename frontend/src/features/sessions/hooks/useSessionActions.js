@@ -62,6 +62,7 @@ export function useDiscardSession(session, notes) {
 
   return useMutation({
     mutationFn: async () => {
+      await recorder.assertDiscardable(session);
       const isConfirmed = await requestConfirmation({
         title: t('sessions.discard.title'),
         message: t('sessions.discard.message', { name: session.client.name }),

@@ -10,19 +10,18 @@ const QUERY_OPTIONS = { gcTime: 0, placeholderData: keepPreviousData };
 const CHECKING = { status: 'checking' };
 
 /** Checks the device's copy at once, and the server's copy whenever the device is online. */
-export function useVerification(session) {
-  const { verifier } = useAccount();
+export function useRecordVerification(record, verifier) {
   const { isOnline } = useSyncStatus();
-  const canCheckServer = isOnline && Boolean(session.attestation);
+  const canCheckServer = isOnline && Boolean(record.attestation);
 
   const deviceQuery = useQuery({
-    queryKey: ['verification', 'device', session],
-    queryFn: () => verifier.verifyLocalCopy(session),
+    queryKey: ['verification', 'device', record],
+    queryFn: () => verifier.verifyLocalCopy(record),
     ...QUERY_OPTIONS,
   });
   const serverQuery = useQuery({
-    queryKey: ['verification', 'server', session],
-    queryFn: () => verifier.verifyServerCopy(session),
+    queryKey: ['verification', 'server', record],
+    queryFn: () => verifier.verifyServerCopy(record),
     enabled: canCheckServer,
     ...QUERY_OPTIONS,
   });
@@ -34,4 +33,8 @@ export function useVerification(session) {
     verifyAgain: () =>
       Promise.all([deviceQuery.refetch(), canCheckServer && serverQuery.refetch()]),
   };
+}
+
+export function useVerification(session) {
+  return useRecordVerification(session, useAccount().verifier);
 }

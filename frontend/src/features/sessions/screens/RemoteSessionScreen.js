@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SessionDetailBody } from '../components/SessionDetailBody';
 import { useVerification } from '../hooks/useVerification';
+import { SessionIncidents } from '../incidents/SessionIncidents';
 import { AccessEndedScreen } from '../remote/AccessEndedScreen';
 import { OpenSessionBody } from '../remote/OpenSessionBody';
 import { StaleDataBanner } from '../remote/StaleDataBanner';
@@ -18,6 +19,15 @@ import { wasFinalised } from '@/domain/verification';
 import { useSessionPdf } from '@/features/pack';
 import { isForbidden } from '@/services/api/apiErrors';
 import { isDiscarded } from '@/services/sessions/sessionStatus';
+
+function Notices({ query, scope }) {
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {scope === 'provider' && <SessionIncidents session={query.data} scope={scope} />}
+    </>
+  );
+}
 
 function FinalisedSession({ query, scope }) {
   const { t } = useTranslation();
@@ -46,7 +56,7 @@ function FinalisedSession({ query, scope }) {
       <SessionDetailBody
         session={session}
         verification={verification}
-        notices={<StaleDataBanner query={query} />}
+        notices={<Notices query={query} scope={scope} />}
       />
     </Screen>
   );
@@ -72,7 +82,7 @@ export function RemoteSessionScreen({ navigation, route }) {
         action={{ label: t('common.done'), variant: 'secondary', onPress: navigation.goBack }}
       />
     ) : (
-      <OpenSessionBody session={session} notices={<StaleDataBanner query={query} />} />
+      <OpenSessionBody session={session} notices={<Notices query={query} scope={scope} />} />
     );
   }
 

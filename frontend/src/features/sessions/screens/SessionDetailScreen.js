@@ -10,6 +10,8 @@ import { SessionDetailBody } from '../components/SessionDetailBody';
 import { SessionLoader } from '../components/SessionLoader';
 import { SyncBanner } from '../components/SyncBanner';
 import { useVerification } from '../hooks/useVerification';
+import { RecordIncidentRow } from '../incidents/RecordIncidentRow';
+import { SessionIncidents } from '../incidents/SessionIncidents';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -72,9 +74,11 @@ function SessionDetail({ session }) {
               <ResendBanner session={session} onResent={verifyAgain} />
             )}
             <PredecessorBanner session={session} />
+            <SessionIncidents session={session} />
           </>
         }
       />
+      <RecordIncidentRow sessionId={session.id} />
       {!summary.isVoided && <AmendmentActions summary={summary} />}
     </Screen>
   );

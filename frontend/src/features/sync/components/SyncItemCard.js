@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
@@ -14,12 +15,18 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/context/AccountContext';
 import { useClient } from '@/context/useClients';
+import { getIncidentRoute } from '@/features/sessions/incidents/incidentRoute';
 import { getSessionRoute } from '@/features/sessions/sessionRoutes';
 import { describeService, formatSessionDate } from '@/features/sessions/sessionText';
 import { getSyncErrorMessage } from '@/locales/errorMessages';
 import { ROUTES } from '@/navigation/routes';
 
-const ICONS = { session: ClipboardList, client: Users, profile: CircleUserRound };
+const ICONS = {
+  session: ClipboardList,
+  client: Users,
+  incident: TriangleAlert,
+  profile: CircleUserRound,
+};
 const TONES = { local: 'warning', syncing: 'info', failed: 'error' };
 
 function describeItem(t, item) {
@@ -31,6 +38,7 @@ function describeItem(t, item) {
 /** A discarded session, a deleted client and the profile have no screen to open. */
 function useItemRoute(item) {
   const client = useClient(item.id).data;
+  if (item.type === 'incident') return getIncidentRoute(item.incident);
   if (client) return [ROUTES.CLIENT_FORM, { clientId: client.id }];
   return item.type === 'session' && item.status !== 'discarded' ? getSessionRoute(item) : null;
 }

@@ -13,6 +13,7 @@ import { WorkersCard } from './WorkersCard';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { RecentIncidents } from '@/features/incidents';
 import { ROUTES } from '@/navigation/routes';
 
 export function DashboardContent({ dashboard, week, invitationCount }) {
@@ -47,6 +48,7 @@ export function DashboardContent({ dashboard, week, invitationCount }) {
           onOpenAll={openSessions}
         />
       )}
+      <RecentIncidents />
       {totals.sessionCount > 0 && (
         <LowScoreSection
           summaries={lowScoreSummaries}

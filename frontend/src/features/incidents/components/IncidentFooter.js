@@ -1,0 +1,29 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/Text';
+import { SaveFooter } from '@/features/sessions/components/SaveFooter';
+
+/** The form is longer than a screen, so the footer also names the first field at fault. */
+export function IncidentFooter({ form, label }) {
+  const { t } = useTranslation();
+  const [invalidField] = Object.keys(form.formState.errors);
+
+  return (
+    <>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        tone={invalidField && 'error'}
+        isCentred
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+      >
+        {invalidField
+          ? t('incidents.form.checkField', { field: t(`incidents.fields.${invalidField}`) })
+          : t('incidents.form.lockNotice')}
+      </Text>
+      <SaveFooter form={form} label={label} icon={Lock} />
+    </>
+  );
+}

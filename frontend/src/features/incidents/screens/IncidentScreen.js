@@ -1,0 +1,86 @@
+import { useQueryClient } from '@tanstack/react-query';
+import FileX from 'lucide-react-native/icons/file-x';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { DeadlineBanner } from '../components/DeadlineBanner';
+import { IncidentCard } from '../components/IncidentCard';
+import { NoReportBanner } from '../components/NoReportBanner';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { getLatestRecord } from '@/domain/incidents';
+import { useSessionIncidents } from '@/features/sessions/incidents/useSessionIncidents';
+import { formatDateTime } from '@/locales/format';
+import { ROUTES } from '@/navigation/routes';
+
+function listRecords({ incident, updates }) {
+  return [incident, ...updates];
+}
+
+function IncidentGroup({ group }) {
+  const { t } = useTranslation();
+  const latest = getLatestRecord(group);
+
+  return (
+    <>
+      <Column>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+          {t(`incidents.types.${latest.type}`)}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {latest.clientName}, {formatDateTime(latest.occurredAt, latest.occurredUtcOffsetMin)}
+        </Text>
+      </Column>
+      <DeadlineBanner record={latest} />
+      <NoReportBanner />
+      {listRecords(group).map((record) => (
+        <IncidentCard key={record.id} record={record} />
+      ))}
+    </>
+  );
+}
+
+/** Its params come from `getIncidentRoute`. */
+export function IncidentScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { recordId, session, scope } = route.params;
+  const query = useSessionIncidents(session, scope);
+  const group = query.data?.find((item) => listRecords(item).some(({ id }) => id === recordId));
+
+  const footer = group && scope === 'own' && (
+    <Button
+      label={t('incidents.update.action')}
+      icon={Plus}
+      variant="secondary"
+      onPress={() => navigation.navigate(ROUTES.UPDATE_INCIDENT, { group })}
+    />
+  );
+  const absentState = (
+    <EmptyState
+      icon={FileX}
+      title={t('incidents.absent.title')}
+      message={t('incidents.absent.message')}
+    />
+  );
+
+  function refreshScreen() {
+    return Promise.all([
+      query.refetch(),
+      queryClient.refetchQueries({ queryKey: ['verification'] }),
+    ]);
+  }
+
+  return (
+    <Screen title={t('incidents.title')} footer={footer || undefined} onRefresh={refreshScreen}>
+      <QueryContent query={query}>
+        {() => (group ? <IncidentGroup group={group} /> : !query.isFetching && absentState)}
+      </QueryContent>
+    </Screen>
+  );
+}
