@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+
 import { apiUrl } from './addresses';
 import { DateTimeDialog } from './components/DateTimeDialog';
 import { PinMap } from './components/PinMap';
@@ -21,6 +23,8 @@ export function createBrowserServices() {
   return {
     config: { apiUrl, supportEmail: 'support@example.com' },
     billing,
+    appVersion: Constants.expoConfig.version,
+    crashReporter: { reportError() {} },
     httpClient: createHttpClient(),
     keyValueStore: createKeyValueStore('visitseal-records'),
     secureStore: createKeyValueStore('visitseal-secrets'),

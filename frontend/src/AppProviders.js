@@ -12,6 +12,7 @@ import { AccountProvider } from './context/AccountContext';
 import { AuthProvider, useAuth } from './context/AuthContext';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemePreferenceProvider } from './context/ThemePreferenceContext';
+import { useDeletionChecks } from './context/useAccountDeletion';
 import { applySectorTerminology } from './locales';
 import { createAccountQueryClient } from './services/account/accountQueries';
 import { createThemedStyles, fontAssets, useTheme } from './theme';
@@ -35,6 +36,7 @@ function UserProviders({ children }) {
   const { status, user } = useAuth();
   const [signedOutQueryClient] = useState(createAccountQueryClient);
   const sector = user?.sector;
+  useDeletionChecks();
 
   // Not a layout effect: screens that mount in the same commit must have subscribed first.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 import { fetchBlob, readBlobBytes } from './blobs';
 import { crypto } from './crypto';
@@ -31,6 +31,11 @@ function openDirectory(database, directoryName) {
     getUri: async (storageKey) => URL.createObjectURL(await readBlob(storageKey)),
     hashFile: async (storageKey) => crypto.hashBytes(await readBytes(storageKey)),
     removeFile: (storageKey) => del(getPath(storageKey), database),
+
+    async removeAllFiles() {
+      const paths = (await keys(database)).filter((path) => path.startsWith(getPath('')));
+      await delMany(paths, database);
+    },
 
     async importFile(temporaryUri) {
       const bytes = await readBlobBytes(await fetchBlob(temporaryUri));
@@ -67,9 +72,6 @@ function openDirectory(database, directoryName) {
 
 export const fileStore = {
   forAccount: (userId) => openDirectory(accountDatabase, userId),
-  forRemoteSessions: () => ({
-    ...openDirectory(remoteDatabase, 'remote'),
-    removeAllFiles: () => clear(remoteDatabase),
-  }),
+  forRemoteSessions: () => openDirectory(remoteDatabase, 'remote'),
   measureFile: async (temporaryUri) => (await fetchBlob(temporaryUri)).size,
 };

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 
 import { EmptyState } from './EmptyState';
 
+import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles } from '@/theme';
 
 function RecoveryScreen({ resetErrorBoundary }) {
@@ -24,7 +25,13 @@ function RecoveryScreen({ resetErrorBoundary }) {
 }
 
 export function ErrorBoundary({ children }) {
-  return <ReactErrorBoundary FallbackComponent={RecoveryScreen}>{children}</ReactErrorBoundary>;
+  const { crashReporter } = useServices();
+
+  return (
+    <ReactErrorBoundary FallbackComponent={RecoveryScreen} onError={crashReporter.reportError}>
+      {children}
+    </ReactErrorBoundary>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

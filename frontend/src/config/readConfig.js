@@ -5,5 +5,6 @@ export function readConfig() {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, but is "${apiUrl}".`);
   }
   const supportEmail = process.env.EXPO_PUBLIC_SUPPORT_EMAIL || undefined;
-  return { apiUrl: apiUrl.replace(/\/+$/, ''), supportEmail };
+  const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN || undefined;
+  return { apiUrl: apiUrl.replace(/\/+$/, ''), supportEmail, sentryDsn };
 }

@@ -5,14 +5,10 @@ import { useAuth } from './AuthContext';
 import { useServices } from './ServicesContext';
 
 import { createAccountQueryClient, connectQueryClient } from '@/services/account/accountQueries';
-import { openAccount } from '@/services/account/openAccount';
-import { memoiseByKey } from '@/services/memoiseByKey';
+import { getAccount } from '@/services/account/getAccount';
 import { connectRemoteQueries } from '@/services/remote/connectRemoteQueries';
 
 const AccountContext = createContext(null);
-
-// An upload can outlast a sign-out, so signing in again must reuse the stores that it writes to.
-const getAccount = memoiseByKey((identity, services) => openAccount(services, identity));
 
 /** Remounts `children` when the account changes, so that no state passes between accounts. */
 export function AccountProvider({ children }) {

@@ -15,7 +15,7 @@ import { memoiseByKey } from '@/services/memoiseByKey';
 const AuthContext = createContext(null);
 
 // It outlives a remount, because the previous tree's writes and requests may still be running.
-const getAuthStore = memoiseByKey(createAuthStore);
+export const getAuthStore = memoiseByKey(createAuthStore);
 
 export function AuthProvider({ children }) {
   const services = useServices();

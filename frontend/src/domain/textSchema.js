@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 import { normaliseEmail } from './credentials';
+import { findAbnProblem } from './identifiers';
 import { MAX_LENGTH } from './limits';
 import { cleanText, countCodePoints } from './text';
 
@@ -18,3 +19,8 @@ export function buildTextSchema(maxLength) {
 export const emailSchema = buildTextSchema(MAX_LENGTH.email)
   .transform(normaliseEmail)
   .matches(/^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/, 'common.invalidEmail');
+
+export const abnSchema = string().test('abn', (text, { createError }) => {
+  const problem = findAbnProblem(text);
+  return !problem || createError({ message: `common.abn.${problem}` });
+});

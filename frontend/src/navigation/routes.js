@@ -21,6 +21,15 @@ export const ROUTES = Object.freeze({
   SHARED_WITH_ME: 'SharedWithMe',
   SYNC_STATUS: 'SyncStatus',
 
+  PROFILE: 'Profile',
+  SECTOR: 'Sector',
+  THEME: 'Theme',
+  PRIVACY: 'Privacy',
+  DOWNLOAD_DATA: 'DownloadData',
+  DELETE_ACCOUNT: 'DeleteAccount',
+  DELETION_PENDING: 'DeletionPending',
+  DELETION_NOTICE: 'DeletionNotice',
+
   START_SESSION: 'StartSession',
   LIVE_SESSION: 'LiveSession',
   REVIEW_SESSION: 'ReviewSession',

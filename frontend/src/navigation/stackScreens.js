@@ -29,6 +29,14 @@ import { RemoteSessionsScreen } from '@/features/sessions/screens/RemoteSessions
 import { ReviewSessionScreen } from '@/features/sessions/screens/ReviewSessionScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { StartSessionScreen } from '@/features/sessions/screens/StartSessionScreen';
+import { DeleteAccountScreen } from '@/features/settings/screens/DeleteAccountScreen';
+import { DeletionNoticeScreen } from '@/features/settings/screens/DeletionNoticeScreen';
+import { DeletionPendingScreen } from '@/features/settings/screens/DeletionPendingScreen';
+import { DownloadDataScreen } from '@/features/settings/screens/DownloadDataScreen';
+import { PrivacyScreen } from '@/features/settings/screens/PrivacyScreen';
+import { ProfileScreen } from '@/features/settings/screens/ProfileScreen';
+import { SectorScreen } from '@/features/settings/screens/SectorScreen';
+import { ThemeScreen } from '@/features/settings/screens/ThemeScreen';
 import { SharedWithMeScreen } from '@/features/shared/screens/SharedWithMeScreen';
 import { InviteViewerScreen } from '@/features/sharing/screens/InviteViewerScreen';
 import { SharingScreen } from '@/features/sharing/screens/SharingScreen';
@@ -50,6 +58,15 @@ const SIGN_IN_SCREENS = [
 
 const ONBOARDING_SCREENS = [{ name: ROUTES.ONBOARDING, component: OnboardingScreen }];
 
+const DOWNLOAD_DATA_SCREEN = { name: ROUTES.DOWNLOAD_DATA, component: DownloadDataScreen };
+
+const DELETION_NOTICE_SCREENS = [{ name: ROUTES.DELETION_NOTICE, component: DeletionNoticeScreen }];
+
+const DELETION_PENDING_SCREENS = [
+  { name: ROUTES.DELETION_PENDING, component: DeletionPendingScreen },
+  DOWNLOAD_DATA_SCREEN,
+];
+
 const ACCOUNT_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.CLIENT_DETAIL, component: ClientDetailScreen },
@@ -58,6 +75,12 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.SHARING, component: SharingScreen },
   { name: ROUTES.INVITE_VIEWER, component: InviteViewerScreen },
   { name: ROUTES.SHARED_WITH_ME, component: SharedWithMeScreen },
+  { name: ROUTES.PROFILE, component: ProfileScreen },
+  { name: ROUTES.SECTOR, component: SectorScreen },
+  { name: ROUTES.THEME, component: ThemeScreen },
+  { name: ROUTES.PRIVACY, component: PrivacyScreen },
+  DOWNLOAD_DATA_SCREEN,
+  { name: ROUTES.DELETE_ACCOUNT, component: DeleteAccountScreen },
   { name: ROUTES.SYNC_STATUS, component: SyncStatusScreen },
   { name: ROUTES.EXPORT_SESSIONS, component: ExportScreen },
   { name: ROUTES.START_SESSION, component: StartSessionScreen },
@@ -90,8 +113,10 @@ const ACCOUNT_SCREENS = [
 ];
 
 /** Lists the screens that the user can reach. The first one is the initial screen. */
-export function listStackScreens({ user, needsSignIn }) {
+export function listStackScreens({ user, needsSignIn }, deletionNotice) {
+  if (deletionNotice) return DELETION_NOTICE_SCREENS;
   if (!user) return SIGN_IN_SCREENS;
+  if (user.purgeAt) return DELETION_PENDING_SCREENS;
   if (!(user.name && user.sector && user.role)) return ONBOARDING_SCREENS;
   return needsSignIn ? [...ACCOUNT_SCREENS, ...SIGN_IN_SCREENS] : ACCOUNT_SCREENS;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import Constants from 'expo-constants';
 
 import { DateTimeDialog } from './DateTimeDialog';
 import { isMapAvailable, PinMap } from './PinMap';
@@ -9,6 +10,7 @@ import { appState } from './appState';
 import { appearance } from './appearance';
 import { billing } from './billing';
 import { camera } from './camera';
+import { createCrashReporter } from './crashReporter';
 import { crypto } from './crypto';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
@@ -25,17 +27,21 @@ import { removeTemporaryFiles } from './temporaryFiles';
  * Creates the `services` prop of `App`. Call it once, at launch: it also removes the temporary
  * files of the previous run.
  *
- * @param {{apiUrl: string, supportEmail?: string}} config
+ * @param {{apiUrl: string, supportEmail?: string, sentryDsn?: string}} config
  */
 export function createDeviceServices(config) {
+  const appVersion = Constants.expoConfig.version;
+  const crashReporter = createCrashReporter({ sentryDsn: config.sentryDsn, appVersion });
   removeTemporaryFiles();
   return {
     appearance,
     appSettings,
     appState,
+    appVersion,
     billing,
     camera,
     config,
+    crashReporter,
     crypto,
     DateTimeDialog,
     documentPicker,

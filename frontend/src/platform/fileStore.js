@@ -78,6 +78,7 @@ function openDirectory(directory) {
     readBytes: async (storageKey) => getFile(storageKey).bytes(),
     hashFile: async (storageKey) => crypto.hashBytes(await getFile(storageKey).bytes()),
     removeFile: async (storageKey) => removeIfExists(getFile(storageKey)),
+    removeAllFiles: async () => removeIfExists(directory),
   };
 }
 

@@ -55,6 +55,8 @@ export function createFakeServices({
     server,
     config: { apiUrl: 'https://api.example.com', supportEmail: 'support@example.com' },
     billing: createFakeBilling(),
+    appVersion: '1.0.0',
+    crashReporter: { reportError: jest.fn() },
     httpClient,
     network,
     ...createFakeSockets(),

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import { buildUser } from '../factories';
 
 import { NO_CONTENT, respondWith, respondWithError, respondWithList } from './fakeResponses';
@@ -16,6 +15,24 @@ export function issueToken(database, user) {
   return token;
 }
 
+export const PURGE_AT = '2027-01-25T02:00:00.000Z';
+
+function revokeTokens(database, userId, keptToken) {
+  for (const [token, tokenUserId] of database.userIdByToken) {
+    if (tokenUserId === userId && token !== keptToken) database.userIdByToken.delete(token);
+  }
+}
+
+export function scheduleDeletion(database, userId) {
+  database.users.set(userId, { ...database.users.get(userId), purgeAt: PURGE_AT });
+  revokeTokens(database, userId);
+}
+
+export function purgeAccount(database, userId) {
+  database.users.delete(userId);
+  database.purgedUserIds.add(userId);
+}
+
 export function createAccountRoutes(database) {
   function verifyCode({ body: { email, code } }) {
     if (code !== SIGN_IN_CODE) return respondWithError(401, 'invalid_code');
@@ -29,6 +46,22 @@ export function createAccountRoutes(database) {
   function signOut({ token }) {
     database.userIdByToken.delete(token);
     return NO_CONTENT;
+  }
+
+  function signOutOthers({ user, token }) {
+    revokeTokens(database, user.id, token);
+    return NO_CONTENT;
+  }
+
+  function getDeletion({ params: { id } }) {
+    const purgeAt = database.users.get(id)?.purgeAt;
+    if (purgeAt) return respondWith({ status: 'pending', purgeAt });
+    return respondWith({ status: database.purgedUserIds.has(id) ? 'purged' : 'none' });
+  }
+
+  function requestDeletion({ user }) {
+    scheduleDeletion(database, user.id);
+    return getDeletion({ params: user });
   }
 
   function patchProfile({ user, body }) {
@@ -61,6 +94,10 @@ export function createAccountRoutes(database) {
     'POST /auth/request-code': () => NO_CONTENT,
     'POST /auth/verify': verifyCode,
     'POST /auth/sign-out': signOut,
+    'POST /auth/sign-out-others': signOutOthers,
+    'POST /me/deletion': requestDeletion,
+    'DELETE /me/deletion': ({ user }) => patchProfile({ user, body: { purgeAt: null } }),
+    'GET /account-deletions/:id': getDeletion,
     'GET /me': ({ user }) => respondWith(user),
     'PATCH /me': patchProfile,
     'GET /clients': listClients,

@@ -63,6 +63,7 @@ export function createFakeFileStore(sendRequest) {
       readBytes: async (storageKey) => files.get(storageKey),
       hashFile: async (storageKey) => computeSha256(files.get(storageKey)),
       removeFile: async (storageKey) => files.delete(storageKey),
+      removeAllFiles: async () => files.clear(),
     };
   }
 
@@ -71,10 +72,7 @@ export function createFakeFileStore(sendRequest) {
   }
 
   function forRemoteSessions() {
-    return {
-      ...forAccount(REMOTE_DIRECTORY),
-      removeAllFiles: async () => getRemoteFiles().clear(),
-    };
+    return forAccount(REMOTE_DIRECTORY);
   }
 
   async function measureFile(temporaryUri) {

@@ -7,7 +7,12 @@ import { createIncidentRoutes } from './fakeIncidentRoutes';
 import { respondWithError } from './fakeResponses';
 import { createSessionRoutes } from './fakeSessionRoutes';
 
-const PUBLIC_PATHS = ['/auth/request-code', '/auth/verify', '/attestation-keys'];
+const PUBLIC_PATHS = [
+  '/auth/request-code',
+  '/auth/verify',
+  '/attestation-keys',
+  '/account-deletions/',
+];
 
 /** Returns the path parameters when `request` matches `route`, such as `GET /sessions/:id`. */
 function matchRoute(route, { method, path }) {
@@ -22,6 +27,7 @@ export function createFakeServer() {
     epoch: randomUUID(),
     users: new Map(),
     userIdByToken: new Map(),
+    purgedUserIds: new Set(),
     clients: new Map(),
     sessions: new Map(),
     incidents: new Map(),
@@ -41,7 +47,7 @@ export function createFakeServer() {
   let stubs = [];
 
   function runRoute(request) {
-    if (!request.user && !PUBLIC_PATHS.includes(request.path)) {
+    if (!request.user && !PUBLIC_PATHS.some((path) => request.path.startsWith(path))) {
       return respondWithError(401, 'invalid_token');
     }
     const route = Object.keys(routes).find((candidate) => matchRoute(candidate, request));

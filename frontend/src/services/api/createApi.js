@@ -53,6 +53,10 @@ export function createApi(options) {
       return request({ method: 'post', url: '/auth/sign-out', isExpected: isNoContent });
     },
 
+    revokeOtherTokens() {
+      return request({ method: 'post', url: '/auth/sign-out-others', isExpected: isNoContent });
+    },
+
     /** @returns {Promise<Schemas['User']>} */
     getProfile() {
       return request({ url: '/me', isExpected: isUser });

@@ -1,9 +1,11 @@
 import { createApi } from '../api/createApi';
 import { createEmitter } from '../createEmitter';
 import { createLazyValue } from '../storage/createLazyValue';
+import { createLock } from '../storage/createLock';
 import { createAccountStorage, createJsonStorage } from '../storage/jsonStorage';
 
 import { openProfileStore } from './profileStore';
+import { createStoredAccounts } from './storedAccounts';
 import { createTokenStore } from './tokenStore';
 
 import { normaliseEmail, normaliseSignInCode } from '@/domain/credentials';
@@ -17,8 +19,11 @@ const SIGNED_OUT_STATE = { status: 'signedOut', user: null, needsSignIn: false, 
  * Knows who is signed in on this installation. Signing out, or losing the token, never touches an
  * account's records. `identity` is what `openAccount` takes; it is stable while the user stays.
  */
-export function createAuthStore({ config, httpClient, keyValueStore, secureStore, crypto }) {
+export function createAuthStore(services) {
+  const { config, httpClient, keyValueStore, secureStore, fileStore, crypto } = services;
   const deviceStorage = createJsonStorage(keyValueStore, 'device/');
+  const storedAccounts = createStoredAccounts({ deviceStorage, keyValueStore, fileStore });
+  const runWithoutSignIn = createLock();
   const tokenStore = createTokenStore(secureStore);
   const publicApi = createApi({ httpClient, apiUrl: config.apiUrl });
   const { subscribe, emit } = createEmitter();
@@ -54,6 +59,7 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
   }
 
   async function openIdentity(userId) {
+    await storedAccounts.finishInterruptedErasure(userId);
     const storage = createAccountStorage(keyValueStore, userId);
     const profileStore = await openProfileStore(storage);
     profileStore.subscribe(publishState);
@@ -95,6 +101,7 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
   /** Stores the response of `POST /auth/verify`. */
   async function saveSignIn({ token: newToken, user }) {
     const nextIdentity = await getIdentity(user.id);
+    await storedAccounts.addUserId(user.id);
     await nextIdentity.profileStore.saveSignIn(user);
     await tokenStore.writeToken(user.id, newToken);
     await deviceStorage.write(SIGNED_IN_KEY, user.id);
@@ -111,7 +118,8 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
     const email = normaliseEmail(typedEmail);
     // A server restored from before the sign-up needs the id that this device's records carry.
     const previousUserId = state.user?.email === email ? state.user.id : undefined;
-    await saveSignIn(await publicApi.verifyCode(email, normaliseSignInCode(code), previousUserId));
+    const signIn = await publicApi.verifyCode(email, normaliseSignInCode(code), previousUserId);
+    await runWithoutSignIn(() => saveSignIn(signIn));
   }
 
   function updateProfile(changes) {
@@ -128,6 +136,14 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
     await tokenStore.removeToken();
   }
 
+  /** Until `isPurged`, the id stays listed, so that a write still in flight is erased later. */
+  async function eraseAccount(userId, { isPurged }) {
+    if (identity?.userId === userId) await signOut();
+    identityByUserId.delete(userId);
+    await storedAccounts.eraseRecords(userId);
+    if (isPurged) await storedAccounts.removeUserId(userId);
+  }
+
   return {
     getState,
     subscribe,
@@ -137,5 +153,10 @@ export function createAuthStore({ config, httpClient, keyValueStore, secureStore
     verifyCode,
     updateProfile,
     signOut,
+    publicApi,
+    getIdentity,
+    listUserIds: storedAccounts.listUserIds,
+    eraseAccount,
+    runWithoutSignIn,
   };
 }

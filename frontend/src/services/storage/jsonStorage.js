@@ -50,7 +50,12 @@ export function createJsonStorage(keyValueStore, prefix) {
       .map((key) => key.slice(fullPrefix.length));
   }
 
-  return { read, readMany, write, writeMany, remove, listKeySuffixes };
+  async function removeAll() {
+    const keys = (await listKeySuffixes('')).map((key) => prefix + key);
+    if (keys.length > 0) await runStorageOperation(() => keyValueStore.multiRemove(keys));
+  }
+
+  return { read, readMany, write, writeMany, remove, removeAll, listKeySuffixes };
 }
 
 export function createAccountStorage(keyValueStore, userId) {

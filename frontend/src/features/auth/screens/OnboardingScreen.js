@@ -1,9 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-
-import { useOnboarding } from '../hooks/useOnboarding';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -18,6 +17,7 @@ import { SectorField } from '@/components/SectorField';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/context/AuthContext';
+import { useSaveProfile } from '@/context/useSaveProfile';
 import { MAX_LENGTH } from '@/domain/limits';
 import { buildTextSchema } from '@/domain/textSchema';
 
@@ -31,7 +31,7 @@ const onboardingSchema = object({
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const { signOut } = useAuth();
-  const onboarding = useOnboarding();
+  const onboarding = useMutation({ mutationFn: useSaveProfile() });
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(onboardingSchema),
     defaultValues: { name: '', sector: '', role: '', supportedName: '' },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FactList } from '../components/FactList';
 import { useProviderForm } from '../hooks/useProviderForm';
 
+import { AbnField } from '@/components/AbnField';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -37,10 +38,8 @@ function ProviderForm({ isNew }) {
           <FormField
             control={form.control}
             name="abn"
-            label={t('team.form.abn')}
-            hint={form.abnHint}
-            inputMode="numeric"
-            onChanged={form.checkAbn}
+            component={AbnField}
+            hint={t('team.form.abnHint')}
           />
         </Column>
       </Card>
