@@ -2,7 +2,12 @@ import { confirmDeletion, openDeleteAccount, purgeAccount } from '../support/del
 import { test } from '../support/fixtures';
 import { getButton } from '../support/visits';
 
-const SUBSCREENS = { sector: /^Sector/, theme: /^Theme/, privacy: /^Privacy/, download: /^Download/ };
+const SUBSCREENS = {
+  sector: /^Sector/,
+  theme: /^Theme/,
+  privacy: /^Privacy/,
+  download: /^Download/,
+};
 
 async function renameOffline({ page, device }) {
   await device.updateSettings({ network: 'offline' });

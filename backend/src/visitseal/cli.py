@@ -10,6 +10,7 @@ from visitseal.database import begin_standalone_transaction
 from visitseal.errors import NotFoundError
 from visitseal.migrations import upgrade_database
 from visitseal.modules.attestations.keyring import Keyring, generate_private_key
+from visitseal.modules.deletion.tasks import purge_due_accounts
 from visitseal.modules.plans import service as plans
 from visitseal.modules.plans.rules import Plan
 from visitseal.modules.sessions import changes
@@ -62,6 +63,12 @@ def rotate_sync_epoch() -> None:
     """Run after restoring a backup: every device then uploads its records again."""
     with begin_standalone_transaction(DatabaseSettings().database_url) as db:
         typer.echo(f"Sync epoch: {changes.rotate_epoch(db)}")
+
+
+@app.command()
+def purge_accounts() -> None:
+    """Purge the deleted accounts that are due, without waiting for beat. Needs every setting."""
+    purge_due_accounts()
 
 
 @app.command()
