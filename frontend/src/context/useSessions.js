@@ -35,13 +35,14 @@ const SUMMARY_QUERY_OPTIONS = {
 };
 
 /** Newest first. Either date may be absent. */
-export function useSessionSummaries({ fromDate, toDate } = {}, queryOptions = {}) {
+export function useSessionSummaries({ fromDate, toDate } = {}) {
   const { sessionStore } = useAccount();
   const range = { fromDate, toDate };
-  return useSessionList(['summaries', range], () => sessionStore.listSummaries(range), {
-    ...SUMMARY_QUERY_OPTIONS,
-    ...queryOptions,
-  });
+  return useSessionList(
+    ['summaries', range],
+    () => sessionStore.listSummaries(range),
+    SUMMARY_QUERY_OPTIONS,
+  );
 }
 
 /** `request` and `data` are those of `sessionStore.getSummaryPage`. */
