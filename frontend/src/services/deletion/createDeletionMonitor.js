@@ -11,6 +11,8 @@ import { getDeletion, postDeletion } from './deletionApi';
  */
 export function createDeletionMonitor(services, authStore) {
   const { subscribe, emit } = createEmitter();
+  // Once per launch: a notice closes the open screens, such as the one that waits for a code.
+  const postponedUserIds = new Set();
   let notice = null;
 
   function setNotice(nextNotice) {
@@ -34,6 +36,7 @@ export function createDeletionMonitor(services, authStore) {
   }
 
   async function checkAccount(userId) {
+    if (postponedUserIds.has(userId)) return;
     const { identity, needsSignIn } = authStore.getState();
     if (identity?.userId === userId && !needsSignIn) return;
     const deletion = await getDeletion(authStore.publicApi, userId);
@@ -61,6 +64,11 @@ export function createDeletionMonitor(services, authStore) {
     );
   }
 
+  function postponeErasure() {
+    postponedUserIds.add(notice.userId);
+    setNotice(null);
+  }
+
   async function eraseUnsyncedRecords() {
     await authStore.eraseAccount(notice.userId, { isPurged: true });
     setNotice(null);
@@ -74,6 +82,7 @@ export function createDeletionMonitor(services, authStore) {
     /** Checks now and whenever the app is online and in view. Returns a function that stops. */
     start: () => subscribeToAvailability(services, (isAvailable) => isAvailable && checkAccounts()),
     requestDeletion,
+    postponeErasure,
     eraseUnsyncedRecords,
   };
 }

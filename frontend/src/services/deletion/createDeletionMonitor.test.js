@@ -131,6 +131,18 @@ describe('a deletion requested on another device', () => {
     expect(listTraces()).toEqual([]);
   });
 
+  it('does not ask again after the erasure was postponed', async () => {
+    const { monitor, authStore, database } = await openDevice(unsyncedSession);
+    await authStore.signOut();
+    purgeAccount(database, user.id);
+    await monitor.checkAccounts();
+    monitor.postponeErasure();
+
+    await monitor.checkAccounts();
+
+    expect(monitor.getNotice()).toBeNull();
+  });
+
   it("does not offer another user the erasure of a purged account's work", async () => {
     const { monitor, authStore, database, hasSession } = await openDevice(unsyncedSession);
     await authStore.signOut();

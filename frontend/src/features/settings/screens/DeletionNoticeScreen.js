@@ -15,7 +15,7 @@ const STATUS_ICONS = { pending: CalendarClock, purged: UserX };
 
 function ErasureChoice() {
   const { t } = useTranslation();
-  const { dismissNotice, eraseUnsyncedRecords } = useDeletionMonitor();
+  const { postponeErasure, eraseUnsyncedRecords } = useDeletionMonitor();
   const { mutate, error, isPending } = useMutation({ mutationFn: eraseUnsyncedRecords });
 
   return (
@@ -27,7 +27,11 @@ function ErasureChoice() {
         isLoading={isPending}
         onPress={mutate}
       />
-      <Button variant="text" label={t('settings.deletion.notice.later')} onPress={dismissNotice} />
+      <Button
+        variant="text"
+        label={t('settings.deletion.notice.later')}
+        onPress={postponeErasure}
+      />
     </>
   );
 }
@@ -40,20 +44,8 @@ export function DeletionNoticeScreen() {
   const textKey = `settings.deletion.notice.${status}`;
   const hasUnsyncedWork = unsyncedCount > 0;
 
-  const footer =
-    status === 'purged' && hasUnsyncedWork ? (
-      <ErasureChoice />
-    ) : (
-      <Button label={t('common.done')} onPress={dismissNotice} />
-    );
-
-  return (
-    <NoticeScreen
-      icon={STATUS_ICONS[status]}
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`, { email, date: purgeAt && formatDeviceDate(purgeAt) })}
-      footer={footer}
-    >
+  const footer = (
+    <>
       {hasUnsyncedWork ? (
         <Banner
           tone="warning"
@@ -63,6 +55,20 @@ export function DeletionNoticeScreen() {
       ) : (
         <Banner tone="success" message={t('settings.deletion.notice.erased')} />
       )}
-    </NoticeScreen>
+      {status === 'purged' && hasUnsyncedWork ? (
+        <ErasureChoice />
+      ) : (
+        <Button label={t('common.done')} onPress={dismissNotice} />
+      )}
+    </>
+  );
+
+  return (
+    <NoticeScreen
+      icon={STATUS_ICONS[status]}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`, { email, date: purgeAt && formatDeviceDate(purgeAt) })}
+      footer={footer}
+    />
   );
 }
