@@ -15,12 +15,17 @@ export function QueryContent({ query, skeleton = <Skeleton />, children }) {
   if (!query.isError) return skeleton;
 
   const isOffline = query.error.code === 'network_unavailable';
+  // The usual wording of `storage_failed` is about saving.
+  const message =
+    query.error.code === 'storage_failed'
+      ? t('common.readFailed')
+      : getErrorMessage(t, query.error);
   return (
     <EmptyState
       icon={isOffline ? CloudOff : CircleAlert}
       tone={isOffline ? 'warning' : 'error'}
-      title={t('common.loadFailed')}
-      message={getErrorMessage(t, query.error)}
+      title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
+      message={message}
       action={{ label: t('common.retry'), onPress: query.refetch, isLoading: query.isFetching }}
     />
   );
