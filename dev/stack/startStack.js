@@ -17,6 +17,7 @@ const execFileAsync = promisify(execFile);
  *
  * @param {object} options
  * @param {string} options.stateDirectory Holds the secrets, uploaded files and Celery's schedule.
+ * @param {string} [options.apiFactory] The function that builds the API, as `module:name`.
  * @param {string[]} [options.apiArguments] Further uvicorn arguments, such as `--workers`.
  * @param {object} [options.settings] Environment variables that override the server's settings.
  * @param {'inherit' | number} [options.output] Where the API and Celery write their logs.
@@ -26,6 +27,7 @@ export async function startStack({
   stateDirectory,
   apiPort,
   apiHost = '127.0.0.1',
+  apiFactory = 'dev.app:create_dev_app',
   apiArguments = [],
   devToolsPort = 0,
   withCelery = true,
@@ -58,7 +60,7 @@ export async function startStack({
   async function startApi() {
     const addressArguments = ['--host', apiHost, '--port', String(apiPort)];
     running.api = startPython([
-      ...['uvicorn', '--factory', 'dev.app:create_dev_app', '--no-access-log'],
+      ...['uvicorn', '--factory', apiFactory, '--no-access-log'],
       ...addressArguments,
       ...apiArguments,
     ]);
