@@ -23,7 +23,7 @@ const LAYER_IMPORTS = {
 };
 
 // Features may reuse these, which import only the ones before them, so no cycle can form.
-const SHARED_FEATURES = ['plans', 'pack', 'sessions', 'incidents', 'team'];
+const SHARED_FEATURES = ['plans', 'pack', 'sessions', 'claims', 'incidents', 'team'];
 
 const NATIVE_MODULES = [
   '@react-native-async-storage/async-storage',

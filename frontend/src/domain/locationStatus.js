@@ -1,3 +1,4 @@
+import { getRecordedAt, listLocationEdges } from './entryMode';
 import { getFix, roundCoordinate } from './locationFix';
 import { getFixQuality } from './proofScore';
 import { MINUTE_MS, toInstant } from './time';
@@ -8,7 +9,8 @@ const RETRYABLE_STATUS = { start: 'active', end: 'ended' };
 
 /** A fix taken more than 5 minutes after its edge says nothing about where that edge happened. */
 export function isWithinCaptureWindow(session, edge, nowMs) {
-  return nowMs - Date.parse(session[`${edge}At`]) <= CAPTURE_WINDOW_MS;
+  const edgeAt = edge === 'start' ? getRecordedAt(session) : session.endAt;
+  return nowMs - Date.parse(edgeAt) <= CAPTURE_WINDOW_MS;
 }
 
 // A mocked fix is final too, so that a retry cannot remove its flag.
@@ -19,7 +21,8 @@ function hasFinalFix(session, edge) {
 /** Whether to offer Try again. */
 export function canRetryLocation(session, edge, nowMs) {
   return (
-    session.status === RETRYABLE_STATUS[edge] &&
+    listLocationEdges(session).includes(edge) &&
+    session.status === (session.noShow ? 'ended' : RETRYABLE_STATUS[edge]) &&
     !hasFinalFix(session, edge) &&
     isWithinCaptureWindow(session, edge, nowMs)
   );

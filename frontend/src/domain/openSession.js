@@ -1,7 +1,8 @@
+import { getManualEntry, listLocationEdges } from './entryMode';
 import { DomainError } from './errors';
 import { buildClientSnapshot, FORMAT_VERSION } from './evidenceRecord';
 import { MAX_LENGTH } from './limits';
-import { getFix, SESSION_EDGES } from './locationFix';
+import { getFix } from './locationFix';
 import { omitAbsentFields, pickPresentFields } from './objects';
 import { calculateProofScore } from './proofScore';
 import { buildSessionWorker } from './providers';
@@ -89,9 +90,11 @@ export function buildEndChanges(session, nowMs) {
 /** The changes that finalise a session, except `contentHash`. `client` is null once deleted. */
 export function buildFinaliseChanges(session, { user, client, salt, prevHash, nowMs }) {
   if (session.status !== 'ended') throw new DomainError('session_not_ended');
-  const unexplainedEdges = SESSION_EDGES.filter(
+  const unexplainedEdges = listLocationEdges(session).filter(
     (edge) => !getFix(session, edge) && !session[`${edge}LocationError`],
   );
+  // The booked end of a no-show can be in the future.
+  const earliestAt = getManualEntry(session)?.recordedAt ?? session.endAt;
   return {
     ...Object.fromEntries(unexplainedEdges.map((edge) => [`${edge}LocationError`, 'unavailable'])),
     status: 'finalised',
@@ -99,7 +102,7 @@ export function buildFinaliseChanges(session, { user, client, salt, prevHash, no
     worker: buildSessionWorker(user, (client ?? session).providerId, session.worker),
     salt,
     prevHash,
-    finalisedAt: toInstant(Math.max(nowMs, Date.parse(session.endAt))),
+    finalisedAt: toInstant(Math.max(nowMs, Date.parse(earliestAt))),
   };
 }
 

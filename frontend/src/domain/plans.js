@@ -1,3 +1,5 @@
+import { getRecordedAt } from './entryMode';
+
 export const FREE_SESSION_LIMIT = 10;
 
 /** Each plan includes the ones before it. */
@@ -22,9 +24,9 @@ export function includesPlan(plan, requiredPlan) {
   return PLANS.indexOf(plan) >= PLANS.indexOf(requiredPlan);
 }
 
-/** An open `session` keeps its evidence features if it started before the plan ended. */
+/** An open `session` keeps its evidence features if it was created before the plan ended. */
 export function isFeatureLocked(user, feature, { nowMs, session }) {
-  if (session && Date.parse(session.startAt) < Date.parse(user.planEndsAt)) return false;
+  if (session && Date.parse(getRecordedAt(session)) < Date.parse(user.planEndsAt)) return false;
   return !includesPlan(getEffectivePlan(user, nowMs), PLAN_BY_FEATURE[feature]);
 }
 

@@ -31,6 +31,9 @@ export const ROUTES = Object.freeze({
   DELETION_NOTICE: 'DeletionNotice',
 
   START_SESSION: 'StartSession',
+  PAST_VISIT: 'PastVisit',
+  NO_SHOW: 'NoShow',
+  BILLING: 'Billing',
   LIVE_SESSION: 'LiveSession',
   REVIEW_SESSION: 'ReviewSession',
   SESSION_DETAIL: 'SessionDetail',

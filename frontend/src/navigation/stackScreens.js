@@ -7,6 +7,7 @@ import { VoidSessionScreen } from '@/features/amendments/screens/VoidSessionScre
 import { OnboardingScreen } from '@/features/auth/screens/OnboardingScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
+import { BillingScreen } from '@/features/claims/screens/BillingScreen';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientFormScreen } from '@/features/clients/screens/ClientFormScreen';
 import { ImageViewerScreen } from '@/features/evidence/screens/ImageViewerScreen';
@@ -22,6 +23,8 @@ import { IncidentScreen } from '@/features/incidents/screens/IncidentScreen';
 import { IncidentsScreen } from '@/features/incidents/screens/IncidentsScreen';
 import { RecordIncidentScreen } from '@/features/incidents/screens/RecordIncidentScreen';
 import { UpdateIncidentScreen } from '@/features/incidents/screens/UpdateIncidentScreen';
+import { NoShowScreen } from '@/features/manualEntry/screens/NoShowScreen';
+import { PastVisitScreen } from '@/features/manualEntry/screens/PastVisitScreen';
 import { PlansScreen } from '@/features/plans/screens/PlansScreen';
 import { LiveSessionScreen } from '@/features/sessions/screens/LiveSessionScreen';
 import { RemoteSessionScreen } from '@/features/sessions/screens/RemoteSessionScreen';
@@ -84,6 +87,9 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.SYNC_STATUS, component: SyncStatusScreen },
   { name: ROUTES.EXPORT_SESSIONS, component: ExportScreen },
   { name: ROUTES.START_SESSION, component: StartSessionScreen },
+  { name: ROUTES.PAST_VISIT, component: PastVisitScreen },
+  { name: ROUTES.NO_SHOW, component: NoShowScreen },
+  { name: ROUTES.BILLING, component: BillingScreen },
   { name: ROUTES.LIVE_SESSION, component: LiveSessionScreen },
   { name: ROUTES.REVIEW_SESSION, component: ReviewSessionScreen },
   { name: ROUTES.SESSION_DETAIL, component: SessionDetailScreen },

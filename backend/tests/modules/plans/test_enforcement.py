@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.account import get_error
+from tests.support.claims import ENTERED_LATER
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     build_active_session,
@@ -177,3 +178,10 @@ def test_unsigned_attestation_exempts_nothing(full_account, lost_session):
     response = full_account.put_session({**lost_session, "previousAttestation": attestation})
 
     assert get_error(response) == PLAN_REQUIRED
+
+
+def test_past_visit_typed_into_a_lapsed_plan_counts_towards_the_free_limit(lapsed_account):
+    save_sessions(lapsed_account, 10)
+    session = build_finalised_session(lapsed_account, **BEFORE_PLAN_END, enteredLater=ENTERED_LATER)
+
+    assert get_error(lapsed_account.put_session(session)) == PLAN_LIMIT

@@ -30,6 +30,7 @@ export function getExportContents(summaries, { filter, format, sector }) {
     totals: calculateTotals(included),
     unfinalisedCount: hasAccountData ? 0 : summaries.length - finalised.length,
     voidedCount: included.filter(({ isVoided }) => isVoided).length,
+    noShowCount: included.filter(({ noShowKind, isVoided }) => noShowKind && !isVoided).length,
     otherSectorCount: isPdf ? otherSector.length : 0,
     unsyncedSummaries: finalised.filter(isUnsynced),
   };

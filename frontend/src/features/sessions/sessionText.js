@@ -1,6 +1,7 @@
 import { getFix } from '@/domain/locationFix';
 import { getFixQuality } from '@/domain/proofScore';
 import { getDurationMs, getLocalDate } from '@/domain/time';
+import { formatNoShowKind } from '@/locales/claimText';
 import {
   formatCount,
   formatDate,
@@ -12,9 +13,24 @@ import {
 /** "Personal care, from 9:02 am", or "Personal care, 9:02 – 11:05 am" once it has ended. */
 export function describeService(t, session) {
   const { serviceType, startAt, startUtcOffsetMin, endAt } = session;
+  if (session.noShow || session.noShowKind) {
+    return t('claims.noShow.serviceAndTimes', { serviceType, times: formatTimeRange(session) });
+  }
   return endAt
     ? t('sessions.serviceAndTimes', { serviceType, times: formatTimeRange(session) })
     : t('sessions.serviceFrom', { serviceType, time: formatTime(startAt, startUtcOffsetMin) });
+}
+
+/** "No-show", "Late cancellation" or "Entered later", for a summary shown without its badges. */
+export function describeEntryMode(t, { noShowKind, isEnteredLater }) {
+  if (noShowKind) return formatNoShowKind(noShowKind);
+  return isEnteredLater ? t('claims.pastVisit.label') : undefined;
+}
+
+/** "2 h 3 min", or "2 h booked" for a no-show. */
+export function describeDuration(t, session) {
+  const time = formatSessionDuration(session);
+  return session.noShow ? t('claims.noShow.booked', { time }) : time;
 }
 
 /** "Mon 11 Jan 2027" */
@@ -43,5 +59,7 @@ export function describeFix(t, session, edge) {
 export function describeLastSession(t, { lastSession }) {
   if (!lastSession) return t('sessions.noLastSession');
   const date = formatDate(lastSession.localDate, 'weekdayShort');
-  return t('sessions.lastSession', { serviceType: lastSession.serviceType, date });
+  const { noShowKind } = lastSession;
+  const serviceType = noShowKind ? formatNoShowKind(noShowKind) : lastSession.serviceType;
+  return t('sessions.lastSession', { serviceType, date });
 }

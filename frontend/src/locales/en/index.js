@@ -1,5 +1,6 @@
 import amendments from './amendments.json';
 import auth from './auth.json';
+import claims from './claims.json';
 import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -22,6 +23,7 @@ import terminology from './terminology.json';
 export const englishText = {
   amendments,
   auth,
+  claims,
   clients,
   common,
   errors,

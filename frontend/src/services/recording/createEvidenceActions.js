@@ -85,5 +85,18 @@ export function createEvidenceActions({ services, editSession, evidenceFiles }) 
     return editSessionFiles(id, () => ({ invoice: undefined }));
   }
 
-  return { addPhoto, removePhoto, saveSignature, saveUnsignedReason, attachInvoice, removeInvoice };
+  /** An absent `billing` removes the billing details. */
+  function saveBilling(id, billing) {
+    return editSession(id, () => ({ billing }));
+  }
+
+  return {
+    addPhoto,
+    removePhoto,
+    saveSignature,
+    saveUnsignedReason,
+    attachInvoice,
+    removeInvoice,
+    saveBilling,
+  };
 }

@@ -4,6 +4,7 @@ import { createAmendments } from './createAmendments';
 
 import { DomainError } from '@/domain/errors';
 import { serialiseEvidenceRecord } from '@/domain/evidenceRecord';
+import { buildNoShow, buildPastVisit } from '@/domain/manualEntry';
 import {
   buildActiveSession,
   buildEndChanges,
@@ -27,16 +28,32 @@ export function createLifecycleActions(dependencies) {
     captureLocation(id, edge).catch(() => {});
   }
 
-  /** Resolves once the session is saved; its start fix follows in the background. */
-  async function startSession({ clientId, ...details }) {
+  async function createSession(buildSession, { clientId, ...details }) {
     const client = await clientStore.getClient(clientId);
     if (!client) throw new DomainError('client_not_found');
     await assertSessionAllowed(sessionStore, getUser());
     const id = crypto.createUuid();
-    const session = await sessionStore.createSession(
-      buildActiveSession({ id, deviceId, user: getUser(), client, details, nowMs: Date.now() }),
+    return sessionStore.createSession(
+      buildSession({ id, deviceId, user: getUser(), client, details, nowMs: Date.now() }),
     );
-    captureInBackground(id, 'start');
+  }
+
+  /** Resolves with an ended session that has typed times and never gets a fix. */
+  function addPastVisit(details) {
+    return createSession(buildPastVisit, details);
+  }
+
+  /** Resolves with an ended session; at the door, its fix follows in the background. */
+  async function recordNoShow(details) {
+    const session = await createSession(buildNoShow, details);
+    if (session.noShow.isAtDoor) captureInBackground(session.id, 'start');
+    return session;
+  }
+
+  /** Resolves once the session is saved; its start fix follows in the background. */
+  async function startSession(details) {
+    const session = await createSession(buildActiveSession, details);
+    captureInBackground(session.id, 'start');
     return session;
   }
 
@@ -117,6 +134,8 @@ export function createLifecycleActions(dependencies) {
 
   return {
     startSession,
+    addPastVisit,
+    recordNoShow,
     saveNotes,
     endSession,
     finaliseSession,

@@ -7,9 +7,15 @@ import { fromTimeValues, toTimeValues } from '../timeFields';
 import { useToast } from '@/components/ToastProvider';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
-import { applyAmendments } from '@/domain/amendments';
+import { applyAmendments, parseAmendment } from '@/domain/amendments';
+import { serialiseBilling } from '@/domain/evidenceRecord';
 import { MAX_LENGTH } from '@/domain/limits';
 import { buildTextSchema } from '@/domain/textSchema';
+import {
+  billingFieldSchemas,
+  fromBillingValues,
+  toBillingValues,
+} from '@/features/claims/billingFields';
 import { reasonSchema } from '@/features/sessions/components/ReasonField';
 import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 import {
@@ -20,6 +26,7 @@ import {
 
 const schema = object({
   ...serviceFieldSchemas,
+  ...billingFieldSchemas,
   notes: buildTextSchema(MAX_LENGTH.notes),
   reason: reasonSchema,
 });
@@ -31,6 +38,8 @@ function toFormValues(session, sector) {
     ...toTimeValues(amended, 'end'),
     ...toServiceValues(amended.serviceType, sector),
     notes: amended.notes,
+    hasBilling: Boolean(amended.billing),
+    ...toBillingValues(amended.billing ?? { unit: 'hour' }),
     reason: '',
   };
 }
@@ -41,6 +50,7 @@ function toAmendmentValues(values, session) {
     endAt: fromTimeValues(values, session, 'end'),
     serviceType: fromServiceValues(values),
     notes: values.notes,
+    billing: serialiseBilling(values.hasBilling && fromBillingValues(values)),
   };
 }
 
@@ -64,5 +74,16 @@ export function useAmendmentForm(session) {
     showToast(t('amendments.form.done'));
   }
 
-  return useSaveForm({ schema, defaultValues, saveValues });
+  /** The amended session with the times and service of the form's `values`. */
+  function previewSession(values) {
+    const { startAt, endAt, serviceType } = toAmendmentValues(values, session);
+    return {
+      ...applyAmendments(session),
+      ...parseAmendment({ field: 'startAt', newValue: startAt }),
+      ...parseAmendment({ field: 'endAt', newValue: endAt }),
+      serviceType,
+    };
+  }
+
+  return { ...useSaveForm({ schema, defaultValues, saveValues }), previewSession };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BillingSection } from '../components/BillingSection';
 import { TimeFields } from '../components/TimeFields';
 import { useAmendmentForm } from '../hooks/useAmendmentForm';
 
@@ -37,6 +38,7 @@ function AmendmentForm({ session }) {
           />
         </Column>
       </Card>
+      <BillingSection form={form} />
       <Card title={t('amendments.form.reasonTitle')}>
         <FormField
           control={control}

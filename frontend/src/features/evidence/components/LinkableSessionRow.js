@@ -3,11 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CheckboxField } from '@/components/CheckboxField';
-import { describeService, formatSessionDate } from '@/features/sessions/sessionText';
+import {
+  describeEntryMode,
+  describeService,
+  formatSessionDate,
+} from '@/features/sessions/sessionText';
 
 export function LinkableSessionRow({ summary, isSelected, onChange }) {
   const { t } = useTranslation();
-  const lines = [describeService(t, summary), summary.hasInvoice && t('evidence.link.replaces')];
+  const lines = [
+    describeEntryMode(t, summary),
+    describeService(t, summary),
+    summary.hasInvoice && t('evidence.link.replaces'),
+  ];
 
   return (
     <Card style={styles.card}>

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -22,6 +23,7 @@ function listNotes({ contents, unavailablePhotoCount, format }) {
   const commonNotes = [
     { key: 'unfinalised', icon: CircleDashed, tone: 'warning', count: unfinalisedCount },
     { key: 'voided', icon: Ban, tone: 'neutral', count: voidedCount },
+    { key: 'noShows', icon: CalendarX, tone: 'neutral', count: contents.noShowCount },
     { key: 'accountData', icon: UserRound, tone: 'info', count: contents.hasAccountData ? 1 : 0 },
   ];
   const pdfNotes = [

@@ -4,6 +4,8 @@ import { html } from './html';
 import { listMarkedEntries, renderMarkTag } from './marks';
 import { formatAbnLabel, formatZonedDateTime, translate } from './wording';
 
+import { calculateClaimTotals } from '@/domain/claimLine';
+import { formatCents } from '@/domain/money';
 import { calculateTotals } from '@/domain/sessionSummary';
 import { i18n } from '@/locales';
 import { formatDuration } from '@/locales/format';
@@ -35,11 +37,14 @@ function renderPreparer({ user, preparedAt, utcOffsetMin }) {
 }
 
 function renderTotals(entries) {
-  const totals = calculateTotals(entries.map(({ summary }) => summary));
+  const summaries = entries.map(({ summary }) => summary);
+  const totals = calculateTotals(summaries);
+  const { amountCents } = calculateClaimTotals(summaries);
   const verifiedCount = entries.filter(({ hashStatus }) => hashStatus === 'verified').length;
   const figures = {
     sessions: totals.sessionCount,
     hours: formatDuration(totals.durationMs),
+    ...(amountCents !== null && { amount: formatCents(amountCents) }),
     averageScore: totals.averageScore ?? translate('cover.noScore'),
     verified: translate('cover.countOfTotal', { number: verifiedCount, total: entries.length }),
   };

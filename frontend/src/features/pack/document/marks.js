@@ -10,6 +10,13 @@ import { listAmendments } from '@/domain/amendments';
 const MARKS = [
   { key: 'mismatch', tone: 'error', appliesTo: ({ hashStatus }) => hashStatus === 'mismatch' },
   { key: 'voided', tone: 'error', appliesTo: ({ summary }) => summary.isVoided },
+  { key: 'noShow', tone: 'warning', appliesTo: ({ summary }) => summary.noShowKind === 'no_show' },
+  {
+    key: 'lateCancellation',
+    tone: 'warning',
+    appliesTo: ({ summary }) => summary.noShowKind === 'late_cancellation',
+  },
+  { key: 'enteredLater', tone: 'warning', appliesTo: ({ summary }) => summary.isEnteredLater },
   {
     key: 'unverified',
     tone: 'warning',

@@ -4,6 +4,7 @@ import { formatEdgeTime } from './sessionTimes';
 import { formatZonedDateTime, listInvoiceDetails, translate } from './wording';
 
 import { listAmendmentChanges } from '@/domain/amendments';
+import { describeBilling } from '@/locales/claimText';
 
 // `void` has no value to show.
 const FIELD_FORMATTERS = {
@@ -11,6 +12,7 @@ const FIELD_FORMATTERS = {
   endAt: (session) => formatEdgeTime(session, 'end'),
   serviceType: ({ serviceType }) => serviceType,
   notes: ({ notes }) => notes,
+  billing: ({ billing }) => billing && describeBilling(billing),
   invoice: ({ invoice }) => invoice && listInvoiceDetails(invoice).join('\n'),
 };
 

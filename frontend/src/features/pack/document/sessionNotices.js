@@ -1,8 +1,20 @@
 import { html } from './html';
 import { listMarks } from './marks';
-import { translate } from './wording';
+import { formatZonedDateTime, translate } from './wording';
 
+import { getManualEntry } from '@/domain/entryMode';
 import { listFlags } from '@/domain/flags';
+import { i18n } from '@/locales';
+
+const MANUAL_ENTRY_MARKS = ['noShow', 'lateCancellation', 'enteredLater'];
+
+function describeManualEntry(session) {
+  const { reason, recordedAt } = getManualEntry(session);
+  return translate('notices.recorded', {
+    dateTime: formatZonedDateTime(recordedAt, session.startUtcOffsetMin),
+    reason: session.noShow ? i18n.t(`claims.noShow.reasons.${reason}`) : reason,
+  });
+}
 
 function listDetails(markKey, { session, hashStatus }) {
   if (markKey === 'flagged') {
@@ -11,7 +23,10 @@ function listDetails(markKey, { session, hashStatus }) {
       translate([`notices.flags.${flag}`, 'notices.flags.unknown']),
     );
   }
-  return [translate(`notices.${markKey}.detail`, { context: hashStatus })];
+  const detail = translate(`notices.${markKey}.detail`, { context: hashStatus });
+  // Tampering can leave `recordedAt` unreadable.
+  const hasEntryDetails = MANUAL_ENTRY_MARKS.includes(markKey) && hashStatus !== 'mismatch';
+  return hasEntryDetails ? [detail, describeManualEntry(session)] : [detail];
 }
 
 export function renderNotices(entry) {

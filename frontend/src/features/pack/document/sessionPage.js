@@ -1,15 +1,17 @@
 import { renderFacts, renderMuted, renderProse, renderSection } from './elements';
 import { html } from './html';
 import { renderAmendments } from './sessionAmendments';
+import { renderBilling } from './sessionBilling';
 import { renderInvoice, renderPhotos, renderScore, renderSignature } from './sessionEvidence';
 import { renderIntegrity } from './sessionIntegrity';
 import { renderNotices } from './sessionNotices';
 import { renderTimes } from './sessionTimes';
-import { formatFundingType, translate } from './wording';
+import { describeDuration, formatFundingType, translate } from './wording';
 
 import { formatAbn } from '@/domain/identifiers';
 import { getScoreBand } from '@/domain/proofScore';
-import { formatDate, formatDuration } from '@/locales/format';
+import { formatNoShowKind } from '@/locales/claimText';
+import { formatDate } from '@/locales/format';
 
 const HASH_STATUS_TONES = { verified: 'success', mismatch: 'error' };
 
@@ -21,15 +23,15 @@ function renderStamp(tone, caption, value) {
 }
 
 function renderMasthead({ number, summary, hashStatus }, sessionCount) {
-  const { clientName, serviceType, localDate, durationMs, proofScore } = summary;
+  const { clientName, serviceType, localDate, proofScore, noShowKind } = summary;
   const band = translate(`session.bands.${getScoreBand(proofScore)}`);
   return html`<div class="masthead">
     <div class="masthead-title">
       <p class="label">${translate('session.position', { number, total: sessionCount })}</p>
       <h2>${clientName}</h2>
-      <p><bdi>${serviceType}</bdi> · ${formatDate(localDate)} · ${formatDuration(durationMs)}</p>
+      <p><bdi>${serviceType}</bdi> · ${formatDate(localDate)} · ${describeDuration(summary)}</p>
     </div>
-    ${renderStamp('neutral', translate('session.score'), `${proofScore} ${band}`)}
+    ${noShowKind ? renderStamp('warning', translate('session.notDelivered'), formatNoShowKind(noShowKind)) : renderStamp('neutral', translate('session.score'), `${proofScore} ${band}`)}
     ${renderStamp(
       HASH_STATUS_TONES[hashStatus] ?? 'warning',
       translate('session.statusCaption'),
@@ -71,12 +73,13 @@ function renderRecord(entry, thumbnails, verificationBaseUrl) {
       ${renderSection(translate('session.client'), renderClient(session.client))}
       ${renderSection(translate('session.worker'), renderWorker(session))}
     </div>
-    ${renderTimes(entry)} ${renderSection(translate('session.notes'), renderNotes(amended.notes))}
+    ${renderTimes(entry)} ${renderBilling(entry.summary)}
+    ${renderSection(translate('session.notes'), renderNotes(amended.notes))}
     ${renderPhotos(session, thumbnails)}
     <div class="columns">
-      ${renderSection(translate('session.signature'), renderSignature(session))}
+      ${!session.noShow && renderSection(translate('session.signature'), renderSignature(session))}
       ${renderSection(translate('session.invoice'), renderInvoice(amended.invoice))}
-      ${renderSection(translate('session.score'), renderScore(session))}
+      ${!session.noShow && renderSection(translate('session.score'), renderScore(session))}
     </div>
     ${renderAmendments(session)} ${renderIntegrity(entry, verificationBaseUrl)}`;
 }

@@ -2,6 +2,7 @@ import { renderFacts, renderSection, renderTag } from './elements';
 import { html } from './html';
 import { formatZonedDateTime, translate } from './wording';
 
+import { listLocationEdges } from '@/domain/entryMode';
 import { formatCoordinate, getFix, SESSION_EDGES } from '@/domain/locationFix';
 import { formatTime } from '@/locales/format';
 
@@ -32,7 +33,7 @@ function renderEdge({ session, amended }, edge) {
   const originalTime = formatEdgeTime(session, edge);
   const isAmended = time !== originalTime;
   return renderSection(
-    translate(`session.${edge}`),
+    translate(`session.${edge}`, { context: session.noShow && 'noShow' }),
     renderFacts([
       [
         translate('session.time'),
@@ -41,7 +42,10 @@ function renderEdge({ session, amended }, edge) {
             ${isAmended ? translate('session.originally', { value: originalTime }) : session.timeZone}
           </p>`,
       ],
-      [translate('session.location'), renderLocation(session, edge)],
+      [
+        translate('session.location'),
+        listLocationEdges(session).includes(edge) && renderLocation(session, edge),
+      ],
     ]),
   );
 }

@@ -1,49 +1,71 @@
 import { html } from './html';
 import { listMarks, renderMarkTag } from './marks';
-import { LOG_COLUMNS } from './supportLogColumns';
-import { formatFundingType, translate } from './wording';
+import { listLogColumns } from './supportLogColumns';
+import { formatAbnLabel, formatFundingType, translate } from './wording';
 
+import { calculateClaimTotals } from '@/domain/claimLine';
 import { calculateTotals } from '@/domain/sessionSummary';
 
-const FIRST_TOTAL_INDEX = LOG_COLUMNS.findIndex((column) => column.renderTotal);
-const TOTAL_WEIGHT = LOG_COLUMNS.reduce((total, { weight }) => total + weight, 0);
+/** A recipient's account does not name the provider. */
+function getProvider({ worker, visitingWorkerName }) {
+  return visitingWorkerName ? null : { name: worker.businessName || worker.name, abn: worker.abn };
+}
 
-// Each session holds its own snapshot of the client. A changed snapshot gets a separate table, so
-// that a table's heading is true of all its rows.
-function groupByClient(entries) {
+// Each session holds its own snapshots of the client and the provider. A changed snapshot gets a
+// separate table, so that a table's heading is true of all its rows.
+function groupByParties(entries) {
   const groups = new Map();
   for (const entry of entries) {
     const { clientId, client } = entry.session;
-    const key = JSON.stringify([clientId, client.name, client.fundingType, client.fundingRef]);
+    const provider = getProvider(entry.session);
+    const key = JSON.stringify([
+      clientId,
+      client.name,
+      client.fundingType,
+      client.fundingRef,
+      provider,
+    ]);
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(entry);
   }
   return [...groups.values()];
 }
 
-function renderClientHeading({ name, fundingType, fundingRef }) {
-  const details = [
+function renderParty(label, name, details) {
+  return html`<div>
+    <p class="label">${label}</p>
+    <p class="strong">${name}</p>
+    <p class="muted small">${details.filter(Boolean).join(' · ')}</p>
+  </div>`;
+}
+
+function renderParties(session) {
+  const { name, fundingType, fundingRef } = session.client;
+  const provider = getProvider(session);
+  const clientDetails = [
     `${translate('session.funding')}: ${formatFundingType(fundingType)}`,
     fundingRef && `${translate(`fundingRef.${fundingType}`)}: ${fundingRef}`,
   ];
-  return html`<td class="log-heading" colspan="${LOG_COLUMNS.length}">
-    <p class="label">${translate('session.client')}</p>
-    <p class="strong">${name}</p>
-    <p class="muted small">${details.filter(Boolean).join(' · ')}</p>
-  </td>`;
+  // `String`, because tampering can change the type.
+  const providerDetails = [provider?.abn && formatAbnLabel(String(provider.abn))];
+  return html`<div class="columns">
+    ${renderParty(translate('session.client'), name, clientDetails)}
+    ${provider && renderParty(translate('log.provider'), provider.name, providerDetails)}
+  </div>`;
 }
 
-function renderColumnWidth({ weight }) {
-  return html`<col style="width: ${(100 * weight) / TOTAL_WEIGHT}%" />`;
+function renderColumnWidths(columns) {
+  const totalWeight = columns.reduce((total, { weight }) => total + weight, 0);
+  return columns.map(({ weight }) => html`<col style="width: ${(100 * weight) / totalWeight}%" />`);
 }
 
 function renderHeaderCell({ key, className }) {
   return html`<th class="${className}">${translate(`log.${key}`)}</th>`;
 }
 
-function renderRows(entry) {
+function renderRows(entry, columns) {
   const marks = listMarks(entry);
-  const cells = LOG_COLUMNS.map(
+  const cells = columns.map(
     ({ className, renderCell }) => html`<td class="${className}">${renderCell(entry)}</td>`,
   );
   return html`<tbody class="entry">
@@ -54,39 +76,50 @@ function renderRows(entry) {
       marks.length > 0 &&
       html`<tr class="marks">
         <td></td>
-        <td colspan="${LOG_COLUMNS.length - 1}">${marks.map(renderMarkTag)}</td>
+        <td colspan="${columns.length - 1}">${marks.map(renderMarkTag)}</td>
       </tr>`
     }
   </tbody>`;
 }
 
-function renderTotalRow(entries) {
-  const totals = calculateTotals(entries.map(({ summary }) => summary));
-  const cells = LOG_COLUMNS.slice(FIRST_TOTAL_INDEX).map(
-    ({ className, renderTotal }) => html`<td class="${className}">${renderTotal?.(totals)}</td>`,
-  );
+function describeTotal(summaries, sessionCount) {
+  const count = summaries.filter(({ noShowKind, isVoided }) => noShowKind && !isVoided).length;
+  const total = translate('log.total', { count: sessionCount });
+  return count > 0 ? translate('log.totalWithNoShows', { total, count }) : total;
+}
+
+function renderTotalRow(entries, columns) {
+  const summaries = entries.map(({ summary }) => summary);
+  const totals = { ...calculateTotals(summaries), ...calculateClaimTotals(summaries) };
+  const firstTotalIndex = columns.findIndex((column) => column.renderTotal);
+  const cells = columns
+    .slice(firstTotalIndex)
+    .map(
+      ({ className, renderTotal }) => html`<td class="${className}">${renderTotal?.(totals)}</td>`,
+    );
   return html`<tbody class="total">
     <tr>
-      <td colspan="${FIRST_TOTAL_INDEX}">
-        ${translate('log.total', { count: totals.sessionCount })}
-      </td>
+      <td colspan="${firstTotalIndex}">${describeTotal(summaries, totals.sessionCount)}</td>
       ${cells}
     </tr>
   </tbody>`;
 }
 
-function renderClientTable(entries) {
+function renderTable(entries) {
+  const columns = listLogColumns(entries);
   return html`<table class="grid log">
-    ${LOG_COLUMNS.map(renderColumnWidth)}
+    ${renderColumnWidths(columns)}
     <thead>
       <tr>
-        ${renderClientHeading(entries[0].session.client)}
+        <td class="log-heading" colspan="${columns.length}">
+          ${renderParties(entries[0].session)}
+        </td>
       </tr>
       <tr>
-        ${LOG_COLUMNS.map(renderHeaderCell)}
+        ${columns.map(renderHeaderCell)}
       </tr>
     </thead>
-    ${entries.map(renderRows)} ${renderTotalRow(entries)}
+    ${entries.map((entry) => renderRows(entry, columns))} ${renderTotalRow(entries, columns)}
   </table>`;
 }
 
@@ -95,5 +128,5 @@ export function renderSupportLog(entries) {
       <h2 class="masthead-title">${translate('log.title')}</h2>
       <p class="muted small">${translate('log.note')}</p>
     </div>
-    ${groupByClient(entries).map(renderClientTable)}`;
+    ${groupByParties(entries).map(renderTable)}`;
 }

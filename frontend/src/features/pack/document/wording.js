@@ -2,13 +2,19 @@ import { formatAbn } from '@/domain/identifiers';
 import { formatCents } from '@/domain/money';
 import { formatOffsetTime } from '@/domain/time';
 import { i18n } from '@/locales';
-import { formatDateTime } from '@/locales/format';
+import { formatDateTime, formatDuration } from '@/locales/format';
 
 /** Translates a key of `pack.json`. */
 export const translate = i18n.getFixedT(null, null, 'pack');
 
 export function formatFundingType(fundingType) {
   return i18n.t([`common.fundingType.${fundingType}`, 'pack.session.missingFundingType']);
+}
+
+/** "2 h 3 min", or "2 h booked" for the summary of a no-show. */
+export function describeDuration({ durationMs, noShowKind }) {
+  const time = formatDuration(durationMs);
+  return noShowKind ? i18n.t('claims.noShow.booked', { time }) : time;
 }
 
 export function formatAbnLabel(abn) {

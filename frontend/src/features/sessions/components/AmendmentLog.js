@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { listAmendmentChanges } from '@/domain/amendments';
+import { describeBilling } from '@/locales/claimText';
 import { formatDateTime } from '@/locales/format';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
@@ -16,6 +17,7 @@ const VALUE_FORMATTERS = {
   endAt: (session) => formatDateTime(session.endAt, session.endUtcOffsetMin),
   serviceType: ({ serviceType }) => serviceType,
   notes: ({ notes }) => notes,
+  billing: ({ billing }) => billing && describeBilling(billing),
   invoice: ({ invoice }, t) =>
     invoice && [invoice.fileName, describeInvoiceDetails(t, invoice)].filter(Boolean).join('\n'),
 };

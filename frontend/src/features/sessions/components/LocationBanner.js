@@ -10,14 +10,16 @@ import { useServices } from '@/context/ServicesContext';
 const PERMISSION_STATUSES = ['denied', 'approximate'];
 
 /** Explains why `location`, a result of `useLocationCapture`, lowers the score. */
-export function LocationBanner({ location: { status, canRetry, retry, error } }) {
+export function LocationBanner({ location: { status, canRetry, retry, error }, isNoShow }) {
   const { t } = useTranslation();
   const { appSettings } = useServices();
 
   if (error) return <ErrorBanner error={error} onRetry={canRetry && retry} />;
   if (status === 'accurate' || status === 'locating') return null;
 
-  const effect = t([`sessions.location.${status}.effect`, 'sessions.location.missingEffect']);
+  const effect = isNoShow
+    ? t('claims.noShow.locationEffect')
+    : t([`sessions.location.${status}.effect`, 'sessions.location.missingEffect']);
   const remedy = t([`sessions.location.${status}.remedy`, 'sessions.location.signalRemedy']);
 
   return (

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useServices } from '@/context/ServicesContext';
+import { listLocationEdges } from '@/domain/entryMode';
 import { formatCoordinate, getFix, SESSION_EDGES } from '@/domain/locationFix';
 import { formatTime } from '@/locales/format';
 import { radius, spacing, useTheme } from '@/theme';
@@ -15,22 +16,31 @@ function EdgeDetails({ session, edge }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fix = getFix(session, edge);
-  const time = formatTime(session[`${edge}At`], session[`${edge}UtcOffsetMin`]);
+  const utcOffsetMin = session[`${edge}UtcOffsetMin`];
+  const time = formatTime(session[`${edge}At`], utcOffsetMin);
+  const textKey = session.noShow ? 'claims.noShow' : 'sessions.detail';
 
   return (
     <Column accessible style={styles.edge}>
       <Row gap="sm">
         <View style={[styles.dot, { backgroundColor: colors[`${edge}Pin`] }]} />
-        <Text variant="label">{t(`sessions.detail.${edge}Time`, { time })}</Text>
+        <Text variant="label">{t(`${textKey}.${edge}Time`, { time })}</Text>
       </Row>
       {fix && (
         <Text variant="small" color="secondaryText" selectable>
           {formatCoordinate(fix.lat)}, {formatCoordinate(fix.lng)}
         </Text>
       )}
-      <Text variant="small" color="secondaryText">
-        {describeFix(t, session, edge)}
-      </Text>
+      {listLocationEdges(session).includes(edge) && (
+        <Text variant="small" color="secondaryText">
+          {describeFix(t, session, edge)}
+        </Text>
+      )}
+      {fix && session.noShow && (
+        <Text variant="small" color="secondaryText">
+          {t('claims.noShow.fixTime', { time: formatTime(fix.fixAt, utcOffsetMin) })}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -10,10 +10,12 @@ import { useDiscardSession, useFinaliseSession } from '../hooks/useSessionAction
 import { RecordIncidentRow } from '../incidents/RecordIncidentRow';
 import { SessionIncidents } from '../incidents/SessionIncidents';
 
+import { BillingCard } from './BillingCard';
 import { EditableEvidenceCards } from './EvidenceCards';
 import { FinishTimeRow } from './FinishTimeRow';
 import { FlagsBanner } from './FlagsBanner';
 import { LocationBanner } from './LocationBanner';
+import { ManualEntryBanner } from './ManualEntryBanner';
 import { NotesEditor } from './NotesEditor';
 import { NotesScreen } from './NotesScreen';
 import { ReviewSummary } from './ReviewSummary';
@@ -24,13 +26,17 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Text } from '@/components/Text';
+import { getManualEntry, listLocationEdges } from '@/domain/entryMode';
 import { FreePointsBanner } from '@/features/plans';
 
 export function ReviewSession({ session }) {
   const { t } = useTranslation();
   const notes = useNotesDraft(session);
-  const location = useLocationCapture(session, 'end');
-  const isLocating = location.status === 'locating';
+  const { noShow } = session;
+  const edge = noShow ? 'start' : 'end';
+  const location = useLocationCapture(session, edge);
+  const hasLocation = listLocationEdges(session).includes(edge);
+  const isLocating = hasLocation && location.status === 'locating';
   const finalise = useFinaliseSession(session, notes, isLocating);
   const discard = useDiscardSession(session, notes);
   const finish = useFinishCorrection(session);
@@ -57,12 +63,19 @@ export function ReviewSession({ session }) {
     <NotesScreen notes={notes} title={t('sessions.review.title')} footer={footer}>
       <ReviewSummary session={draftSession} />
       {session.syncState === 'failed' && <SyncBanner session={session} />}
-      {isLocating && <Banner icon={Locate} message={t('sessions.review.locating')} />}
-      <LocationBanner location={location} />
+      {isLocating && (
+        <Banner
+          icon={Locate}
+          message={t(noShow ? 'claims.noShow.locating' : 'sessions.review.locating')}
+        />
+      )}
+      {hasLocation && <LocationBanner location={location} isNoShow={Boolean(noShow)} />}
+      <ManualEntryBanner session={session} />
       <FlagsBanner session={session} />
       <FreePointsBanner session={session} />
-      <ScoreBreakdown session={draftSession} isEditable />
-      <FinishTimeRow finish={finish} />
+      {!noShow && <ScoreBreakdown session={draftSession} isEditable />}
+      <BillingCard session={draftSession} isEditable />
+      {!getManualEntry(session) && <FinishTimeRow finish={finish} />}
       <NotesEditor notes={notes} />
       <EditableEvidenceCards session={session} />
       <SessionIncidents session={session} />

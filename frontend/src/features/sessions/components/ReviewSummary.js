@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatSessionDate, formatSessionDuration, isOvernight } from '../sessionText';
+import { describeDuration, formatSessionDate, isOvernight } from '../sessionText';
 
-import { ScoreBadge, ScoreRing } from './ScoreRing';
+import { ScoreBadge } from './ScoreRing';
+import { EntryModeBadge } from './SessionBadges';
+import { SessionMark } from './SessionMark';
 
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
@@ -13,22 +15,24 @@ import { formatTimeRange } from '@/locales/format';
 /** The score, client, service and times of an ended session. */
 export function ReviewSummary({ session }) {
   const { t } = useTranslation();
+  const { noShow, enteredLater } = session;
   const score = calculateProofScore(session);
   const lines = [
     session.serviceType,
     session.visitingWorkerName && t('sessions.withWorker', { name: session.visitingWorkerName }),
     // The times of an overnight session name both dates themselves.
     !isOvernight(session) && formatSessionDate(session),
-    `${formatTimeRange(session)}, ${formatSessionDuration(session)}`,
+    `${formatTimeRange(session)}, ${describeDuration(t, session)}`,
   ];
 
   return (
     <Card>
       <Row gap="lg">
-        <ScoreRing score={score} size={92} />
+        <SessionMark isNoShow={Boolean(noShow)} score={score} size={noShow ? 64 : 92} />
         <Column gap="xs" isFlexible>
-          <Row>
-            <ScoreBadge score={score} />
+          <Row gap="xs" isWrapping>
+            {!noShow && <ScoreBadge score={score} />}
+            <EntryModeBadge noShowKind={noShow?.kind} isEnteredLater={Boolean(enteredLater)} />
           </Row>
           <Text variant="labelLarge">{session.client.name}</Text>
           <Text variant="caption" color="secondaryText">

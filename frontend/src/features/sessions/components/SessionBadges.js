@@ -6,6 +6,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
+import { describeEntryMode } from '../sessionText';
+
 import { ScoreBadge } from './ScoreRing';
 
 import { Badge } from '@/components/Badge';
@@ -33,18 +35,29 @@ export function SessionBadge({ name }) {
   return <Badge label={t(`sessions.badges.${name}`)} {...BADGE_STYLES[name]} />;
 }
 
+/** Marks a no-show or a visit that was entered later. The props are those of a summary. */
+export function EntryModeBadge({ noShowKind, isEnteredLater }) {
+  const { t } = useTranslation();
+  const label = describeEntryMode(t, { noShowKind, isEnteredLater });
+
+  return label ? <Badge label={label} tone="warning" /> : null;
+}
+
 export function SessionBadges({ summary }) {
+  const { noShowKind, isEnteredLater } = summary;
+  const isScored = summary.status !== 'active' && !noShowKind;
   const names = [
     summary.isVoided ? 'voided' : summary.status,
     summary.isAmended && !summary.isVoided && 'amended',
-    summary.isLocationMissing && summary.status !== 'active' && 'noLocation',
+    summary.isLocationMissing && isScored && !isEnteredLater && 'noLocation',
     summary.isFlagged && 'flagged',
     SYNC_BADGES[summary.syncState],
   ].filter(Boolean);
 
   return (
     <Row gap="xs" isWrapping>
-      {summary.status !== 'active' && <ScoreBadge score={summary.proofScore} />}
+      {isScored && <ScoreBadge score={summary.proofScore} />}
+      <EntryModeBadge noShowKind={noShowKind} isEnteredLater={isEnteredLater} />
       {names.map((name) => (
         <SessionBadge key={name} name={name} />
       ))}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { describeService, formatSessionDate } from '../sessionText';
 
-import { ScoreRing } from './ScoreRing';
 import { SessionBadges } from './SessionBadges';
+import { SessionMark } from './SessionMark';
 
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
@@ -28,7 +28,7 @@ export function SessionCard({ summary, showsDate, showsWorker, caption, onPress 
   return (
     <Card onPress={() => onPress(summary)}>
       <Row>
-        <ScoreRing score={summary.proofScore} />
+        <SessionMark isNoShow={Boolean(summary.noShowKind)} score={summary.proofScore} />
         <Column gap="xs" isFlexible>
           <Column>
             <Text variant="labelLarge" numberOfLines={2}>

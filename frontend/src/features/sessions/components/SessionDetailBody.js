@@ -1,18 +1,20 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { formatSessionDate, formatSessionDuration } from '../sessionText';
+import { describeDuration, formatSessionDate } from '../sessionText';
 
 import { AmendmentBanner } from './AmendmentBanner';
 import { AmendmentLog } from './AmendmentLog';
+import { BillingCard } from './BillingCard';
 import { EvidenceCards } from './EvidenceCards';
 import { FlagsBanner } from './FlagsBanner';
 import { HashStatus } from './HashStatus';
 import { LocationCard } from './LocationCard';
+import { ManualEntryBanner } from './ManualEntryBanner';
 import { NotesCard } from './NotesCard';
 import { RecordCard } from './RecordCard';
 import { ScoreBreakdown } from './ScoreBreakdown';
-import { ScoreRing } from './ScoreRing';
+import { SessionMark } from './SessionMark';
 
 import { Banner } from '@/components/Banner';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -29,7 +31,7 @@ function formatDates(t, session) {
   return start === end ? start : t('sessions.detail.dateRange', { start, end });
 }
 
-function SessionRecord({ session, verification, notices }) {
+function SessionRecord({ session, isAmendable, verification, notices }) {
   const { t } = useTranslation();
   const amended = applyAmendments(session);
   const amendments = listAmendments(session);
@@ -43,29 +45,35 @@ function SessionRecord({ session, verification, notices }) {
             {session.client.name}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {[amended.serviceType, formatDates(t, amended), formatSessionDuration(amended)].join(
+            {[amended.serviceType, formatDates(t, amended), describeDuration(t, amended)].join(
               ', ',
             )}
           </Text>
         </Column>
-        <ScoreRing score={score} size={56} />
+        <SessionMark isNoShow={Boolean(session.noShow)} score={score} size={56} />
       </Row>
+      <ManualEntryBanner session={session} />
       {amendments.length > 0 && <AmendmentBanner amendments={amendments} />}
       <HashStatus session={session} verification={verification} />
       {notices}
       <FlagsBanner session={session} />
       <LocationCard session={amended} />
+      <BillingCard session={amended} isEditable={isAmendable && !amended.isVoided} />
       <NotesCard text={amended.notes} />
       <EvidenceCards session={amended} />
       {amendments.length > 0 && <AmendmentLog session={session} />}
-      <SectionHeader
-        title={t('sessions.score.title')}
-        detail={t('sessions.score.total', {
-          score,
-          band: t(`sessions.score.bands.${getScoreBand(score)}`),
-        })}
-      />
-      <ScoreBreakdown session={session} />
+      {!session.noShow && (
+        <>
+          <SectionHeader
+            title={t('sessions.score.title')}
+            detail={t('sessions.score.total', {
+              score,
+              band: t(`sessions.score.bands.${getScoreBand(score)}`),
+            })}
+          />
+          <ScoreBreakdown session={session} />
+        </>
+      )}
       <RecordCard session={session} />
     </>
   );

@@ -8,18 +8,25 @@ import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 /**
  * A form that closes its screen once `saveValues(values)` resolves, and asks before it loses
  * changes. `values` are as typed, because the recorder cleans them. `runAndClose(action)` closes
- * the screen after any other async `action`.
+ * the screen after any other async `action`. `leaveScreen(result)` replaces going back.
  */
-export function useSaveForm({ schema, defaultValues, saveValues, confirmSave = () => true }) {
+export function useSaveForm({
+  schema,
+  defaultValues,
+  saveValues,
+  confirmSave = () => true,
+  leaveScreen,
+}) {
   const navigation = useNavigation();
   const form = useForm({ resolver: yupResolver(schema, undefined, { raw: true }), defaultValues });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
   const { mutate, error, isPending } = useMutation({ mutationFn: (action) => action() });
 
-  function closeScreen() {
+  function closeScreen(result) {
     allowLeaving();
-    navigation.goBack();
+    if (leaveScreen) leaveScreen(result);
+    else navigation.goBack();
   }
 
   // A callback of the call does not run after the screen has closed, unlike one of the mutation.

@@ -33,9 +33,10 @@ export function useFinaliseSession(session, notes, isLocating) {
   const finish = useFinishCorrection(session);
 
   function confirmWithoutFix() {
+    const textKey = session.noShow ? 'claims.noShow' : 'sessions.review';
     return requestConfirmation({
-      title: t('sessions.review.withoutFix.title'),
-      message: t('sessions.review.withoutFix.message'),
+      title: t(`${textKey}.withoutFix.title`),
+      message: t(`${textKey}.withoutFix.message`),
       confirmLabel: t('sessions.review.withoutFix.confirm'),
       cancelLabel: t('sessions.review.withoutFix.cancel'),
     });

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { BillingCard } from '../components/BillingCard';
 import { EvidenceCards } from '../components/EvidenceCards';
 import { LocationCard } from '../components/LocationCard';
+import { ManualEntryBanner } from '../components/ManualEntryBanner';
 import { NotesCard } from '../components/NotesCard';
 import { ScoreBreakdown } from '../components/ScoreBreakdown';
-import { ScoreRing } from '../components/ScoreRing';
+import { SessionMark } from '../components/SessionMark';
 import { formatSessionDate } from '../sessionText';
 
 import { Banner } from '@/components/Banner';
@@ -28,17 +30,19 @@ export function OpenSessionBody({ session, notices }) {
             {[session.serviceType, formatSessionDate(session)].join(', ')}
           </Text>
         </Column>
-        <ScoreRing score={session.proofScore} size={56} />
+        <SessionMark isNoShow={Boolean(session.noShow)} score={session.proofScore} size={56} />
       </Row>
+      <ManualEntryBanner session={session} />
       <Banner
         title={t(`shared.session.${status}.title`)}
         message={t(`shared.session.${status}.message`, { name: worker.name })}
       />
       {notices}
       <LocationCard session={session} />
+      <BillingCard session={session} />
       <NotesCard text={session.notes} />
       <EvidenceCards session={session} />
-      {status === 'ended' && (
+      {status === 'ended' && !session.noShow && (
         <>
           <SectionHeader title={t('sessions.score.title')} />
           <ScoreBreakdown session={session} />

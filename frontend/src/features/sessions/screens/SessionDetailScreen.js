@@ -67,6 +67,7 @@ function SessionDetail({ session }) {
       <SessionDetailBody
         session={session}
         verification={verification}
+        isAmendable
         notices={
           <>
             {!isSynced(session) && <SyncBanner session={session} />}

@@ -17,7 +17,11 @@ import { useAccount } from '@/context/AccountContext';
 import { useClient } from '@/context/useClients';
 import { getIncidentRoute } from '@/features/sessions/incidents/incidentRoute';
 import { getSessionRoute } from '@/features/sessions/sessionRoutes';
-import { describeService, formatSessionDate } from '@/features/sessions/sessionText';
+import {
+  describeEntryMode,
+  describeService,
+  formatSessionDate,
+} from '@/features/sessions/sessionText';
 import { getSyncErrorMessage } from '@/locales/errorMessages';
 import { ROUTES } from '@/navigation/routes';
 
@@ -32,7 +36,7 @@ const TONES = { local: 'warning', syncing: 'info', failed: 'error' };
 function describeItem(t, item) {
   if (item.type !== 'session') return t(`sync.items.${item.type}`);
   const detail = item.status === 'discarded' ? t('sync.items.discarded') : describeService(t, item);
-  return `${formatSessionDate(item)}\n${detail}`;
+  return [describeEntryMode(t, item), formatSessionDate(item), detail].filter(Boolean).join('\n');
 }
 
 /** A discarded session, a deleted client and the profile have no screen to open. */

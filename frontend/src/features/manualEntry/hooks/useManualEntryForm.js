@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { timeFieldSchemas } from '../typedTimes';
+
+import { useAuth } from '@/context/AuthContext';
+import { getDeviceLocalDate } from '@/domain/time';
+import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
+import { getSessionRoute } from '@/features/sessions/sessionRoutes';
+import {
+  createStartSessionSchema,
+  getInitialValues,
+  toSessionDetails,
+} from '@/features/sessions/startSessionForm';
+
+/**
+ * A form of the client, service and typed times, plus the fields of `fieldSchemas` and `fieldValues`.
+ * `createSession(details)` stores the ended session, whose Review then replaces the form.
+ */
+export function useManualEntryForm({ initialClient, fieldSchemas, fieldValues, createSession }) {
+  const navigation = useNavigation();
+  const { role, sector } = useAuth().user;
+  const [defaultValues] = useState(() => ({
+    ...getInitialValues(initialClient, sector),
+    date: getDeviceLocalDate(Date.now()),
+    startTime: '',
+    endTime: '',
+    ...fieldValues,
+  }));
+  const schema = createStartSessionSchema(role === 'recipient').shape({
+    ...timeFieldSchemas,
+    ...fieldSchemas,
+  });
+
+  return useSaveForm({
+    schema,
+    defaultValues,
+    saveValues: (rawValues) => {
+      const values = schema.cast(rawValues);
+      return createSession({ ...values, ...toSessionDetails(values) });
+    },
+    leaveScreen: (session) => navigation.replace(...getSessionRoute(session)),
+  });
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import { useTranslation } from 'react-i18next';
+
+import { BandWarning } from './BandWarning';
+import { ClaimAmount } from './ClaimAmount';
+
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { getClaimLine } from '@/domain/claimLine';
+import { describeSupportItem, formatClaimType, formatDistance } from '@/locales/claimText';
+import { ROUTES } from '@/navigation/routes';
+
+function listFields({ client }, { itemNumber, claimType, distanceM }) {
+  const item = [itemNumber, describeSupportItem(itemNumber)].filter(Boolean).join('\n');
+  return Object.entries({
+    [client.fundingType === 'ndis' ? 'item' : 'code']: item,
+    claimType: formatClaimType(claimType),
+    distance: distanceM !== undefined && formatDistance(distanceM),
+  }).filter(([, value]) => value);
+}
+
+/** What a session with its amended values claims. Only its own worker gets `isEditable`. */
+export function BillingCard({ session, isEditable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const line = getClaimLine(session);
+  const openForm = () => navigation.navigate(ROUTES.BILLING, { sessionId: session.id });
+
+  if (!line) {
+    return (
+      isEditable && (
+        <RowGroup>
+          <ListRow
+            icon={DollarSign}
+            title={t('claims.card.add', { context: session.noShow && 'noShow' })}
+            subtitle={t('claims.card.addHint')}
+            onPress={openForm}
+          />
+        </RowGroup>
+      )
+    );
+  }
+
+  const changeAction = {
+    label: t('claims.card.change'),
+    'aria-label': t('claims.card.changeLabel'),
+    onPress: openForm,
+  };
+  return (
+    <Card>
+      <SectionHeader title={t('claims.card.title')} action={isEditable && changeAction} />
+      {listFields(session, line).map(([key, value]) => (
+        <Column key={key} accessible>
+          <Text variant="small" color="secondaryText">
+            {t(`claims.card.${key}`)}
+          </Text>
+          <Text selectable>{value}</Text>
+        </Column>
+      ))}
+      <ClaimAmount line={line} />
+      <BandWarning session={session} itemNumber={line.itemNumber} />
+    </Card>
+  );
+}
