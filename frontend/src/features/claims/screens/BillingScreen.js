@@ -29,13 +29,13 @@ function BillingForm({ session, history }) {
   return (
     <Screen title={t('claims.form.title')} footer={<SaveFooter form={form} label={saveLabel} />}>
       {session.noShow && <Banner message={t('claims.form.cancellationNotice')} />}
+      <Column>
+        <Text variant="subheading">{session.client.name}</Text>
+        <Text variant="caption" color="secondaryText">
+          {[formatSessionDate(session), describeService(t, session)].join('\n')}
+        </Text>
+      </Column>
       <Card>
-        <Column>
-          <Text variant="labelLarge">{session.client.name}</Text>
-          <Text variant="caption" color="secondaryText">
-            {[formatSessionDate(session), describeService(t, session)].join('\n')}
-          </Text>
-        </Column>
         <BillingFields form={form} session={session} history={history} />
       </Card>
       {form.isAmendment && (

@@ -42,7 +42,7 @@ function SaveStatus({ notes }) {
 }
 
 /** Edits the result of `useNotesDraft`. It has no `maxLength`, which would cut pasted text. */
-export function NotesEditor({ notes }) {
+export function NotesEditor({ notes, promptsKey = 'sessions.notes' }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -57,7 +57,7 @@ export function NotesEditor({ notes }) {
       </Row>
       <TextInput
         aria-label={t('sessions.notes.title')}
-        placeholder={t('sessions.notes.placeholder')}
+        placeholder={t(`${promptsKey}.placeholder`)}
         placeholderTextColor={colors.secondaryText}
         value={notes.text}
         onChangeText={notes.setText}
@@ -68,7 +68,7 @@ export function NotesEditor({ notes }) {
       />
       <Text variant="caption" color="secondaryText" isTabular>
         {notes.length < COUNTER_MIN_LENGTH
-          ? t('sessions.notes.hint')
+          ? t(`${promptsKey}.hint`)
           : t('sessions.notes.counter', {
               length: formatCount(notes.length),
               limit: formatCount(MAX_LENGTH.notes),

@@ -15,6 +15,7 @@ import { EditableEvidenceCards } from './EvidenceCards';
 import { FinishTimeRow } from './FinishTimeRow';
 import { FlagsBanner } from './FlagsBanner';
 import { LocationBanner } from './LocationBanner';
+import { LocationCard } from './LocationCard';
 import { ManualEntryBanner } from './ManualEntryBanner';
 import { NotesEditor } from './NotesEditor';
 import { NotesScreen } from './NotesScreen';
@@ -27,6 +28,7 @@ import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Text } from '@/components/Text';
 import { getManualEntry, listLocationEdges } from '@/domain/entryMode';
+import { getFix } from '@/domain/locationFix';
 import { FreePointsBanner } from '@/features/plans';
 
 export function ReviewSession({ session }) {
@@ -73,10 +75,11 @@ export function ReviewSession({ session }) {
       <ManualEntryBanner session={session} />
       <FlagsBanner session={session} />
       <FreePointsBanner session={session} />
+      {noShow && getFix(session, edge) && <LocationCard session={session} />}
       {!noShow && <ScoreBreakdown session={draftSession} isEditable />}
       <BillingCard session={draftSession} isEditable />
       {!getManualEntry(session) && <FinishTimeRow finish={finish} />}
-      <NotesEditor notes={notes} />
+      <NotesEditor notes={notes} promptsKey={noShow && 'claims.noShow.notes'} />
       <EditableEvidenceCards session={session} />
       <SessionIncidents session={session} />
       <RecordIncidentRow sessionId={session.id} />
