@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { listContentStyle, Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { SearchListSkeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
 import { useClients } from '@/context/useClients';
@@ -38,7 +38,7 @@ export function ClientsScreen({ navigation }) {
         query={clientsQuery}
         skeleton={
           <Column style={listContentStyle}>
-            <Skeleton />
+            <SearchListSkeleton hasBadges={false} />
           </Column>
         }
       >

@@ -8,6 +8,7 @@ import { ExportView } from './ExportView';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { AccessEndedScreen } from '@/features/sessions/remote/AccessEndedScreen';
 import { useSharedClients } from '@/features/sessions/remote/useSharedClients';
@@ -28,7 +29,7 @@ export function SharedExport({ initialFilter }) {
   }
   return (
     <Screen title={t('export.title')} onRefresh={query.refetch}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCounts={[3, 1, 2]} />}>
         {() => (
           <EmptyState
             icon={FileDown}

@@ -29,7 +29,7 @@ function UnavailableBanner() {
 export function PlanOffers({ query, offers, selectedId, onSelect }) {
   const { t } = useTranslation();
 
-  if (query.isPending) return <Skeleton cardCount={2} />;
+  if (query.isPending) return <Skeleton cardCount={2} hasBadges={false} />;
   if (query.error?.code === 'billing_unavailable') return <UnavailableBanner />;
   if (query.isError || offers.length === 0) {
     const action = { label: t('common.retry'), onPress: query.refetch };

@@ -9,9 +9,11 @@ import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { useAuth } from '@/context/AuthContext';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { useSharedClients } from '@/features/sessions/remote/useSharedClients';
+import { InvitationCards } from '@/features/team';
 import { ROUTES } from '@/navigation/routes';
 
 export function SharedWithMeScreen({ navigation }) {
@@ -23,6 +25,7 @@ export function SharedWithMeScreen({ navigation }) {
   const notices = (
     <>
       <StaleDataBanner query={query} />
+      {user.role === 'viewer' && <InvitationCards />}
       {hasEndedShare && (
         <Banner
           icon={EyeOff}
@@ -57,7 +60,7 @@ export function SharedWithMeScreen({ navigation }) {
   return (
     <Screen title={t('shared.title')} onRefresh={query.refetch}>
       {notices}
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<Skeleton hasBadges={false} />}>
         {() => (
           <EmptyState
             icon={HeartHandshake}

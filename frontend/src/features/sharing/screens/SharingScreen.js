@@ -10,6 +10,7 @@ import { useShares } from '../hooks/useShares';
 import { Banner } from '@/components/Banner';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { LockableButton, usePlanLock } from '@/features/plans';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { ROUTES } from '@/navigation/routes';
@@ -41,7 +42,7 @@ function ClientSharing({ client }) {
           message={t('sharing.locked.message')}
         />
       )}
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<Skeleton cardCount={2} />}>
         {(shares) => <ShareList client={client} shares={shares} canInvite={!isLocked} />}
       </QueryContent>
     </Screen>

@@ -1,5 +1,6 @@
 import { DashboardContent } from '../components/DashboardContent';
 import { DashboardHeader } from '../components/DashboardHeader';
+import { DashboardSkeleton } from '../components/DashboardSkeleton';
 import { PlanEndedBanner } from '../components/PlanEndedBanner';
 import { useDashboard, useProvider } from '../hooks/useTeamQueries';
 import { useWeek } from '../hooks/useWeek';
@@ -31,7 +32,7 @@ export function DashboardScreen() {
     <Screen hero={header} onRefresh={() => Promise.all([query.refetch(), providerQuery.refetch()])}>
       <PlanEndedBanner />
       <StaleDataBanner query={query} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
         {() => (
           <DashboardContent
             dashboard={dashboard}

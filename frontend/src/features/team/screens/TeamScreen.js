@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { QueryContent } from '@/components/QueryContent';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { usePlanLock } from '@/features/plans';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { ROUTES } from '@/navigation/routes';
@@ -34,7 +35,7 @@ export function TeamScreen({ navigation }) {
     <Screen title={t('team.title')} footer={inviteButton} onRefresh={query.refetch}>
       <PlanEndedBanner />
       <StaleDataBanner query={query} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCounts={[1, 1, 3]} />}>
         {(provider) => (
           <>
             <RowGroup>

@@ -17,6 +17,7 @@ import { GradientHeader } from '@/components/GradientHeader';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { spacing } from '@/theme';
 
@@ -55,7 +56,7 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
   return (
     <Screen hero={header} footer={footer} onRefresh={query.refetch}>
       <StaleDataBanner query={query} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCounts={[1, 5]} />}>
         {() =>
           hasSessions ? (
             <WorkerWeek counts={counts} onOpenSessions={openSessions} />
