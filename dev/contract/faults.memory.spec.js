@@ -2,7 +2,6 @@ import { buildRefusal, createContractClient, expect, test } from './fixtures';
 
 import { buildSession } from '@test/factories';
 
-
 const DELAY_MS = 200;
 // Node's timers can fire up to a millisecond early.
 const TIMER_TOLERANCE_MS = 2;

@@ -5,7 +5,6 @@ import { buildRefusal, expect, test } from './fixtures';
 import { MAX_INVOICE_BYTES } from '@/domain/limits';
 import { buildFinalisedSession, buildInvoice, computeSha256 } from '@test/factories';
 
-
 const BYTES_BY_MIME = {
   pdf: createPdfBytes(1000),
   jpeg: readFileSync(require.resolve('../demo/photos/meal.jpg')),

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { test as baseTest } from '@playwright/test';
 
-
 import { createApiClient, receiveSignInCode } from '../seed/apiClient';
 
 import { SERVER_STARTERS } from './servers';

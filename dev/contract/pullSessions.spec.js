@@ -2,7 +2,6 @@ import { buildRefusal, expect, test } from './fixtures';
 
 import { buildEndedSession } from '@test/factories';
 
-
 async function putSessions(account, sessionCount) {
   const sessions = Array.from({ length: sessionCount }, () => buildEndedSession(account.ids));
   for (const session of sessions) await account.putSession(session);

@@ -6,7 +6,6 @@ import { MAX_LENGTH } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/time';
 import { buildEndedSession, buildFinalisedSession, buildSession } from '@test/factories';
 
-
 for (const buildCopy of [buildSession, buildEndedSession, buildFinalisedSession]) {
   test(`a session that is ${buildCopy().status} is echoed`, async ({ account }) => {
     const { syncState, ...session } = buildCopy({ ...account.ids, notes: 'Nguyễn 🙂 <b>' });

@@ -4,7 +4,6 @@ import { useAccount } from './AccountContext';
 
 import { QUERY_KEYS } from '@/services/queryKeys';
 
-
 /** By name, archived clients included. */
 export function useClients() {
   const { clientStore } = useAccount();

@@ -7,8 +7,6 @@ import { DomainError } from '@/domain/errors';
 import { serialiseInvoice } from '@/domain/evidenceRecord';
 import { isSameInvoice, parseInvoice } from '@/domain/invoices';
 
-
-
 function hasInvoice(session, invoice) {
   const currentInvoice = applyAmendments(session).invoice;
   return Boolean(currentInvoice) && isSameInvoice(currentInvoice, invoice);

@@ -1,4 +1,3 @@
-
 import { createLock } from '../storage/createLock';
 import { runStorageOperation } from '../storage/jsonStorage';
 

@@ -3,7 +3,6 @@ import { runStorageOperation } from '../storage/jsonStorage';
 import { detectInvoiceMime, normaliseInvoiceFileName, requireInvoiceSize } from '@/domain/invoices';
 import { getDeviceLocalDate } from '@/domain/time';
 
-
 /** Checks and stores an invoice's file, before its details are typed and it joins any session. */
 export function createInvoiceImporter({ services, evidenceFiles }) {
   /** For an imported file that will not be attached or linked after all. */

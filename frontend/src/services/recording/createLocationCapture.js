@@ -1,4 +1,3 @@
-
 import { createEmitter } from '../createEmitter';
 
 import { FIX_TIMEOUT_MS, requestFix } from './requestFix';

@@ -6,7 +6,6 @@ import { isAttestationForSession } from '@/domain/attestation';
 import { FORMAT_VERSION } from '@/domain/evidenceRecord';
 import { buildMismatch, UNCHECKED, UPDATE_REQUIRED, VERIFIED } from '@/domain/verification';
 
-
 function findAttestationProblems(session, isFullyAttested) {
   const { attestation } = session;
   if (!attestation) return isFullyAttested ? ['attestation'] : [];
