@@ -1,4 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
+import { getButton, openTab } from '../support/visits';
 
 const CLIENTS = [
   { name: 'Kirra Walker', fundingType: 'ndis', address: '12 Wattle Street, Marrickville NSW' },
@@ -30,4 +32,17 @@ test('client list', async ({ page, signInAs, captureScreen }) => {
 
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen('no-results');
+
+  await getButton(page, 'Show all clients').click();
+  await getButton(page, /^Kirra Walker.*Wattle/).click();
+  await getButton(page, 'Edit Client').click();
+  await captureScreen('form-edit');
+
+  await getButton(page, 'Delete Client').click();
+  await captureScreen('delete');
+
+  await captureLoadStates({ page, captureScreen }, 'list', {
+    keyPart: 'index/clientIds',
+    open: () => openTab(page, 'Clients'),
+  });
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates, holdRequests } from '../support/interception';
 import { getButton, getShownText, recordVisit } from '../support/visits';
 
 import { DAY_MS, toInstant } from '@/domain/time';
@@ -52,7 +53,7 @@ test('pack', async ({ page, device, signInAs, captureScreen }) => {
   await getButton(page, /^Date range/).click();
   await page.getByRole('radio', { name: 'All funding types' }).click();
   await getButton(page, 'Use 1 session').click();
-  await page.route('**/sessions/*/files/*', () => {});
+  await holdRequests(page, '**/sessions/*/files/*');
   await getButton(page, 'Export PDF').click();
   await captureScreen('progress');
 
@@ -72,6 +73,11 @@ test("from a client's page", async ({ page, signInAs, captureScreen }) => {
   await getButton(page, 'Export sessions').click();
   await expect(getShownText(page, '1 session included')).toBeVisible();
   await captureScreen('preset');
+
+  await captureLoadStates({ page, captureScreen }, 'choices', {
+    keyPart: 'index/day/',
+    open: () => openExport(page),
+  });
 });
 
 test('unsynced session', async ({ page, device, signInAs, captureScreen }) => {
@@ -111,7 +117,7 @@ test('archive', async ({ page, signInAs, captureScreen }) => {
   await expect(getShownText(page, 'Your archive is ready')).toBeVisible();
   await captureScreen('archive-ready');
 
-  await page.route('**/exports/1/archive', () => {});
+  await holdRequests(page, '**/exports/1/archive');
   await getButton(page, 'Download and share').click();
   await captureScreen('archive-download');
 

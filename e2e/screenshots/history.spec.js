@@ -1,4 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
+import { getButton, openTab } from '../support/visits';
 
 const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh van der Merwe';
 const CLIENTS = [
@@ -68,4 +70,22 @@ test('client page', async ({ page, signInAs, captureScreen }) => {
   await page.getByRole('button', { name: /^Alexandria/ }).click();
   await expect(page.getByText('Their visits appear here')).toBeVisible();
   await captureScreen('client-without-sessions');
+});
+
+test('loading and errors', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: [CLIENTS[0]], sessions: [{ daysAgo: 40 }] });
+  await openTab(page, 'History');
+  await getButton(page, /Finalised/).waitFor();
+
+  await captureLoadStates({ page, captureScreen }, 'list', {
+    keyPart: 'index/day/',
+    open: () => openTab(page, 'History'),
+  });
+  await captureLoadStates({ page, captureScreen }, 'client', {
+    keyPart: 'index/clientDays/',
+    async open() {
+      await openTab(page, 'Clients');
+      await getButton(page, /^Margaret.*Wattle/).click();
+    },
+  });
 });

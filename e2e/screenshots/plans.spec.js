@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { getSkeleton } from '../support/interception';
 import {
   CLIENT,
   endSession,
@@ -70,4 +71,21 @@ test('locks', async ({ page, signInAs, captureScreen }) => {
   await page.getByRole('tab', { name: 'Export' }).click();
   await page.getByText('PDF packs need Pro').waitFor();
   await captureScreen('locked-export');
+});
+
+test('store prices', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free' });
+  await page.evaluate(() => {
+    window.visitsealDev.services.billing.getPlans = () =>
+      new Promise((resolve, reject) => {
+        window.rejectPlans = () => reject(new Error('The store did not answer.'));
+      });
+  });
+  await openPlans(page);
+  await getSkeleton(page).waitFor();
+  await captureScreen('prices-loading');
+
+  await page.evaluate(() => window.rejectPlans());
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen('prices-error');
 });

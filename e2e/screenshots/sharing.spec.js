@@ -1,6 +1,7 @@
 import { addSession } from '../../dev/seed/addSession';
 import { addShare, revokeShare } from '../../dev/seed/addShare';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
 import { openSharing, submitInvitation, VIEWER } from '../support/sharing';
 import { getButton, getShownText } from '../support/visits';
 
@@ -44,6 +45,11 @@ test('sharing on the Free plan', async ({ page, signInAs, captureScreen }) => {
 
   await getButton(page, 'Back').click();
   await captureScreen('owner-client-page');
+
+  await captureLoadStates({ page, captureScreen }, 'owner', {
+    url: '**/clients/*/shares',
+    open: () => openSharing(page, MARGARET.name),
+  });
 });
 
 test('shared with me', async ({ page, device, signInAs, createAccount, captureScreen }) => {
@@ -73,6 +79,11 @@ test('shared with me', async ({ page, device, signInAs, createAccount, captureSc
   await expect(getButton(page, 'In progress')).toBeVisible();
   await captureScreen('viewer-sessions');
 
+  await page.getByRole('searchbox').fill('swimming');
+  await expect(getShownText(page, 'No sessions found')).toBeVisible();
+  await captureScreen('viewer-sessions-no-results');
+
+  await getButton(page, 'Show all sessions').click();
   await getButton(page, 'In progress').click();
   await expect(page.getByText('is still recording')).toBeVisible();
   await captureScreen('viewer-active-session');
@@ -102,4 +113,17 @@ test('shared with an account that records', async ({
   await addShare(owner, { viewerEmail: email });
   await expect(getButton(page, 'Shared With Me')).toBeVisible();
   await captureScreen('recorder-home');
+});
+
+test('viewer loading and errors', async ({ page, signInAs, createAccount, captureScreen }) => {
+  const owner = await createAccount({ clients: [MARGARET], sessions: [{ daysAgo: 1 }] });
+  const { email: viewerEmail } = await signInAs(VIEWER);
+  await addShare(owner, { viewerEmail });
+  const openSessions = () => getButton(page, MARGARET.name).click();
+
+  await captureLoadStates({ page, captureScreen }, 'viewer-clients', { url: '**/shared-clients' });
+  await captureLoadStates({ page, captureScreen }, 'viewer-sessions', {
+    url: '**/sessions/search',
+    open: openSessions,
+  });
 });

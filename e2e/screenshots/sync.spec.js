@@ -1,16 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { failRequests } from '../support/interception';
 
 const CLIENTS = [{ name: 'Margaret O’Connell' }];
-
-function stubSessionUploads(page, status, code) {
-  return page.route('**/sessions/*', (route) =>
-    route.fulfill({
-      status,
-      json: { code, message: code },
-      headers: { 'access-control-allow-origin': '*' },
-    }),
-  );
-}
+const UPLOAD_URL = '**/sessions/*';
 
 test('queue', async ({ page, device, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free', clients: CLIENTS });
@@ -29,17 +21,17 @@ test('queue', async ({ page, device, signInAs, captureScreen }) => {
   await expect(page.getByText("You're offline")).toBeVisible();
   await captureScreen('offline');
 
-  await stubSessionUploads(page, 503, 'service_unavailable');
+  await failRequests(page, UPLOAD_URL);
   await device.updateSettings({ network: 'online' });
   await expect(page.getByText('having trouble')).toBeVisible();
   await captureScreen('delayed');
 
-  await stubSessionUploads(page, 409, 'active_session_exists');
+  await failRequests(page, UPLOAD_URL, { status: 409, code: 'active_session_exists' });
   await page.getByRole('button', { name: 'Sync now' }).click();
   await expect(page.getByText('1 record could not sync')).toBeVisible();
   await captureScreen('failed');
 
-  await stubSessionUploads(page, 401, 'invalid_token');
+  await failRequests(page, UPLOAD_URL, { status: 401, code: 'invalid_token' });
   await page.getByRole('button', { name: 'Retry all' }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await captureScreen('sign-in-needed');

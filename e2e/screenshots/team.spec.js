@@ -2,8 +2,9 @@ import { demoTeam } from '../../dev/demo/accounts/admin';
 import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { addTeamSession, createTeam, inviteWorker } from '../../dev/seed/createTeam';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
 import { openDashboard, openTeam, submitInvitation } from '../support/teams';
-import { getButton, getShownText } from '../support/visits';
+import { getButton, getShownText, openTab } from '../support/visits';
 
 const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh van der Merwe';
 const LONG_PROVIDER = { name: 'Inner West Community Disability and Aged Care Supports Pty Ltd' };
@@ -107,4 +108,21 @@ test('worker’s side', async ({ page, stack, signInAs, captureScreen }) => {
   await captureScreen('clients');
   await getButton(page, 'Add Client').click();
   await captureScreen('client-form');
+});
+
+test('loading and errors', async ({ page, device, stack, captureScreen }) => {
+  const { admin } = await createTeam(stack, { workers: [{ name: 'Mei Chen' }] });
+  await device.signIn(admin.email);
+
+  await captureLoadStates({ page, captureScreen }, 'dashboard', {
+    url: '**/provider/dashboard*',
+    open: () => openDashboard(page),
+  });
+  await captureLoadStates({ page, captureScreen }, 'team', {
+    url: '**/provider',
+    async open() {
+      await openTab(page, 'Team');
+      await getButton(page, 'Manage team').click();
+    },
+  });
 });

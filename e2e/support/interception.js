@@ -50,7 +50,7 @@ export async function captureLoadStates({ page, captureScreen }, name, { keyPart
     if (keyPart) await page.addInitScript(interceptStoreReads, { outcome, keyPart });
     if (url) await interceptRequests(page, url);
     await page.reload();
-    await open();
+    await open?.();
   }
 
   await restart('hold', holdRequests);
