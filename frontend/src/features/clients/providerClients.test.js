@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
-import { buildUser, CLIENT_ID } from '@test/factories';
+import { buildClient, buildUser, CLIENT_ID } from '@test/factories';
 import { openSignedInAccount } from '@test/fakes/createSignedInServices';
 import { fillField, pressButton, pressByRole, renderSignedInApp } from '@test/renderApp';
 import { buildAdmin, buildMember, buildProviderClient, PROVIDER, setServerUser } from '@test/teams';
@@ -38,7 +40,7 @@ it('keeps a private client from the provider', async () => {
   await pressByRole('checkbox', PRIVATE_OPTION);
 
   expect((await saveNewClient(services)).providerId).toBeUndefined();
-  expect(screen.getByText('Only you')).toBeOnTheScreen();
+  expect(screen.getByText('Not in team')).toBeOnTheScreen();
 });
 
 it.each([
@@ -49,6 +51,24 @@ it.each([
   await screen.findByLabelText('Full name');
 
   expect(screen.queryByRole('checkbox', { name: PRIVATE_OPTION })).toBeNull();
+});
+
+it('says how to bring a private client into the team', async () => {
+  await renderForm({ user: buildAdmin(), client: buildClient() });
+
+  expect(await screen.findByText(/add them again as a team client/)).toBeOnTheScreen();
+});
+
+it('tells a private client from the provider’s of the same name on Start Session', async () => {
+  await renderSignedInApp({
+    route: { name: ROUTES.START_SESSION },
+    user: buildMember(),
+    clients: [buildClient({ id: randomUUID() }), buildProviderClient()],
+    isOnline: false,
+  });
+
+  expect(await screen.findByText(/^Team · /)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not in team · /)).toBeOnTheScreen();
 });
 
 it('does not let a worker remove the provider’s client', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
 import { ClientFields } from '../components/ClientFields';
+import { OutsideTeamBanner } from '../components/OutsideTeamBanner';
 import { PrivateClientField } from '../components/PrivateClientField';
 import { useClientForm } from '../hooks/useClientForm';
 
@@ -38,6 +39,7 @@ function ClientForm({ client }) {
   return (
     <Screen title={t(client ? 'clients.form.editTitle' : 'clients.add')} footer={footer}>
       {client?.archived && <ArchivedBanner client={client} onRestore={restoreClient} />}
+      {client && <OutsideTeamBanner client={client} />}
       {offeredProvider && (
         <FormField
           control={control}

@@ -13,6 +13,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useAuth } from '@/context/AuthContext';
 import { createSearchMatcher, foldForSearch } from '@/domain/text';
 import { ROUTES } from '@/navigation/routes';
 
@@ -20,13 +21,16 @@ const MAX_VISIBLE_CLIENT_COUNT = 6;
 
 function ClientRow({ client, ...rowProps }) {
   const { t } = useTranslation();
+  const { provider } = useAuth().user;
+  // One person can be both a private client and the provider's, whose admin reads the session.
+  const ownership = provider && t(`clients.team.${client.providerId ? 'badge' : 'privateBadge'}`);
 
   return (
     <ListRow
       {...rowProps}
       leading={<Avatar name={client.name} />}
       title={client.name}
-      subtitle={describeLastSession(t, client)}
+      subtitle={[ownership, describeLastSession(t, client)].filter(Boolean).join(' · ')}
     />
   );
 }
