@@ -6,6 +6,11 @@ import { pickExportFilter, putExportJob } from './exportsApi';
 const STORAGE_KEY = 'pdfExports';
 const MAX_REPORTED_JOB_COUNT = 20;
 
+/** A job of others' sessions must not outlast the access to them, so only the server keeps it. */
+function isRetained({ isPending, scope }, index) {
+  return isPending || (scope === 'own' && index < MAX_REPORTED_JOB_COUNT);
+}
+
 /** The ExportJobs of the packs printed on this device, kept at least until the server has them. */
 export function createPdfExportLog({ storage, api }) {
   const runUpdate = createLock();
@@ -19,8 +24,7 @@ export function createPdfExportLog({ storage, api }) {
   function updateJobs(getNextJobs) {
     return runUpdate(async () => {
       const jobs = getNextJobs(await listJobs());
-      const keptJobs = jobs.filter((job, index) => index < MAX_REPORTED_JOB_COUNT || job.isPending);
-      await storage.write(STORAGE_KEY, keptJobs);
+      await storage.write(STORAGE_KEY, jobs.filter(isRetained));
     });
   }
 

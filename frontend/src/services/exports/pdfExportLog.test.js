@@ -40,6 +40,18 @@ it('neither stores nor sends the names that the cover prints', async () => {
   expect(JSON.stringify([await pdfExportLog.listJobs(), server.requests])).not.toContain('Kirra');
 });
 
+it.each([
+  ['own', 1],
+  ['shared', 0],
+  ['provider', 0],
+])('keeps, of a reported job with the scope %s, %i copies', async (scope, expectedCount) => {
+  const { pdfExportLog } = await saveOffline([buildExport({ scope })]);
+
+  await pdfExportLog.reportPendingJobs();
+
+  expect(await pdfExportLog.listJobs()).toHaveLength(expectedCount);
+});
+
 it('keeps one job for the parts of one pack', async () => {
   const pdfExport = buildExport();
 
