@@ -31,6 +31,12 @@ function exportPdf(device) {
   return device.captureSharedPdf(() => getButton(device.page, 'Export PDF').click());
 }
 
+async function prepareArchive(page) {
+  await page.getByRole('radio', { name: /^Archive/ }).click();
+  await getButton(page, 'Prepare archive').click();
+  await expect(getShownText(page, 'Your archive is ready')).toBeVisible({ timeout: 60_000 });
+}
+
 test('the open dashboard shows a new session within 2 s', async ({ page, device, stack }) => {
   const { admin, workers } = await signInToDashboard(device, stack);
 
@@ -84,12 +90,27 @@ test('a pack of chosen workers holds nobody else’s sessions', async ({ page, d
   expect(text).not.toMatch(/Mei Chen|Aroha Ngata/);
 });
 
+test('an archive of chosen workers holds nobody else’s sessions', async ({
+  page,
+  device,
+  stack,
+}) => {
+  const { admin, workers } = await signInToDashboard(device, stack);
+  await getButton(page, 'Export all workers').click();
+  await getButton(page, /^Workers/).click();
+  await page.getByRole('checkbox', { name: 'Liam Carter' }).click();
+  await getButton(page, 'Use 1 session').click();
+
+  await prepareArchive(page);
+
+  const { data: jobs } = await admin.api.get('/exports');
+  expect(jobs.items).toMatchObject([{ workerIds: [workers[1].user.id], sessionCount: 1 }]);
+});
+
 test('one archive holds every worker’s sessions', async ({ page, device, stack }) => {
   const { admin } = await signInToDashboard(device, stack);
   await getButton(page, 'Export all workers').click();
-  await page.getByRole('radio', { name: /^Archive/ }).click();
-  await getButton(page, 'Prepare archive').click();
-  await expect(getShownText(page, 'Your archive is ready')).toBeVisible({ timeout: 60_000 });
+  await prepareArchive(page);
 
   const { bytes } = await device.captureSharedFile(() =>
     getButton(page, 'Download and share').click(),

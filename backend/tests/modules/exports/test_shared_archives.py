@@ -50,6 +50,28 @@ def test_admin_gets_no_private_session_of_a_worker(account, other_account):
     assert [entry["sessionId"] for entry in manifest_entries] == [session["id"]]
 
 
+def test_archive_of_chosen_workers_holds_only_their_sessions(account, other_account):
+    team = Team(other_account)
+    team.add_worker(account)
+    session = account.save_session(build_finalised_session(account, clientId=team.client_id))
+    team.admin.save_session(build_finalised_session(team.admin, clientId=team.client_id))
+
+    entries = export_entries(team.admin, scope="provider", workerIds=[session["workerId"]])
+
+    assert [entry["sessionId"] for entry in list_manifest_entries(entries)] == [session["id"]]
+
+
+def test_admin_whose_plan_ended_still_gets_the_providers_archive(account, other_account):
+    team = Team(other_account)
+    team.add_worker(account)
+    session = account.save_session(build_finalised_session(account, clientId=team.client_id))
+    grant_plan(team.admin, "free")
+
+    entries = export_entries(team.admin, scope="provider")
+
+    assert [entry["sessionId"] for entry in list_manifest_entries(entries)] == [session["id"]]
+
+
 def test_workers_account_data_leaves_out_the_providers_clients(account, other_account):
     Team(other_account).add_worker(account)
 
