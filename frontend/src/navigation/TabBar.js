@@ -70,10 +70,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
-  icon: { width: 56, height: 32, alignItems: 'center', justifyContent: 'center' },
+  // Narrower than the pill, to leave room between five labels at 320 dp.
+  icon: { width: 40, height: 32, alignItems: 'center', justifyContent: 'center' },
   pill: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    bottom: 0,
+    left: -spacing.sm,
+    right: -spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.tones.brand.fill,
   },

@@ -30,11 +30,12 @@ const onboardingSchema = object({
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
-  const { signOut } = useAuth();
+  const { user, signOut } = useAuth();
+  const { invitations: [invitation] = [] } = user;
   const onboarding = useMutation({ mutationFn: useSaveProfile() });
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(onboardingSchema),
-    defaultValues: { name: '', sector: '', role: '', supportedName: '' },
+    defaultValues: { name: '', sector: '', role: invitation ? 'worker' : '', supportedName: '' },
   });
   const role = useWatch({ control, name: 'role' });
   const hasErrors = Object.keys(formState.errors).length > 0;
@@ -45,7 +46,11 @@ export function OnboardingScreen() {
         <Text variant="title" role="heading" color="onHeader">
           {t('auth.onboarding.title')}
         </Text>
-        <Text color="onHeader">{t('auth.onboarding.message')}</Text>
+        <Text color="onHeader">
+          {invitation
+            ? t('auth.onboarding.invitedMessage', { name: invitation.providerName })
+            : t('auth.onboarding.message')}
+        </Text>
       </Column>
     </GradientHeader>
   );

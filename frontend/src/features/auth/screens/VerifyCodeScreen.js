@@ -21,6 +21,15 @@ const codeSchema = object({
     .length(SIGN_IN_CODE_LENGTH, 'auth.verify.incompleteCode'),
 });
 
+function CodeErrorBanner({ error }) {
+  const { t } = useTranslation();
+
+  if (error.code !== 'invalid_code') return <ErrorBanner error={error} />;
+  return (
+    <Banner tone="error" title={t('errors.invalid_code')} message={t('auth.verify.invalidHint')} />
+  );
+}
+
 export function VerifyCodeScreen({ route }) {
   const { email } = route.params;
   const { t } = useTranslation();
@@ -63,7 +72,7 @@ export function VerifyCodeScreen({ route }) {
         onSubmitEditing={submitForm}
         contentStyle={styles.code}
       />
-      {error && <ErrorBanner error={error} />}
+      {error && <CodeErrorBanner error={error} />}
       {codeRequest.isSuccess && <Banner tone="success" message={t('auth.verify.resent')} />}
       <Column gap="xs">
         <Button

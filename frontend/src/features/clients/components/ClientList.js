@@ -56,7 +56,14 @@ export function ClientList({ clients, emptyState, onOpenClient }) {
     <EmptyState
       icon={SearchX}
       title={t('clients.noResults.title')}
-      message={t('clients.noResults.message')}
+      message={t(
+        `clients.noResults.${hasArchivedClients && !isArchiveShown ? 'archiveMessage' : 'message'}`,
+      )}
+      action={{
+        label: t('clients.noResults.action'),
+        variant: 'secondary',
+        onPress: () => setQuery(''),
+      }}
     />
   );
 

@@ -26,7 +26,7 @@ export function ClientTotals({ clientId }) {
             {value}
           </Text>
           <Text variant="small" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>
-            {t(`clients.page.totals.${key}`)}
+            {t(`clients.page.totals.${key}`, { count: totals?.sessionCount })}
           </Text>
         </View>
       ))}

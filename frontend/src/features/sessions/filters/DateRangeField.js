@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '../hooks/useToday';
 
@@ -9,6 +10,7 @@ import { DATE_PRESETS, findDatePreset, getPresetRange, setRangeBound } from './d
 import { Chip, ChipGroup } from '@/components/Chip';
 import { DateTimeField } from '@/components/DateTimeField';
 import { Column } from '@/components/Stack';
+import { spacing } from '@/theme';
 
 /** Picks `{fromDate, toDate}` from `presets` or by date. An undefined bound is open. */
 export function DateRangeField({ value, onChange, presets = DATE_PRESETS }) {
@@ -43,7 +45,7 @@ export function DateRangeField({ value, onChange, presets = DATE_PRESETS }) {
         />
       </ChipGroup>
       {isCustom && (
-        <Column gap="md">
+        <Column gap="md" style={styles.bounds}>
           {['fromDate', 'toDate'].map((boundName) => (
             <DateTimeField
               key={boundName}
@@ -61,3 +63,5 @@ export function DateRangeField({ value, onChange, presets = DATE_PRESETS }) {
     </FilterSection>
   );
 }
+
+const styles = StyleSheet.create({ bounds: { paddingVertical: spacing.sm } });

@@ -50,9 +50,9 @@ it('shows the team in Settings after joining', async () => {
   expect(screen.queryByRole('button', { name: 'Review invitation' })).toBeNull();
 });
 
-it('makes a viewer who joins a worker', async () => {
+it('makes a viewer who joins from Shared With Me a worker', async () => {
   const user = buildUser({ role: 'viewer', invitations });
-  const { server } = await openInvitation({ user, tab: ROUTES.SETTINGS });
+  const { server } = await openInvitation({ user, tab: ROUTES.SHARED });
   stubOutcome(server, ACCEPT_ROUTE, buildMember({ role: 'viewer' }));
 
   await pressButton('Join team');
