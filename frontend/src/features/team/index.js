@@ -1,2 +1,3 @@
 export { InvitationCards } from './components/InvitationCards';
 export { TeamSettings } from './components/TeamSettings';
+export { TeamSetupCard } from './components/TeamSetupCard';

@@ -19,7 +19,7 @@ import { getDeviceLocalDate, MINUTE_MS } from '@/domain/time';
 import { useOpenStartSession } from '@/features/plans';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { useNow } from '@/features/sessions/hooks/useNow';
-import { InvitationCards } from '@/features/team';
+import { InvitationCards, TeamSetupCard } from '@/features/team';
 import { ROUTES } from '@/navigation/routes';
 
 export function HomeScreen({ navigation }) {
@@ -60,6 +60,7 @@ export function HomeScreen({ navigation }) {
         />
       )}
       <InvitationCards />
+      <TeamSetupCard />
       <QueryContent query={query}>
         {() =>
           isRestoring && home.isEmpty ? <Skeleton /> : <HomeContent home={home} today={today} />

@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { NoticeCard } from './NoticeCard';
+
 import { useAuth } from '@/context/AuthContext';
 import { ROUTES } from '@/navigation/routes';
 
@@ -17,23 +14,15 @@ export function InvitationCards() {
   const { invitations = [] } = useAuth().user;
 
   return invitations.map((invitation) => (
-    <Card key={invitation.id}>
-      <Row>
-        <IconTile icon={MailPlus} />
-        <Column isFlexible>
-          <Text variant="labelLarge" role="heading">
-            {t('team.invitation.heading', { name: invitation.providerName })}
-          </Text>
-        </Column>
-      </Row>
-      <Text variant="caption" color="secondaryText">
-        {t('team.invitation.summary')}
-      </Text>
-      <Button
-        variant="secondary"
-        label={t('team.invitation.open')}
-        onPress={() => navigation.navigate(ROUTES.INVITATION, { invitation })}
-      />
-    </Card>
+    <NoticeCard
+      key={invitation.id}
+      icon={MailPlus}
+      title={t('team.invitation.heading', { name: invitation.providerName })}
+      message={t('team.invitation.summary')}
+      action={{
+        label: t('team.invitation.open'),
+        onPress: () => navigation.navigate(ROUTES.INVITATION, { invitation }),
+      }}
+    />
   ));
 }

@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { createProvider, updateProvider } from '../api/teamApi';
 
 import { useTeamRequest } from './useTeamRequest';
 
+import { useToast } from '@/components/ToastProvider';
 import { useAuth } from '@/context/AuthContext';
 import { formatAbn, removeSeparators } from '@/domain/identifiers';
 import { MAX_LENGTH } from '@/domain/limits';
@@ -18,6 +20,8 @@ const providerSchema = object({
 
 /** The form that sets up the account's provider, or edits it once there is one. */
 export function useProviderForm() {
+  const { t } = useTranslation();
+  const showToast = useToast();
   const { provider, businessName, abn: ownAbn } = useAuth().user;
   const sendTeamRequest = useTeamRequest();
   const { name = '', abn = '' } = provider ?? { name: businessName, abn: ownAbn };
@@ -25,10 +29,12 @@ export function useProviderForm() {
   return useSaveForm({
     schema: providerSchema,
     defaultValues: { name, abn: formatAbn(abn) },
-    saveValues: (values) =>
-      sendTeamRequest(provider ? updateProvider : createProvider, {
+    async saveValues(values) {
+      await sendTeamRequest(provider ? updateProvider : createProvider, {
         name: cleanText(values.name),
         abn: removeSeparators(values.abn) || null,
-      }),
+      });
+      if (!provider) showToast(t('team.setup.done'));
+    },
   });
 }
