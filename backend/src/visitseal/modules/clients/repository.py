@@ -1,8 +1,8 @@
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from visitseal.database import Transaction
@@ -12,20 +12,33 @@ from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.users.models import UserRow
 
 
+class Ownership(NamedTuple):
+    owner_id: UUID
+    provider_id: UUID | None
+
+
+# Built once: every upload runs it.
+_LOCK_OWNERSHIP = (
+    select(ClientRow.owner_id, ClientRow.provider_id)
+    .where(ClientRow.id == bindparam("client_id"))
+    .with_for_update(read=True)
+)
+
+
 def list_clients(db: Transaction, user: UserRow) -> Sequence[ClientRow]:
     query = select(ClientRow).where(build_record_condition(user))
     return db.scalars(query.order_by(ClientRow.name, ClientRow.id)).all()
 
 
 def lock_client(
-    db: Transaction, client_id: UUID, access_condition: ColumnElement[bool], *, shared: bool = False
+    db: Transaction, client_id: UUID, access_condition: ColumnElement[bool]
 ) -> ClientRow | None:
     """Return the client, or None if `client_id` is unused. Raise if it fails the condition."""
     row = (
         db.execute(
             select(ClientRow, access_condition)
             .where(ClientRow.id == client_id)
-            .with_for_update(read=shared, of=ClientRow)
+            .with_for_update(of=ClientRow)
         )
         .tuples()
         .first()
@@ -36,6 +49,12 @@ def lock_client(
     if not is_permitted:
         raise ForbiddenError(f"Client {client_id} belongs to another account.")
     return client
+
+
+def lock_ownership(db: Transaction, client_id: UUID) -> Ownership | None:
+    """Take a shared lock, so that the client cannot be deleted before the commit."""
+    row = db.connection().execute(_LOCK_OWNERSHIP, {"client_id": client_id}).first()
+    return Ownership(*row) if row else None
 
 
 def insert_client_if_absent(db: Transaction, values: dict[str, Any]) -> ClientRow | None:

@@ -2,13 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, update
+from sqlalchemy import any_, bindparam, delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from visitseal.database import Transaction
 from visitseal.modules.files.errors import FilesMissingError
 from visitseal.modules.files.models import FileReferenceRow, FileRow
 from visitseal.modules.files.storage import FileStorage
+
+# Every upload with files runs these statements, so they are built once.
+_INSERT_REFERENCE = insert(FileReferenceRow).on_conflict_do_nothing()
+_MARK_USED = (
+    update(FileRow)
+    .where(FileRow.owner_id == bindparam("user_id"), FileRow.storage_key == any_(bindparam("keys")))
+    .values(last_used_at=func.now())
+    .returning(FileRow.storage_key)
+)
 
 
 def require_files(
@@ -33,7 +42,7 @@ def add_references(
         {"session_id": session_id, "owner_id": owner_id, "storage_key": key} for key in storage_keys
     ]
     if rows:
-        db.execute(insert(FileReferenceRow).values(rows).on_conflict_do_nothing())
+        db.connection().execute(_INSERT_REFERENCE, rows)
 
 
 def remove_references(db: Transaction, session_id: UUID, owner_id: UUID) -> None:
@@ -49,10 +58,5 @@ def _mark_files_used(db: Transaction, owner_id: UUID, storage_keys: set[str]) ->
     """Restart the retention period of each file, and return the keys that have a row."""
     if not storage_keys:
         return set()
-    statement = (
-        update(FileRow)
-        .where(FileRow.owner_id == owner_id, FileRow.storage_key.in_(storage_keys))
-        .values(last_used_at=func.now())
-        .returning(FileRow.storage_key)
-    )
-    return set(db.connection().scalars(statement))
+    parameters = {"user_id": owner_id, "keys": list(storage_keys)}
+    return set(db.connection().scalars(_MARK_USED, parameters))

@@ -13,8 +13,6 @@ from visitseal.modules.amendments.rules import apply_amendments
 from visitseal.modules.attestations.keyring import Keyring
 from visitseal.modules.attestations.service import create_attestation
 from visitseal.modules.clients import repository as clients
-from visitseal.modules.clients.access import build_manage_condition
-from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.files import references as file_references
 from visitseal.modules.files.storage import FileStorage
 from visitseal.modules.notifications.publishing import notify_session_readers
@@ -118,12 +116,13 @@ def _get_provider_id(
 
 def get_client_provider_id(db: Transaction, user: UserRow, client_id: UUID) -> UUID | None:
     """Return the provider that owns the client, if the caller may record for that client."""
-    is_candidate = build_manage_condition(user) | ClientRow.provider_id.is_not(None)
-    client = clients.lock_client(db, client_id, is_candidate, shared=True)
+    client = clients.lock_ownership(db, client_id)
     if client is None:
         raise ClientMissingError(f"Client {client_id} must be uploaded first.")
     if client.provider_id:
         require_upload_access(db, user, client.provider_id)
+    elif client.owner_id != user.id:
+        raise ForbiddenError(f"Client {client_id} belongs to another account.")
     return client.provider_id
 
 
