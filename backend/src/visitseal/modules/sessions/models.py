@@ -16,7 +16,8 @@ class SessionRow(Base):
     __table_args__ = (
         CheckConstraint("jsonb_typeof(details) = 'object'", name="details_is_object"),
         Index(None, "worker_id", "change_number", unique=True),
-        Index(None, "worker_id", "start_at"),
+        # With `status`, the profile counts sessions without reading their rows.
+        Index(None, "worker_id", "start_at", postgresql_include=["status"]),
         Index(None, "client_id", "local_start_date", "start_at"),
         Index(
             None,
