@@ -10,6 +10,7 @@ from visitseal.database import begin_standalone_transaction
 from visitseal.errors import NotFoundError
 from visitseal.migrations import upgrade_database
 from visitseal.modules.attestations.keyring import Keyring, generate_private_key
+from visitseal.modules.deletion.service import reschedule_pending_deletions
 from visitseal.modules.deletion.tasks import purge_due_accounts
 from visitseal.modules.plans import service as plans
 from visitseal.modules.plans.rules import Plan
@@ -60,8 +61,9 @@ def generate_signing_key() -> None:
 
 @app.command()
 def rotate_sync_epoch() -> None:
-    """Run after restoring a backup: every device then uploads its records again."""
+    """Run after a restore: devices upload their records again, and pending deletions restart."""
     with begin_standalone_transaction(DatabaseSettings().database_url) as db:
+        reschedule_pending_deletions(db)
         typer.echo(f"Sync epoch: {changes.rotate_epoch(db)}")
 
 

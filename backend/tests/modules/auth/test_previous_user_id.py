@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.deletion import delete_account
-from tests.support.factories import create_id
+from tests.support.factories import create_email, create_id
+from visitseal.modules.users.user_ids import create_user_id
 
 
 @pytest.fixture
@@ -16,9 +17,15 @@ def sign_in(api, receive_code):
 
 
 def test_account_that_a_restore_lost_gets_its_id_back(sign_in, email):
-    lost_id = create_id()
+    lost_id = str(create_user_id(email))
 
     assert sign_in(email, lost_id) == lost_id
+
+
+def test_lost_id_of_another_email_is_ignored(sign_in, email):
+    lost_id = str(create_user_id(create_email()))
+
+    assert sign_in(email, lost_id) != lost_id
 
 
 def test_id_of_another_account_is_ignored(sign_in, email, account):

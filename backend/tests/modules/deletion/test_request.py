@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 
 import pytest
+from typer.testing import CliRunner
 
 from tests.support.account import get_error
 from tests.support.deletion import (
@@ -14,6 +15,7 @@ from tests.support.deletion import (
 from tests.support.factories import build_finalised_session, create_email, create_id
 from tests.support.notifications import collect_topics, connect_websocket
 from tests.support.teams import read_json, share_client
+from visitseal.cli import app as cli
 from visitseal.instants import get_current_time
 from visitseal.modules.deletion.tasks import purge_due_accounts
 
@@ -125,3 +127,13 @@ def test_email_of_purged_account_starts_new_account(owner, mailbox, sql):
     delete_account(sql, owner)
 
     assert sign_in_again(owner, mailbox)["id"] != owner.id
+
+
+def test_restore_gives_a_due_deletion_another_14_days(owner, sql):
+    request_deletion(owner)
+    backdate_request(sql, owner, days=14)
+
+    CliRunner().invoke(cli, ["rotate-sync-epoch"], catch_exceptions=False)
+    purge_due_accounts()
+
+    assert get_deletion_status(owner) == "pending"

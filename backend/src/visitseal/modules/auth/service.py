@@ -11,12 +11,12 @@ from visitseal.modules.auth.errors import InvalidCodeError, InvalidTokenError
 from visitseal.modules.auth.models import AccessTokenRow
 from visitseal.modules.auth.schemas import CodeVerification, SignIn
 from visitseal.modules.auth.tokens import TokenClaims, encode_token
-from visitseal.modules.deletion.schemas import DeletionStatus
-from visitseal.modules.deletion.service import get_deletion
+from visitseal.modules.deletion.service import is_account_purged
 from visitseal.modules.rate_limits.service import enforce_rate_limit
 from visitseal.modules.users import repository as users
 from visitseal.modules.users.models import UserRow
 from visitseal.modules.users.service import get_profile
+from visitseal.modules.users.user_ids import is_user_id_for_email
 from visitseal.settings import Settings
 
 CODE_LIFETIME_MINUTES = 10
@@ -99,12 +99,13 @@ def _redeem_code(
 def _create_user(db: Transaction, attempt: CodeVerification) -> UserRow:
     """An account that a restore lost needs its id back, because its records' hashes cover it."""
     user_id = attempt.previous_user_id
-    is_unused = (
+    is_reusable = (
         user_id is not None
+        and is_user_id_for_email(user_id, attempt.email)
         and db.get(UserRow, user_id) is None
-        and get_deletion(db, user_id).status is not DeletionStatus.PURGED
+        and not is_account_purged(db, user_id)
     )
-    return users.create_user(db, attempt.email, user_id if is_unused else None)
+    return users.create_user(db, attempt.email, user_id if is_reusable else None)
 
 
 def issue_token(db: Transaction, settings: Settings, user: UserRow) -> str:

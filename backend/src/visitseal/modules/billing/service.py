@@ -15,7 +15,7 @@ from visitseal.modules.billing.errors import (
 )
 from visitseal.modules.billing.models import AppleNotificationRow
 from visitseal.modules.billing.schemas import Receipt
-from visitseal.modules.billing.subscriptions import save_purchase
+from visitseal.modules.billing.subscriptions import apply_store_report, redeem_purchase
 from visitseal.modules.billing.verifiers import Verifiers, get_verifier
 from visitseal.modules.rate_limits.service import enforce_rate_limit
 from visitseal.modules.users.models import UserRow
@@ -37,11 +37,9 @@ async def redeem_receipt(
     )
     verifier = get_verifier(verifiers, receipt.store)
     purchase = await run_in_threadpool(verifier.verify_receipt, receipt.token)
-    if purchase.user_id != user.id:
-        raise ForeignReceiptError("The purchase was made for another account.")
 
     # An ended subscription is stored too: it covers the sessions that started before its end.
-    subscription = await database.run_transaction(save_purchase, purchase)
+    subscription = await database.run_transaction(redeem_purchase, purchase, user.id)
     if subscription.ends_at <= get_current_time():
         raise SubscriptionEndedError("The subscription has expired, or was refunded or replaced.")
     # The scheduled check acknowledges it if this fails.
@@ -66,7 +64,7 @@ def _apply_notification(db: Transaction, notification: AppleNotification) -> Non
     if is_duplicate or notification.purchase is None:
         return
     try:
-        save_purchase(db, notification.purchase)
+        apply_store_report(db, notification.purchase)
     except ForeignReceiptError as error:
         # Apple resends a notification that is refused, and a retry cannot succeed.
         logger.warning("Ignored Apple notification %s: %s", notification.id, error.detail)

@@ -1,19 +1,38 @@
 """Applies verified purchases to the `subscriptions` table."""
 
 from dataclasses import asdict, replace
+from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from visitseal.database import Transaction
 from visitseal.instants import get_current_time
 from visitseal.modules.billing.errors import ForeignReceiptError
 from visitseal.modules.billing.purchases import Purchase
+from visitseal.modules.deletion.service import is_account_purged
 from visitseal.modules.plans.models import SubscriptionRow
 from visitseal.modules.plans.repository import refresh_account_plan
 from visitseal.modules.users.repository import lock_user
 
 
-def save_purchase(db: Transaction, purchase: Purchase) -> SubscriptionRow:
+def redeem_purchase(db: Transaction, purchase: Purchase, user_id: UUID) -> SubscriptionRow:
+    """A store keeps charging after a purge, so that account's subscription moves to `user_id`."""
+    if purchase.user_id != user_id and not is_account_purged(db, purchase.user_id):
+        raise ForeignReceiptError("The purchase was made for another account.")
+    return _save_purchase(db, replace(purchase, user_id=user_id))
+
+
+def apply_store_report(db: Transaction, purchase: Purchase) -> None:
+    """A store still names the purged account of a subscription that has moved."""
+    key = {"source": purchase.source, "reference": purchase.reference}
+    owner_id = db.scalar(select(SubscriptionRow.user_id).filter_by(**key))
+    if owner_id is not None and is_account_purged(db, purchase.user_id):
+        purchase = replace(purchase, user_id=owner_id)
+    _save_purchase(db, purchase)
+
+
+def _save_purchase(db: Transaction, purchase: Purchase) -> SubscriptionRow:
     """Store `purchase` unless a newer report is stored, and update its account's plan."""
     if lock_user(db, purchase.user_id) is None:
         raise ForeignReceiptError("The purchase's account does not exist.")

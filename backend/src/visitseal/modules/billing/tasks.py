@@ -10,7 +10,7 @@ from visitseal.instants import get_current_time
 from visitseal.modules.billing.google import GOOGLE
 from visitseal.modules.billing.models import AppleNotificationRow
 from visitseal.modules.billing.purchases import ReceiptVerifier
-from visitseal.modules.billing.subscriptions import save_purchase
+from visitseal.modules.billing.subscriptions import apply_store_report
 from visitseal.modules.billing.verifiers import create_verifiers
 from visitseal.modules.plans.models import SubscriptionRow
 from visitseal.settings import DatabaseSettings, Settings
@@ -66,5 +66,5 @@ def _list_due_tokens(db: Transaction) -> list[str]:
 def _check_subscription(database_url: str, verifier: ReceiptVerifier, token: str) -> None:
     purchase = verifier.verify_receipt(token)
     with begin_standalone_transaction(database_url) as db:
-        save_purchase(db, purchase)
+        apply_store_report(db, purchase)
     verifier.acknowledge_purchase(purchase)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, or_, select, update
 
 from visitseal.database import Transaction
 from visitseal.errors import ApiError
@@ -55,8 +55,18 @@ def cancel_deletion(db: Transaction, queue: TaskQueue, settings: Settings, user:
 def get_deletion(db: Transaction, user_id: UUID) -> AccountDeletion:
     if purge_at := db.scalar(select(UserRow.purge_at).where(UserRow.id == user_id)):
         return AccountDeletion(status=DeletionStatus.PENDING, purge_at=purge_at)
-    is_purged = db.get(PurgedAccountRow, hash_text(str(user_id))) is not None
+    is_purged = is_account_purged(db, user_id)
     return AccountDeletion(status=DeletionStatus.PURGED if is_purged else DeletionStatus.NONE)
+
+
+def is_account_purged(db: Transaction, user_id: UUID) -> bool:
+    return db.get(PurgedAccountRow, hash_text(str(user_id))) is not None
+
+
+def reschedule_pending_deletions(db: Transaction) -> None:
+    """A restored backup lacks later cancellations. The new `purge_at` is emailed to each owner."""
+    purge_at = get_current_time() + PURGE_DELAY
+    db.execute(update(UserRow).where(UserRow.purge_at.is_not(None)).values(purge_at=purge_at))
 
 
 def is_purge_due(user: UserRow) -> bool:

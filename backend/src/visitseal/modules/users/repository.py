@@ -1,9 +1,10 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
 from visitseal.database import Transaction
 from visitseal.modules.users.models import UserRow
+from visitseal.modules.users.user_ids import create_user_id
 
 
 def find_user_by_email(db: Transaction, email: str) -> UserRow | None:
@@ -11,7 +12,7 @@ def find_user_by_email(db: Transaction, email: str) -> UserRow | None:
 
 
 def create_user(db: Transaction, email: str, user_id: UUID | None = None) -> UserRow:
-    user = UserRow(id=user_id or uuid4(), email=email)
+    user = UserRow(id=user_id or create_user_id(email), email=email)
     db.add(user)
     db.flush()
     return user
