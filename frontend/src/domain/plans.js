@@ -1,6 +1,10 @@
 import { getRecordedAt } from './entryMode';
 
+import { DAY_MS } from './time';
+
 export const FREE_SESSION_LIMIT = 10;
+
+export const RENEWAL_GRACE_MS = 3 * DAY_MS;
 
 /** Each plan includes the ones before it. */
 export const PLANS = Object.freeze(['free', 'pro', 'provider']);
@@ -15,9 +19,14 @@ export const PLAN_BY_FEATURE = Object.freeze({
   team: 'provider',
 });
 
-/** `user.plan` is as of the last sync, so a device that is offline applies the end date itself. */
-export function getEffectivePlan({ plan, planEndsAt }, nowMs) {
-  return nowMs >= Date.parse(planEndsAt) ? 'free' : plan;
+/**
+ * `user.plan` is as of the last sync, so a device that is offline applies the end date itself. It
+ * cannot learn of a renewal either, so it assumes one for `RENEWAL_GRACE_MS`. A member is not told
+ * whether their admin's plan renews.
+ */
+export function getEffectivePlan({ plan, planEndsAt, planWillRenew, isPlanFromProvider }, nowMs) {
+  const graceMs = planWillRenew || isPlanFromProvider ? RENEWAL_GRACE_MS : 0;
+  return nowMs >= Date.parse(planEndsAt) + graceMs ? 'free' : plan;
 }
 
 export function includesPlan(plan, requiredPlan) {

@@ -1,4 +1,10 @@
-import { getEffectivePlan, hasReachedSessionLimit, isFeatureLocked, listUpgrades } from './plans';
+import {
+  getEffectivePlan,
+  hasReachedSessionLimit,
+  isFeatureLocked,
+  listUpgrades,
+  RENEWAL_GRACE_MS,
+} from './plans';
 
 const planEndsAt = '2027-02-01T00:00:00.000Z';
 const END_MS = Date.parse(planEndsAt);
@@ -8,6 +14,15 @@ it.each([
   ['free', END_MS],
 ])('treats Pro as %s at %i', (expectedPlan, nowMs) => {
   expect(getEffectivePlan({ plan: 'pro', planEndsAt }, nowMs)).toBe(expectedPlan);
+});
+
+it.each([
+  [{ plan: 'pro', planWillRenew: true }, RENEWAL_GRACE_MS - 1, 'pro'],
+  [{ plan: 'pro', planWillRenew: true }, RENEWAL_GRACE_MS, 'free'],
+  [{ plan: 'pro', isPlanFromProvider: true }, RENEWAL_GRACE_MS - 1, 'pro'],
+  [{ plan: 'free', planWillRenew: true }, 0, 'free'],
+])('treats %j, %i ms after its end, as %s', (user, elapsedMs, expectedPlan) => {
+  expect(getEffectivePlan({ ...user, planEndsAt }, END_MS + elapsedMs)).toBe(expectedPlan);
 });
 
 it.each([
