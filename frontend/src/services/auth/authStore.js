@@ -117,7 +117,7 @@ export function createAuthStore(services) {
   async function verifyCode(typedEmail, code) {
     const email = normaliseEmail(typedEmail);
     // A server restored from before the sign-up needs the id that this device's records carry.
-    const previousUserId = state.user?.email === email ? state.user.id : undefined;
+    const previousUserId = await storedAccounts.findUserId(email);
     const signIn = await publicApi.verifyCode(email, normaliseSignInCode(code), previousUserId);
     await runWithoutSignIn(() => saveSignIn(signIn));
   }

@@ -38,6 +38,16 @@ describe('signing in', () => {
     expect(server.listRequests('POST /auth/verify').at(-1).body.previousUserId).toBe(expectedId);
   });
 
+  it('offers the stored user id after a sign-out', async () => {
+    const { services, server } = await createDevice();
+    const authStore = await restartAuth(services);
+    await authStore.signOut();
+
+    await authStore.verifyCode(email, SIGN_IN_CODE);
+
+    expect(server.listRequests('POST /auth/verify').at(-1).body.previousUserId).toBe(USER_ID);
+  });
+
   it('rejects a wrong code', async () => {
     const authStore = await restartAuth(createFakeServices());
 

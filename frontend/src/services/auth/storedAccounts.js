@@ -1,5 +1,7 @@
 import { createAccountStorage, runStorageOperation } from '../storage/jsonStorage';
 
+import { openProfileStore } from './profileStore';
+
 const USER_IDS_KEY = 'accountIds';
 
 /** The accounts that have signed in on this installation, and the erasure of their records. */
@@ -8,6 +10,15 @@ export function createStoredAccounts({ deviceStorage, keyValueStore, fileStore }
 
   async function listUserIds() {
     return (await deviceStorage.read(USER_IDS_KEY)) ?? [];
+  }
+
+  /** Resolves with the id of the latest account stored for `email`, if any. */
+  async function findUserId(email) {
+    for (const userId of (await listUserIds()).reverse()) {
+      const profileStore = await openProfileStore(createAccountStorage(keyValueStore, userId));
+      if (profileStore.getUser().email === email) return userId;
+    }
+    return undefined;
   }
 
   async function addUserId(userId) {
@@ -32,5 +43,12 @@ export function createStoredAccounts({ deviceStorage, keyValueStore, fileStore }
     if (await deviceStorage.read(getErasureKey(userId))) await eraseRecords(userId);
   }
 
-  return { listUserIds, addUserId, removeUserId, eraseRecords, finishInterruptedErasure };
+  return {
+    listUserIds,
+    findUserId,
+    addUserId,
+    removeUserId,
+    eraseRecords,
+    finishInterruptedErasure,
+  };
 }
