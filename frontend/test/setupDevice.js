@@ -14,3 +14,11 @@ jest.mock('@gorhom/bottom-sheet', () => {
   }
   return { ...libraryMock, __esModule: true, default: Sheet };
 });
+
+// The real SDK, without the interval that it starts at import, which keeps Jest from exiting.
+jest.mock('@sentry/react-native', () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval').mockReturnValue(0);
+  const sdk = jest.requireActual('@sentry/react-native');
+  setIntervalSpy.mockRestore();
+  return sdk;
+});
