@@ -11,6 +11,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('react-native-webview', () => require('@test/native/webView'));
 jest.mock('@/config/readConfig', () => ({ readConfig: () => ({ apiUrl: 'https://api.invalid' }) }));
 jest.mock('@/platform/PinMap', () => ({ isMapAvailable: () => false }));

@@ -15,6 +15,7 @@ import { imageProcessor } from './services/imageProcessor';
 import { createKeyValueStore } from './services/keyValueStore';
 import { location } from './services/location';
 import { createHttpClient, network } from './services/network';
+import { notifications } from './services/notifications';
 import { printer } from './services/printer';
 import { sharing } from './services/sharing';
 
@@ -42,6 +43,7 @@ export function createBrowserServices() {
       requestPermission: async () => getDeviceSetting('camera') === 'allowed',
       Viewfinder,
     },
+    notifications,
     haptics: { signalImpact() {}, signalSuccess() {} },
     appSettings: { open: () => window.open('/?panel') },
     appearance: {

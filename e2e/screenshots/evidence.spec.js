@@ -95,7 +95,9 @@ test('invoice', async ({ page, device, signInAs, captureScreen }) => {
 });
 
 test('link invoice', async ({ page, device, signInAs, captureScreen }) => {
-  await signInAs({ clients, sessions: [9, 5, 2].map((daysAgo) => ({ daysAgo })) });
+  const invoicedSession = { daysAgo: 16, invoice: { invoiceNumber: 'INV-1' } };
+  const sessions = [invoicedSession, ...[9, 5, 2].map((daysAgo) => ({ daysAgo }))];
+  await signInAs({ clients, sessions });
   await getButton(page, '3 sessions have no invoice').waitFor();
   await captureScreen('home-reminder');
 

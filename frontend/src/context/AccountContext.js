@@ -4,6 +4,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { useAuth } from './AuthContext';
 import { useServices } from './ServicesContext';
 
+import { i18n } from '@/locales';
 import { createAccountQueryClient, connectQueryClient } from '@/services/account/accountQueries';
 import { getAccount } from '@/services/account/getAccount';
 import { connectRemoteQueries } from '@/services/remote/connectRemoteQueries';
@@ -12,7 +13,14 @@ const AccountContext = createContext(null);
 
 /** Remounts `children` when the account changes, so that no state passes between accounts. */
 export function AccountProvider({ children }) {
-  const { identity } = useAuth();
+  const { identity, status } = useAuth();
+  const { notifications } = useServices();
+
+  useEffect(() => {
+    // A failure leaves one notification, which names nobody.
+    if (status === 'signedOut') notifications.cancelReminder().catch(() => {});
+  }, [notifications, status]);
+
   if (!identity) return children;
   return (
     <OpenAccountProvider key={identity.userId} identity={identity}>
@@ -39,6 +47,11 @@ function OpenAccountProvider({ identity, children }) {
     () => connectRemoteQueries(queryClient, { account, identity, services }),
     [account, identity, queryClient, services],
   );
+
+  useEffect(() => {
+    const text = i18n.t('sessions.reminder.notification', { returnObjects: true });
+    return account.sessionReminder.start(text);
+  }, [account]);
 
   return (
     <AccountContext value={account}>

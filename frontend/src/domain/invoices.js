@@ -54,12 +54,3 @@ export function isSameInvoice(first, second) {
 export function isAwaitingInvoice({ status, isVoided, hasInvoice }) {
   return status === 'finalised' && !isVoided && !hasInvoice;
 }
-
-/** The summaries awaiting an invoice of the client who has the most. An invoice covers one client. */
-export function findLargestUninvoicedGroup(summaries) {
-  const groups = new Map();
-  for (const summary of summaries.filter(isAwaitingInvoice)) {
-    groups.set(summary.clientId, [...(groups.get(summary.clientId) ?? []), summary]);
-  }
-  return [...groups.values()].sort((first, second) => second.length - first.length)[0] ?? [];
-}

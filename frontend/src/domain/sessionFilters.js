@@ -1,3 +1,4 @@
+import { getAttentionReason } from './attention';
 import { isDateInRange } from './dateRanges';
 import { getScoreBand } from './proofScore';
 
@@ -16,18 +17,11 @@ function getSummaryBand({ noShowKind, proofScore }) {
   return noShowKind ? null : getScoreBand(proofScore);
 }
 
-function hasProblem(summary) {
-  const { status, isVoided, isFlagged, syncState } = summary;
-  if (syncState === 'failed') return true;
-  if (isVoided || status === 'active') return false;
-  return status === 'ended' || isFlagged || getSummaryBand(summary) === 'weak';
-}
-
 /**
  * Keeps the summaries that pass every filter; an absent or empty filter passes all. Dates are the
- * session's own local start date.
+ * session's own local start date. Only `needsAttention` reads `invoicedClientIds`.
  */
-export function filterSummaries(summaries, filters) {
+export function filterSummaries(summaries, filters, invoicedClientIds = []) {
   const { clientIds = [], fundingTypes = [], statuses = [], bands = [], needsAttention } = filters;
   return summaries.filter(
     (summary) =>
@@ -37,7 +31,7 @@ export function filterSummaries(summaries, filters) {
       isSelected(fundingTypes, summary.fundingType) &&
       isSelected(statuses, getHistoryStatus(summary)) &&
       isSelected(bands, getSummaryBand(summary)) &&
-      (!needsAttention || hasProblem(summary)),
+      (!needsAttention || getAttentionReason(summary, invoicedClientIds) !== null),
   );
 }
 

@@ -37,7 +37,7 @@ it.each([
   [{ statuses: ['finalised'] }, ['january-31', 'amended']],
   [{ statuses: ['voided'] }, ['voided']],
   [{ bands: ['fair'] }, ['january-31']],
-  [{ needsAttention: true }, ['july', 'amended']],
+  [{ needsAttention: true }, ['july']],
   [{ clientIds: ['lan'], bands: ['fair'] }, []],
 ])('filters by %j', (filters, expectedIds) => {
   expect(filterSummaries(summaries, filters).map(({ id }) => id)).toEqual(expectedIds);

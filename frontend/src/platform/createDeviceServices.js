@@ -18,6 +18,7 @@ import { haptics } from './haptics';
 import { imageProcessor } from './imageProcessor';
 import { location } from './location';
 import { createNetwork } from './network';
+import { notifications } from './notifications';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -52,6 +53,7 @@ export function createDeviceServices(config) {
     keyValueStore: AsyncStorage,
     location,
     network: createNetwork(config.apiUrl),
+    notifications,
     openSocket: (url) => new WebSocket(url),
     PinMap: isMapAvailable() ? PinMap : null,
     printer,

@@ -17,6 +17,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-crypto/build/ExpoCrypto', () => require('@test/native/expoCrypto').nativeCrypto);
 jest.mock('react-native-maps', () => require('@test/native/maps'));
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('react-native-webview', () => require('@test/native/webView'));
 
 function createServices({ hasAndroidMapsKey = true } = {}) {

@@ -6,6 +6,7 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeViewfinder, DateTimeDialog, PinMap, SignaturePad } from './fakeComponents';
 import { createFakeConnection } from './fakeConnection';
 import { createFakeFileStore } from './fakeFileStore';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakeServer } from './fakeServer';
 import { createFakeSockets } from './fakeSockets';
 import { createFakeKeyValueStore, createFakeSecureStore } from './fakeStorage';
@@ -76,6 +77,7 @@ export function createFakeServices({
     },
     printer: { printToPdf: jest.fn(printToPdf) },
     sharing: { shareBytes: jest.fn(async () => {}), shareDownload: jest.fn(shareDownload) },
+    notifications: createFakeNotifications(),
     haptics: { signalImpact: jest.fn(), signalSuccess: jest.fn() },
     appSettings: { open: jest.fn() },
     appearance: { setColorScheme: jest.fn() },

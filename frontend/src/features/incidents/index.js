@@ -1,1 +1,3 @@
+export { IncidentsButton } from './components/IncidentsButton';
 export { RecentIncidents } from './components/RecentIncidents';
+export { useIncidentList } from './hooks/useIncidentList';

@@ -49,6 +49,7 @@ function listEntries(sessions) {
  * @param {object} options
  * @param {object} options.printer
  * @param {import('./createEvidenceSource').EvidenceSource} options.evidenceSource
+ * @param {(session: object) => Promise<object[]>} [options.loadIncidents] See createIncidentSource.
  * @param {(part: {fileName: string, mimeType: string, bytes: Uint8Array}, sessionCount: number) => Promise<void>} options.onPart
  * @param {(progress: {completedCount: number, sessionCount: number}) => void} options.onProgress
  * @param {AbortSignal} options.signal

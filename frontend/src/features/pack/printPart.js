@@ -1,6 +1,7 @@
 import { renderCover } from './document/cover';
 import { renderDocument } from './document/elements';
 import { html } from './document/html';
+import { renderIncidentPage } from './document/incidentPage';
 import { renderSessionPage } from './document/sessionPage';
 import { renderSupportLog } from './document/supportLog';
 import { translate } from './document/wording';
@@ -71,7 +72,7 @@ function buildFooter({ user, partLabel }, pageNumber, pageCount) {
 
 /** Prints `entries` in batches, one after another, and joins them into one PDF. */
 export async function printPart(entries, pack, options) {
-  const { printer, onProgress, signal } = options;
+  const { printer, loadIncidents = async () => [], onProgress, signal } = options;
   const hasFewPhotos = countPhotos(entries) <= MAX_LARGE_THUMBNAIL_COUNT;
   const maxSidePx = hasFewPhotos ? THUMBNAIL_SIDE_PX.large : THUMBNAIL_SIDE_PX.small;
 
@@ -88,6 +89,8 @@ export async function printPart(entries, pack, options) {
       const { checkedEntry, thumbnails } = await loadEvidence(entry, maxSidePx, options);
       checkedEntries.push(checkedEntry);
       sheets.push(renderSessionPage(checkedEntry, thumbnails, pack));
+      const incidents = await loadIncidents(entry.session);
+      if (incidents.length > 0) sheets.push(renderIncidentPage(entry, incidents, pack));
       onProgress({ completedCount: entry.number, sessionCount: pack.sessionCount });
     }
     sessionPdfs.push(await printSheets(sheets));

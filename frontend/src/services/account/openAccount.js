@@ -6,6 +6,7 @@ import { createIncidentStore } from '../incidents/incidentStore';
 import { createIncidentVerifier } from '../incidents/incidentVerifier';
 import { createReceiptQueue } from '../plans/receiptQueue';
 import { createRecorder } from '../recording/createRecorder';
+import { createSessionReminder } from '../recording/createSessionReminder';
 import { createRemoteFiles } from '../remote/createRemoteFiles';
 import { createShareMonitor } from '../remote/createShareMonitor';
 import { createSessionStore } from '../sessions/sessionStore';
@@ -51,6 +52,7 @@ export function openAccount(services, identity) {
     incidentRecorder: createIncidentRecorder({ ...account, services }),
     syncEngine: createSyncEngine({ ...account, incidentVerifier, services, identity }),
     recorder: createRecorder({ ...account, services, getUser: profileStore.getUser }),
+    sessionReminder: createSessionReminder({ ...account, services }),
     verifier: createVerifier({ ...account, services }),
   };
 }

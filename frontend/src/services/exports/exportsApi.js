@@ -1,6 +1,6 @@
 /** @import { components } from '../api/schema' */
 /** @typedef {components['schemas']['ExportJob']} ExportJob */
-/** @typedef {{scope?: string, fromDate?: string, toDate?: string, clientIds?: string[], workerIds?: string[], sessionIds?: string[], fundingType?: string}} ExportFilter */
+/** @typedef {{scope?: string, fromDate?: string, toDate?: string, clientIds?: string[], workerIds?: string[], sessionIds?: string[], fundingType?: string, includesIncidents?: boolean}} ExportFilter */
 
 import { isList } from '../api/apiErrors';
 import { sendDownload } from '../api/sendDownload';
@@ -15,6 +15,7 @@ const FILTER_FIELDS = [
   'workerIds',
   'sessionIds',
   'fundingType',
+  'includesIncidents',
 ];
 
 const DOWNLOAD_ERROR_CODES = {
@@ -28,14 +29,21 @@ export function pickExportFilter(fields) {
   return pickPresentFields(fields, FILTER_FIELDS);
 }
 
-function serialiseFilter(filter) {
+function serialiseSelection(filter) {
   const { scope = 'own', fromDate, toDate, fundingType, clientIds, workerIds, sessionIds } = filter;
   const idLists = [clientIds, workerIds, sessionIds].map((ids = []) => [...ids].sort());
   return JSON.stringify([scope, fromDate, toDate, fundingType, idLists]);
 }
 
+/** Without a choice, the server includes incidents only in an archive of all the account's data. */
+export function hasIncidents(job) {
+  const isAccountArchive = job.kind !== 'pdf' && serialiseSelection(job) === serialiseSelection({});
+  return job.includesIncidents ?? isAccountArchive;
+}
+
 export function isSameExportFilter(first, second) {
-  return serialiseFilter(first) === serialiseFilter(second);
+  const isSameSelection = serialiseSelection(first) === serialiseSelection(second);
+  return isSameSelection && hasIncidents(first) === hasIncidents(second);
 }
 
 /** @returns {Promise<ExportJob[]>} The latest jobs, newest first. */

@@ -3,12 +3,13 @@ import { isSynced } from '../storage/syncState';
 import { isDiscarded, isFinalised, isOpen } from './sessionStatus';
 
 /** Increase it when the fields of a summary or an index change; the indexes are then rebuilt. */
-export const INDEX_VERSION = 4;
+export const INDEX_VERSION = 5;
 
 export const EMPTY_OVERVIEW = Object.freeze({
   version: INDEX_VERSION,
   sessionCount: 0,
   openIds: [],
+  invoicedClientIds: [],
   unsyncedDateById: {},
   chainHead: null,
   pendingChanges: [],
@@ -26,6 +27,7 @@ function extendsChain(session, chainHead) {
 /** Each change is `{id, previousStatus, session, summary}`, and must be applied exactly once. */
 export function applyChangesToOverview(overview, changes) {
   const openIds = new Set(overview.openIds);
+  const invoicedClientIds = new Set(overview.invoicedClientIds);
   const unsyncedDateById = { ...overview.unsyncedDateById };
   let { sessionCount, chainHead } = overview;
 
@@ -35,6 +37,8 @@ export function applyChangesToOverview(overview, changes) {
 
     if (isOpen(session)) openIds.add(id);
     else openIds.delete(id);
+
+    if (isFinalised(session) && summary.hasInvoice) invoicedClientIds.add(session.clientId);
 
     if (isSynced(session)) delete unsyncedDateById[id];
     else unsyncedDateById[id] = summary.localDate;
@@ -46,5 +50,12 @@ export function applyChangesToOverview(overview, changes) {
     }
   }
 
-  return { ...EMPTY_OVERVIEW, sessionCount, openIds: [...openIds], unsyncedDateById, chainHead };
+  return {
+    ...EMPTY_OVERVIEW,
+    sessionCount,
+    openIds: [...openIds],
+    invoicedClientIds: [...invoicedClientIds],
+    unsyncedDateById,
+    chainHead,
+  };
 }

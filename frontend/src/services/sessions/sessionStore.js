@@ -97,6 +97,11 @@ export function createSessionStore(storage) {
     return clientId in (await getLatestByClientId());
   }
 
+  /** The clients who have had an invoice on any finalised session. */
+  async function listInvoicedClientIds() {
+    return (await getOverview()).invoicedClientIds;
+  }
+
   async function getLastContentHash() {
     return (await getOverview()).chainHead?.contentHash;
   }
@@ -193,6 +198,7 @@ export function createSessionStore(storage) {
     loadSearchIndex,
     getLatestByClientId,
     hasClientSessions,
+    listInvoicedClientIds,
     getLastContentHash,
     getSessionCount,
     createSession,

@@ -94,7 +94,8 @@ it('cannot be saved with no session chosen', async () => {
 
 it("opens from Home with one client's sessions chosen", async () => {
   const otherSession = buildPastSession(1, { clientId: OTHER_CLIENT_ID });
-  const sessions = [otherSession, buildPastSession(2), buildPastSession(3)];
+  const invoicedSession = buildPastSession(9, { invoice: buildInvoice() });
+  const sessions = [otherSession, buildPastSession(2), buildPastSession(3), invoicedSession];
   await renderSignedInApp({ clients: [buildClient()], sessions, isOnline: false });
 
   await pressButton(/^2 sessions have no invoice/);

@@ -7,6 +7,7 @@ import { ContentsCard } from './ContentsCard';
 import { ExportFilterSheet } from './ExportFilterSheet';
 import { FilterRows } from './FilterRows';
 import { FormatField } from './FormatField';
+import { IncidentsField } from './IncidentsField';
 
 import { Banner } from '@/components/Banner';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -40,6 +41,13 @@ export function ExportChoices({ source, form, contents }) {
           tone="warning"
           title={t(`export.otherSector.${sector}.title`, { count: otherSectorCount })}
           message={t(`export.otherSector.${sector}.message`)}
+        />
+      )}
+      {source.scope !== 'shared' && (
+        <IncidentsField
+          scope={source.scope}
+          value={filter.includesIncidents}
+          onChange={(includesIncidents) => changeFilter({ ...filter, includesIncidents })}
         />
       )}
       <SectionHeader title={t('export.formats.title')} />

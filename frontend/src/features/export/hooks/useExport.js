@@ -8,12 +8,16 @@ import { useExportContents } from './useExportContents';
 
 import { isUnfinished, useExportArchive, usePackExport } from '@/features/pack';
 import { usePlanLock } from '@/features/plans';
-import { pickExportFilter } from '@/services/exports/exportsApi';
+import { hasIncidents, pickExportFilter } from '@/services/exports/exportsApi';
 
 /** The Export screen's choices and actions, for the sessions of `source`. */
 export function useExport(source, initialFilter) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState({ ...initialFilter, scope: source.scope });
+  const [filter, setFilter] = useState({
+    ...initialFilter,
+    scope: source.scope,
+    includesIncidents: false,
+  });
   const [format, setFormat] = useState('pdf');
   const contentsQuery = useExportContents(source, filter, format);
   const pack = usePackExport();
@@ -45,7 +49,10 @@ export function useExport(source, initialFilter) {
   /** Shows the choices of an earlier `job`, and runs it again unless its archive is still usable. */
   function repeatJob(job) {
     // The screen has no control for `sessionIds`, so it must not stay in the filter.
-    const { sessionIds, ...jobFilter } = pickExportFilter(job);
+    const { sessionIds, ...jobFilter } = pickExportFilter({
+      ...job,
+      includesIncidents: hasIncidents(job),
+    });
     changeFilter(jobFilter);
     setFormat(job.kind);
     if (job.kind === 'pdf') exportPack({ ...jobFilter, sessionIds });

@@ -11,12 +11,16 @@ import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { Row } from '@/components/Stack';
 import { useAccount } from '@/context/AccountContext';
 import { useSessionCount } from '@/context/useSessions';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { IncidentsButton } from '@/features/incidents';
 import { useOpenStartSession } from '@/features/plans';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
 import { ROUTES } from '@/navigation/routes';
+
+const NO_FILTERS = {};
 
 function EmptyHistory({ onStart }) {
   const { t } = useTranslation();
@@ -37,13 +41,17 @@ function EmptyHistory({ onStart }) {
   );
 }
 
-export function HistoryScreen({ navigation }) {
+/** The optional param `filters` replaces the filters each time that it is passed. */
+export function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const openStartSession = useOpenStartSession();
   const countQuery = useSessionCount();
   const hasSessions = countQuery.data > 0;
-  const [filters, setFilters] = useState({});
+  const requestedFilters = route.params?.filters ?? NO_FILTERS;
+  const [choice, setChoice] = useState(null);
+  const filters = choice?.requestedFilters === requestedFilters ? choice.filters : requestedFilters;
+  const setFilters = (nextFilters) => setChoice({ requestedFilters, filters: nextFilters });
 
   // An export takes one funding type, and has no filter for status or score.
   function openExport() {
@@ -59,7 +67,12 @@ export function HistoryScreen({ navigation }) {
   return (
     <Screen
       title={t('history.title')}
-      headerAction={exportButton}
+      headerAction={
+        <Row gap="xs">
+          <IncidentsButton />
+          {exportButton}
+        </Row>
+      }
       isScrollable={!hasSessions}
       onRefresh={syncEngine.syncNow}
     >

@@ -5,9 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ActiveSessionCard } from './ActiveSessionCard';
-import { InvoiceReminder } from './InvoiceReminder';
+import { AttentionSection } from './AttentionSection';
 import { RecentClientsCard } from './RecentClientsCard';
-import { SessionSections } from './SessionSections';
+import { TodaySection } from './TodaySection';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -47,8 +47,8 @@ export function HomeContent({ home, today }) {
       {!hasActiveSession && home.clients.length > 0 && (
         <RecentClientsCard clients={home.clients} onSelect={openStartSession} />
       )}
-      <SessionSections home={home} today={today} onOpen={openSession} />
-      <InvoiceReminder today={today} />
+      <AttentionSection endedSummaries={home.endedSummaries} today={today} onOpen={openSession} />
+      <TodaySection summaries={home.finalisedToday} onOpen={openSession} />
       {hasActiveSession && (
         <Button
           label={t('sessions.start.title')}

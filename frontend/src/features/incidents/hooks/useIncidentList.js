@@ -28,6 +28,8 @@ export function useIncidentList(scope) {
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: listLatestRecords,
+    // The store invalidates its own queries, so returning to a tab need not read it again.
+    staleTime: isOwn ? Infinity : 0,
     enabled: useIsFocused(),
   });
 }

@@ -89,6 +89,8 @@ ${Object.entries(tones).map(([tone, { fill, text }]) => css`.${tone} { backgroun
 .amendment { margin-top: 8px; page-break-inside: avoid; padding-left: 10px; border-left: 2px solid ${colors.controlBorder}; }
 .change { margin: 2px 0 0 88px; }
 .change-label { float: left; margin-left: -88px; }
+.incident .change { margin: 5px 0 0 150px; }
+.incident .change-label { margin-left: -150px; }
 .integrity { display: flex; align-items: center; margin-top: 14px; padding: 2px 10px 2px 2px; border: 1px solid ${colors.controlBorder}; page-break-inside: avoid; }
 .integrity > div { flex: 1; min-width: 0; margin-left: 6px; }
 .integrity-heading { margin-bottom: 3px; font-size: 12px; font-weight: bold; }

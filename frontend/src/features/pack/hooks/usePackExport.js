@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { createEvidenceSource } from '../createEvidenceSource';
+import { createIncidentSource } from '../createIncidentSource';
 import { createPack } from '../createPack';
 
 import { useCancellableTask } from './useCancellableTask';
@@ -44,6 +45,7 @@ export function usePackExport() {
       {
         printer,
         evidenceSource: createEvidenceSource({ files, verifier: account.verifier }, imageProcessor),
+        loadIncidents: await createIncidentSource(account, filter),
         onPart: sharePart,
         onProgress,
         signal,

@@ -17,6 +17,8 @@ import { LocationBanner } from './LocationBanner';
 import { LocationPill } from './LocationPill';
 import { NotesEditor } from './NotesEditor';
 import { NotesScreen } from './NotesScreen';
+import { PreviousNotesCard } from './PreviousNotesCard';
+import { ReminderOffer } from './ReminderOffer';
 import { ScoreProgressCard } from './ScoreProgressCard';
 import { SyncBanner } from './SyncBanner';
 
@@ -55,10 +57,12 @@ export function LiveSession({ session }) {
       <NotesEditor notes={notes} />
       <EvidenceTiles session={session} />
       <ScoreProgressCard session={{ ...session, notes: notes.text }} />
+      <PreviousNotesCard session={session} />
       <EditableEvidenceCards session={session} />
       <SessionIncidents session={session} />
       <RecordIncidentRow sessionId={session.id} />
       <ClientDetailsCard clientId={session.clientId} />
+      <ReminderOffer />
     </NotesScreen>
   );
 }

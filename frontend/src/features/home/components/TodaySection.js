@@ -8,29 +8,24 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SessionCard } from '@/features/sessions/components/SessionCard';
 import { ROUTES } from '@/navigation/routes';
 
-/** The sessions that wait to be finalised, from any day, and then today's finalised ones. */
-export function SessionSections({ home: { endedSummaries, finalisedToday }, today, onOpen }) {
+/** `summaries` are today's finalised sessions. */
+export function TodaySection({ summaries, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasFinalised = finalisedToday.length > 0;
-
-  function renderCard(summary) {
-    const showsDate = summary.localDate !== today;
-    return (
-      <SessionCard key={summary.id} summary={summary} showsDate={showsDate} onPress={onOpen} />
-    );
-  }
 
   return (
     <>
-      {endedSummaries.length > 0 && <SectionHeader title={t('home.toFinalise')} />}
-      {endedSummaries.map(renderCard)}
       <SectionHeader
         title={t('home.today')}
-        action={{ label: t('home.seeAll'), onPress: () => navigation.navigate(ROUTES.HISTORY) }}
+        action={{
+          label: t('home.seeAll'),
+          onPress: () => navigation.navigate(ROUTES.HISTORY, { filters: {} }),
+        }}
       />
-      {finalisedToday.map(renderCard)}
-      {!hasFinalised && (
+      {summaries.map((summary) => (
+        <SessionCard key={summary.id} summary={summary} onPress={onOpen} />
+      ))}
+      {summaries.length === 0 && (
         <RowGroup>
           <ListRow
             icon={CalendarCheck}
