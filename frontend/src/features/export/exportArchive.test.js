@@ -48,6 +48,7 @@ it('requests an archive of the selected sessions', async () => {
     scope: 'own',
     fromDate: '2027-02-01',
     toDate: '2027-02-28',
+    includesIncidents: false,
   });
 });
 

@@ -12,7 +12,7 @@ async function readPrintedHtml({ printer, sharing }) {
 }
 
 function renderWithIncident(overrides) {
-  const session = buildVisit(MARGARET, '01-05');
+  const session = buildVisit(MARGARET, '02-05');
   const incidents = [attestIncident(buildIncident(session, overrides))];
   return renderExport({ sessions: [session], incidents, isOnline: true });
 }
@@ -21,7 +21,7 @@ it('leaves incidents out of a pack by default', async () => {
   const services = await renderWithIncident();
   await screen.findByRole('checkbox', { name: /^Include incidents/, checked: false });
 
-  await pressButton(/PDF/);
+  await pressButton('Export PDF');
 
   expect(await readPrintedHtml(services)).not.toContain(INCIDENT_DESCRIPTION);
 });
@@ -30,16 +30,16 @@ it('prints a chosen incident as text, never as markup', async () => {
   const services = await renderWithIncident({ description: 'Fell <b>hard</b>' });
   await pressByRole('checkbox', /^Include incidents/);
 
-  await pressButton(/PDF/);
+  await pressButton('Export PDF');
 
   expect(await readPrintedHtml(services)).toContain('Fell &lt;b&gt;hard');
 });
 
 it('tells the server to leave incidents out of an archive by default', async () => {
   const { server } = await renderWithIncident();
-  await pressByRole('radio', /archive/i);
+  await pressByRole('radio', /^Archive/);
 
-  await pressButton(/archive/i);
+  await pressButton('Prepare archive');
 
   await waitFor(() =>
     expect(server.listRequests('PUT /exports/:id')).toMatchObject([

@@ -8,20 +8,23 @@ import { formatDateTime } from '@/locales/format';
 
 const MAX_LISTED_SESSIONS = 5;
 
-/** Names the unsynced sessions (`summaries`), which the server cannot put in an archive. */
+function describeItem(t, { clientName: name, incident, isAmended, startAt, startUtcOffsetMin }) {
+  if (incident) return t('export.archive.unsynced.incident', { name });
+  // The server may hold an amended session already, but not its latest amendment.
+  return t(`export.archive.unsynced.${isAmended ? 'amendedSession' : 'session'}`, {
+    name,
+    time: formatDateTime(startAt, startUtcOffsetMin),
+  });
+}
+
+/** Names the unsynced sessions and incidents, which the server cannot put in an archive. */
 export function UnsyncedArchiveBanner({ summaries }) {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const { isOnline } = useSyncStatus();
   const otherCount = summaries.length - MAX_LISTED_SESSIONS;
 
-  // The server may hold an amended session already, but not its latest amendment.
-  const lines = summaries.slice(0, MAX_LISTED_SESSIONS).map((summary) =>
-    t(`export.archive.unsynced.${summary.isAmended ? 'amendedSession' : 'session'}`, {
-      name: summary.clientName,
-      time: formatDateTime(summary.startAt, summary.startUtcOffsetMin),
-    }),
-  );
+  const lines = summaries.slice(0, MAX_LISTED_SESSIONS).map((summary) => describeItem(t, summary));
   if (otherCount > 0) lines.push(t('export.archive.unsynced.more', { count: otherCount }));
 
   return (

@@ -20,14 +20,14 @@ export function DownloadDataScreen() {
   const { t } = useTranslation();
   const { user } = useAuth();
   const archive = useExportArchive({});
-  const unsyncedSessions = useSyncStatus().items.filter(
-    ({ type, status }) => type === 'session' && status !== 'discarded',
+  const unsyncedItems = useSyncStatus().items.filter(
+    ({ type, status }) => type === 'incident' || (type === 'session' && status !== 'discarded'),
   );
 
   return (
     <Screen title={t('settings.download.title')} footer={<ArchiveActions archive={archive} />}>
       <Text color="secondaryText">{t('settings.download.message')}</Text>
-      {unsyncedSessions.length > 0 && <UnsyncedArchiveBanner summaries={unsyncedSessions} />}
+      {unsyncedItems.length > 0 && <UnsyncedArchiveBanner summaries={unsyncedItems} />}
       <FactRows textKey="settings.download.contents" icons={CONTENT_ICONS} />
       {isProviderAdmin(user) && <Banner icon={Building} message={t('settings.download.admin')} />}
       <Text variant="caption" color="secondaryText">
