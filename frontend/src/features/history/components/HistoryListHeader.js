@@ -41,6 +41,6 @@ export function HistoryListHeader({ filters, groups, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.xs },
+  header: { paddingBottom: spacing.sm },
   restore: { marginVertical: spacing.sm },
 });

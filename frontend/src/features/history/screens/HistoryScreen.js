@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { SearchListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { useAccount } from '@/context/AccountContext';
 import { useSessionCount } from '@/context/useSessions';
@@ -61,7 +61,7 @@ export function HistoryScreen({ navigation, route }) {
   }
 
   const exportButton = hasSessions && (
-    <IconButton icon={FileDown} label={t('export.open')} onPress={openExport} />
+    <IconButton icon={FileDown} label={t('export.open')} color="primary" onPress={openExport} />
   );
 
   return (
@@ -76,7 +76,7 @@ export function HistoryScreen({ navigation, route }) {
       isScrollable={!hasSessions}
       onRefresh={syncEngine.syncNow}
     >
-      <QueryContent query={countQuery}>
+      <QueryContent query={countQuery} skeleton={<SearchListSkeleton />}>
         {() =>
           hasSessions ? (
             <HistoryBrowser filters={filters} setFilters={setFilters} />
