@@ -128,12 +128,12 @@ describe('removing files', () => {
   it('keeps a file that is imported again during the search for references', async () => {
     const account = await openRecordingAccount(session);
     await account.recorder.attachInvoice(session.id, await importInvoice(account));
-    const scan = createDeferred();
-    jest.spyOn(account.sessionStore, 'scanSessions').mockReturnValue(scan.promise);
+    const search = createDeferred();
+    jest.spyOn(account.sessionStore, 'listUnreferencedKeys').mockReturnValue(search.promise);
 
     await account.recorder.removeInvoice(session.id);
     await importInvoice(account);
-    scan.resolve();
+    search.resolve([STORAGE_KEY]);
 
     expect(await isFileKept(account)).toBe(true);
   });

@@ -1,8 +1,6 @@
 import { createLock } from '../storage/createLock';
 import { runStorageOperation } from '../storage/jsonStorage';
 
-import { listStorageKeys } from '@/domain/sessionFiles';
-
 /** Imports and removes evidence files. Equal bytes share one file, so records can share it too. */
 export function createEvidenceFiles({ files, sessionStore }) {
   const runExclusive = createLock();
@@ -25,10 +23,7 @@ export function createEvidenceFiles({ files, sessionStore }) {
     const removal = Symbol('removal');
     storageKeys.forEach((storageKey) => pendingRemovals.set(storageKey, removal));
 
-    const unreferencedKeys = new Set(storageKeys);
-    await sessionStore.scanSessions((sessions) =>
-      sessions.flatMap(listStorageKeys).forEach((key) => unreferencedKeys.delete(key)),
-    );
+    const unreferencedKeys = await sessionStore.listUnreferencedKeys(storageKeys);
 
     await runExclusive(async () => {
       for (const storageKey of unreferencedKeys) {
@@ -37,10 +32,7 @@ export function createEvidenceFiles({ files, sessionStore }) {
     });
   }
 
-  /**
-   * Deletes the files that no session references. It reads every session, so it runs in the
-   * background; a failure only leaves unused bytes on the device.
-   */
+  /** Deletes the files that no session references. A failure only leaves unused bytes. */
   function releaseFiles(storageKeys) {
     if (storageKeys.length > 0) removeUnreferencedFiles(storageKeys).catch(() => {});
   }

@@ -2,6 +2,7 @@ import { isSynced } from '../storage/syncState';
 
 import { createClientDayIndex } from './clientDayIndex';
 import { createDayIndex } from './dayIndex';
+import { createFileIndex } from './fileIndex';
 import { createLatestByClientIndex } from './latestByClientIndex';
 import { applyChangesToOverview, EMPTY_OVERVIEW, INDEX_VERSION } from './overview';
 import { isDiscarded } from './sessionStatus';
@@ -18,7 +19,7 @@ function summariseStoredSession(session) {
 /**
  * Writes sessions together with their indexes, in an order that survives a kill at any point:
  *
- * 1. the overview, with `pendingChanges` naming the sessions about to change;
+ * 1. the file index, and the overview with `pendingChanges` naming the sessions about to change;
  * 2. the sessions;
  * 3. the day and client indexes, whose updates can be repeated safely;
  * 4. the new overview, without `pendingChanges`.
@@ -30,6 +31,7 @@ export async function openSessionIndex({ storage, records }) {
   const dayIndex = createDayIndex(storage);
   const clientDays = createClientDayIndex(storage, dayIndex);
   const latestByClient = createLatestByClientIndex(storage, dayIndex);
+  const fileIndex = createFileIndex(storage, records);
   let overview = await storage.read(OVERVIEW_KEY);
   let hasUnsavedChanges = false;
 
@@ -59,6 +61,7 @@ export async function openSessionIndex({ storage, records }) {
     await dayIndex.flush();
     await clientDays.flush();
     await latestByClient.flush();
+    await fileIndex.flush();
     await storage.write(OVERVIEW_KEY, overview);
     hasUnsavedChanges = false;
   }
@@ -72,6 +75,9 @@ export async function openSessionIndex({ storage, records }) {
   /** Each update is `{previous, next}`; `previous` is the stored session, or `null`. */
   async function writeSessions(updates) {
     const sessions = updates.map(({ next }) => next);
+    await fileIndex.addSessions(sessions);
+    await fileIndex.flush();
+
     const previousSummaries = updates.map(({ previous }) => summariseStoredSession(previous));
     const nextSummaries = sessions.map(summariseStoredSession);
     if (JSON.stringify(previousSummaries) === JSON.stringify(nextSummaries)) {
@@ -98,9 +104,10 @@ export async function openSessionIndex({ storage, records }) {
     await dayIndex.clear();
     await clientDays.clear();
     latestByClient.clear();
-    await records.scanSessions((sessions) => {
+    await records.scanSessions(async (sessions) => {
       const changes = sessions.map(({ id }) => ({ id }));
-      return applyChanges(changes, sessions);
+      await fileIndex.addSessions(sessions);
+      await applyChanges(changes, sessions);
     });
   }
 
@@ -113,5 +120,12 @@ export async function openSessionIndex({ storage, records }) {
   }
   await tryFlush();
 
-  return { getOverview: () => overview, dayIndex, clientDays, latestByClient, writeSessions };
+  return {
+    getOverview: () => overview,
+    dayIndex,
+    clientDays,
+    latestByClient,
+    fileIndex,
+    writeSessions,
+  };
 }

@@ -7,6 +7,7 @@ import {
   buildAmendment,
   buildEndedSession,
   buildFinalisedSession,
+  buildPhoto,
   buildSession,
   CLIENT_ID,
   USER_ID,
@@ -24,12 +25,16 @@ const pulled = ['2026-03-01', '2026-04-01'].map((date) =>
   ),
 );
 
+const photo = buildPhoto();
+
 function amendFinalised(store, changes) {
   return store.addAmendment(finalised.id, buildAmendment(finalised, changes));
 }
 
 const WRITES = {
   'starting a session': (store) => store.createSession(buildSession()),
+  'adding a photo': (store) =>
+    store.updateSession(ended.id, (stored) => ({ ...stored, photos: [photo] })),
   finalising: (store) =>
     store.updateSession(ended.id, () =>
       buildFinalisedSession({
@@ -71,6 +76,7 @@ async function readIndexes(store) {
     latestByClientId: await store.getLatestByClientId(),
     clientPage: await store.getSummaryPage({ filters: { clientIds: [CLIENT_ID] } }),
     clientTotals: await store.getClientTotals(CLIENT_ID),
+    unreferencedKeys: await store.listUnreferencedKeys([photo.storageKey]),
     lastContentHash: await store.getLastContentHash(),
     sessionCount: await store.getSessionCount(),
   };

@@ -102,6 +102,10 @@ export function createSessionStore(storage) {
     return (await getOverview()).invoicedClientIds;
   }
 
+  async function listUnreferencedKeys(storageKeys) {
+    return (await index.get()).fileIndex.listUnreferencedKeys(storageKeys);
+  }
+
   async function getLastContentHash() {
     return (await getOverview()).chainHead?.contentHash;
   }
@@ -194,7 +198,7 @@ export function createSessionStore(storage) {
     getClientTotals,
     listUnsyncedSummaries,
     listSessionIds: records.listSessionIds,
-    scanSessions: records.scanSessions,
+    listUnreferencedKeys,
     loadSearchIndex,
     getLatestByClientId,
     hasClientSessions,

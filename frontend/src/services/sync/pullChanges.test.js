@@ -81,19 +81,21 @@ describe('a new device', () => {
     expect(await restarted.sessionStore.getSessionCount()).toBe(sessions.length);
   });
 
-  it.each(['startAt', 'endUtcOffsetMin', 'status'])(
-    'restores the sessions after one with a corrupt %s',
-    async (field) => {
-      const { server } = await createDevice();
-      storeSession(server.database, { ...sessions[0], [field]: 'corrupt' });
-      storeSession(server.database, sessions[1]);
-      const { syncEngine, sessionStore } = await signInOnNewDevice(server);
+  it.each([
+    ['startAt', 'corrupt'],
+    ['endUtcOffsetMin', 'corrupt'],
+    ['status', 'corrupt'],
+    ['photos', 1],
+  ])('restores the sessions after one with a corrupt %s', async (field, value) => {
+    const { server } = await createDevice();
+    storeSession(server.database, { ...sessions[0], [field]: value });
+    storeSession(server.database, sessions[1]);
+    const { syncEngine, sessionStore } = await signInOnNewDevice(server);
 
-      await syncEngine.syncNow();
+    await syncEngine.syncNow();
 
-      expect(await sessionStore.listSummaries()).toMatchObject([{ id: sessions[1].id }]);
-    },
-  );
+    expect(await sessionStore.listSummaries()).toMatchObject([{ id: sessions[1].id }]);
+  });
 });
 
 it('delivers a change that commits after a pull, whatever its timestamp', async () => {

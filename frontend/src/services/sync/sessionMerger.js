@@ -9,12 +9,14 @@ import {
   STATUS_RANKS,
 } from './mergeRules';
 
+import { listStorageKeys } from '@/domain/sessionFiles';
 import { summariseSession } from '@/domain/sessionSummary';
 import { getLocalDate } from '@/domain/time';
 
 /** A row that was corrupted on the server must stop neither the pull nor a list of sessions. */
-function isListable(session) {
+function isIndexable(session) {
   try {
+    listStorageKeys(session);
     const { status, endAt, endUtcOffsetMin } = summariseSession(session);
     return status in STATUS_RANKS && (!endAt || Boolean(getLocalDate(endAt, endUtcOffsetMin)));
   } catch {
@@ -53,7 +55,7 @@ export function createSessionMerger({ services, sessionStore, attestationKeys, d
   }
 
   async function savePulled(pulledSessions) {
-    const remoteSessions = pulledSessions.filter(isListable);
+    const remoteSessions = pulledSessions.filter(isIndexable);
     await fetchUnknownKeys(remoteSessions);
     const ids = remoteSessions.map(({ id }) => id);
     await sessionStore.mergeSessions(ids, async (local, position) => {
