@@ -5,6 +5,7 @@ import { isSynced, markLocal } from '../storage/syncState';
 import { isIncidentOfSession } from '@/domain/incidents';
 
 const INCIDENT_PREFIX = 'incident/';
+const ALL_IDS_KEY = 'index/allIncidentIds';
 const UNSYNCED_IDS_KEY = 'index/unsyncedIncidentIds';
 
 function getClientIndexKey(clientId) {
@@ -40,6 +41,7 @@ export function createIncidentStore(storage) {
   }
 
   async function writeIncident(incident) {
+    await addToIndex(ALL_IDS_KEY, incident.id);
     await addToIndex(getClientIndexKey(incident.clientId), incident.id);
     if (!isSynced(incident)) await addToIndex(UNSYNCED_IDS_KEY, incident.id);
     await storage.write(INCIDENT_PREFIX + incident.id, incident);
@@ -51,7 +53,7 @@ export function createIncidentStore(storage) {
   }
 
   async function listIncidents() {
-    return readIncidents(await storage.listKeySuffixes(INCIDENT_PREFIX));
+    return readIncidents(await readIndex(ALL_IDS_KEY));
   }
 
   /** Updates included. `session` needs only `id`, `clientId`, `workerId` and `startAt`. */
