@@ -5,15 +5,28 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
 
 /** Offers to upload a synced session again, for a server that has lost some or all of it. */
-export function ResendBanner({ session, onResent }) {
+export function ResendBanner({ session, verification, onResent }) {
   const { t } = useTranslation();
+  const { user } = useAuth();
   const { syncEngine } = useAccount();
   const resend = useMutation({
     mutationFn: () => syncEngine.retrySession(session.id),
     onSuccess: onResent,
   });
+
+  // The likely cause is the provider's purge, after which the server refuses the session for good.
+  const isFormerProvider = session.providerId && session.providerId !== user.providerId;
+  if (isFormerProvider && verification.problems.includes('record_lost')) {
+    return (
+      <Banner
+        title={t('sessions.resend.formerTeam.title')}
+        message={t('sessions.resend.formerTeam.message')}
+      />
+    );
+  }
 
   return (
     <>

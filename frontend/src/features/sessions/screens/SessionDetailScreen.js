@@ -72,7 +72,7 @@ function SessionDetail({ session }) {
           <>
             {!isSynced(session) && <SyncBanner session={session} />}
             {isSynced(session) && isServerDataLoss(verification) && (
-              <ResendBanner session={session} onResent={verifyAgain} />
+              <ResendBanner session={session} verification={verification} onResent={verifyAgain} />
             )}
             <PredecessorBanner session={session} />
             <SessionIncidents session={session} />

@@ -68,6 +68,17 @@ describe('resending', () => {
     expect(server.database.sessions.has(synced.id)).toBe(true);
   });
 
+  it("gives way to an explanation for a former team's record", async () => {
+    const providerId = '5b1c0e52-7d0a-4f5e-9a43-2f6f0c8d1e77';
+    const { server, network } = await renderSession({ ...synced, providerId });
+    server.database.sessions.delete(synced.id);
+
+    await act(async () => network.setOnline(true));
+
+    expect(await screen.findByText('Your former team may have been deleted')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send it again' })).not.toBeOnTheScreen();
+  });
+
   it("is not offered when the server's copy was altered", async () => {
     const { server, network } = await renderSession(synced);
     server.stubRoute('GET /sessions/:id', { status: 200, body: { ...synced, notes: 'Changed' } });
