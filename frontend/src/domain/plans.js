@@ -1,5 +1,4 @@
 import { getRecordedAt } from './entryMode';
-
 import { DAY_MS } from './time';
 
 export const FREE_SESSION_LIMIT = 10;
