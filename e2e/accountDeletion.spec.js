@@ -37,7 +37,7 @@ test('a deletion erases the phone, and cancelling it brings the records back', a
   await expectSessionInHistory(page);
 });
 
-test('a phone that was offline erases the account after the purge', async ({
+test('a phone that was offline erases the purged account once its user agrees', async ({
   page,
   device,
   stack,
@@ -52,7 +52,11 @@ test('a phone that was offline erases the account after the purge', async ({
   await device.updateSettings({ network: 'online' });
 
   await expect(page.getByRole('heading', { name: 'This account has been deleted' })).toBeVisible();
-  expect(await listAccountKeys(device, account)).toEqual([]);
+  expect(await listAccountKeys(device, account)).not.toEqual([]);
+
+  await getButton(page, 'Erase from this phone').click();
+
+  await expect.poll(() => listAccountKeys(device, account)).toEqual([]);
 });
 
 test('signing out other phones leaves this one signed in', async ({ page, signInAs }) => {

@@ -5,9 +5,10 @@ import { subscribeToAvailability } from '../live/subscribeToAvailability';
 import { getDeletion, postDeletion } from './deletionApi';
 
 /**
- * Applies account deletions to this device, wherever they were requested. Records that the server
- * holds are erased at once; unsynced ones only after the purge, and after the user has been told.
- * The notice is `{userId, email, status: pending|purged, purgeAt?, unsyncedCount}` or `null`.
+ * Applies account deletions to this device. It erases records only when the user asks on this
+ * device: whoever can write to the server's database can fake a deletion, and this device may hold
+ * the only honest copy. The notice is `null` or `{userId, email, status: pending|purged, purgeAt?,
+ * unsyncedCount, isRequestedHere}`.
  */
 export function createDeletionMonitor(services, authStore) {
   const { subscribe, emit } = createEmitter();
@@ -20,19 +21,25 @@ export function createDeletionMonitor(services, authStore) {
     emit();
   }
 
-  async function applyDeletion(identity, deletion) {
+  async function buildNotice(identity, deletion) {
     const { userId, profileStore } = identity;
-    const { email } = profileStore.getUser();
-    const isPurged = deletion.status === 'purged';
-    const wasSignedIn = authStore.getState().identity === identity;
-
-    // After the purge nobody can sign in again, so the user stays to export what is unsynced.
-    if (wasSignedIn && !isPurged) await authStore.signOut();
     const { unsyncedCount } = await getAccount(identity, services).syncEngine.refreshStatus();
-    if (unsyncedCount === 0) await authStore.eraseAccount(userId, { isPurged });
+    return { ...deletion, userId, email: profileStore.getUser().email, unsyncedCount };
+  }
 
-    const needsDecision = isPurged && unsyncedCount > 0 && !authStore.getState().identity;
-    if (wasSignedIn || needsDecision) setNotice({ ...deletion, userId, email, unsyncedCount });
+  function eraseAccount({ userId, status }) {
+    return authStore.eraseAccount(userId, { isPurged: status === 'purged' });
+  }
+
+  async function handleReportedDeletion(identity, deletion) {
+    const nextNotice = await buildNotice(identity, deletion);
+    const signedInIdentity = authStore.getState().identity;
+    // The count is zero only after an erasure that the user asked for, so just late writes remain.
+    if (identity.profileStore.getSignInCount() === 0) {
+      await eraseAccount(nextNotice);
+    } else if (signedInIdentity ? signedInIdentity === identity : deletion.status === 'purged') {
+      setNotice({ ...nextNotice, isRequestedHere: false });
+    }
   }
 
   async function checkAccount(userId) {
@@ -45,7 +52,7 @@ export function createDeletionMonitor(services, authStore) {
     await authStore.runWithoutSignIn(async () => {
       const storedIdentity = await authStore.getIdentity(userId);
       // The user signed in, and may have cancelled, while the request was in flight.
-      if (!storedIdentity.getToken()) await applyDeletion(storedIdentity, deletion);
+      if (!storedIdentity.getToken()) await handleReportedDeletion(storedIdentity, deletion);
     });
   }
 
@@ -59,9 +66,13 @@ export function createDeletionMonitor(services, authStore) {
   async function requestDeletion() {
     const { identity } = authStore.getState();
     await getAccount(identity, services).syncEngine.syncNow();
-    await authStore.runWithoutSignIn(async () =>
-      applyDeletion(identity, await postDeletion(identity.api)),
-    );
+    await authStore.runWithoutSignIn(async () => {
+      const deletion = await postDeletion(identity.api);
+      await authStore.signOut();
+      const nextNotice = await buildNotice(identity, deletion);
+      if (nextNotice.unsyncedCount === 0) await eraseAccount(nextNotice);
+      setNotice({ ...nextNotice, isRequestedHere: true });
+    });
   }
 
   function postponeErasure() {
@@ -69,8 +80,8 @@ export function createDeletionMonitor(services, authStore) {
     setNotice(null);
   }
 
-  async function eraseUnsyncedRecords() {
-    await authStore.eraseAccount(notice.userId, { isPurged: true });
+  async function confirmErasure() {
+    await eraseAccount(notice);
     setNotice(null);
   }
 
@@ -83,6 +94,6 @@ export function createDeletionMonitor(services, authStore) {
     start: () => subscribeToAvailability(services, (isAvailable) => isAvailable && checkAccounts()),
     requestDeletion,
     postponeErasure,
-    eraseUnsyncedRecords,
+    confirmErasure,
   };
 }

@@ -116,10 +116,10 @@ describe('another phone of the account', () => {
     return renderApp(services);
   }
 
-  it('is signed out and erased', async () => {
+  it('asks before it erases synced records', async () => {
     await renderAfter(scheduleDeletion, { clients: [buildClient()] });
 
-    expect(await screen.findByText(/removed from this phone/)).toBeOnTheScreen();
+    expect(await screen.findByText(/still has a copy of your records/)).toBeOnTheScreen();
   });
 
   it('keeps unsynced work after the purge, to export it', async () => {

@@ -15,8 +15,8 @@ const STATUS_ICONS = { pending: CalendarClock, purged: UserX };
 
 function ErasureChoice() {
   const { t } = useTranslation();
-  const { postponeErasure, eraseUnsyncedRecords } = useDeletionMonitor();
-  const { mutate, error, isPending } = useMutation({ mutationFn: eraseUnsyncedRecords });
+  const { postponeErasure, confirmErasure } = useDeletionMonitor();
+  const { mutate, error, isPending } = useMutation({ mutationFn: confirmErasure });
 
   return (
     <>
@@ -36,29 +36,32 @@ function ErasureChoice() {
   );
 }
 
-/** Tells the user what a deletion has done to this device. */
+function RecordsBanner({ notice: { status, unsyncedCount, isRequestedHere } }) {
+  const { t } = useTranslation();
+  const textKey = `settings.deletion.notice.${isRequestedHere ? 'requested' : status}`;
+
+  if (unsyncedCount > 0) {
+    const title = t('settings.syncStatus', { count: unsyncedCount });
+    return <Banner tone="warning" title={title} message={t(`${textKey}.unsynced`)} />;
+  }
+  return <Banner tone={isRequestedHere ? 'success' : 'info'} message={t(`${textKey}.synced`)} />;
+}
+
+/** Confirms a deletion requested on this device, or asks whether to apply any other. */
 export function DeletionNoticeScreen() {
   const { t } = useTranslation();
   const { dismissNotice } = useDeletionMonitor();
-  const { status, email, purgeAt, unsyncedCount } = useDeletionNotice();
+  const notice = useDeletionNotice();
+  const { status, email, purgeAt, isRequestedHere } = notice;
   const textKey = `settings.deletion.notice.${status}`;
-  const hasUnsyncedWork = unsyncedCount > 0;
 
   const footer = (
     <>
-      {hasUnsyncedWork ? (
-        <Banner
-          tone="warning"
-          title={t('settings.syncStatus', { count: unsyncedCount })}
-          message={t(`${textKey}.unsynced`)}
-        />
-      ) : (
-        <Banner tone="success" message={t('settings.deletion.notice.erased')} />
-      )}
-      {status === 'purged' && hasUnsyncedWork ? (
-        <ErasureChoice />
-      ) : (
+      <RecordsBanner notice={notice} />
+      {isRequestedHere ? (
         <Button label={t('common.done')} onPress={dismissNotice} />
+      ) : (
+        <ErasureChoice />
       )}
     </>
   );
