@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  action: { maxWidth: '100%', paddingHorizontal: spacing.xl },
+  action: { minWidth: 160, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

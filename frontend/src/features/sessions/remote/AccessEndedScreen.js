@@ -14,7 +14,7 @@ export function AccessEndedScreen({ scope }) {
     <Screen>
       <EmptyState
         icon={EyeOff}
-        tone="neutral"
+        tone="info"
         title={t(`shared.accessEnded.${scope}.title`)}
         message={t(`shared.accessEnded.${scope}.message`)}
         action={{

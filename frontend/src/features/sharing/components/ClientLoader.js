@@ -15,7 +15,7 @@ export function ClientLoader({ clientId, title, children }) {
   return (
     <Screen title={title}>
       <QueryContent query={query}>
-        {() => <EmptyState icon={UserX} tone="neutral" title={t('errors.client_not_found')} />}
+        {() => <EmptyState icon={UserX} tone="info" title={t('errors.client_not_found')} />}
       </QueryContent>
     </Screen>
   );

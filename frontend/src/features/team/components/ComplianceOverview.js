@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '45%',
     paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
   },
 });

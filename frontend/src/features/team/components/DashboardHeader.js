@@ -23,9 +23,9 @@ export function DashboardHeader({ name, week, provider, totals, isOverlapped }) 
 
   return (
     <GradientHeader isOverlapped={isOverlapped} style={styles.content}>
-      <Column>
+      <Column gap="sm">
         <Row gap="xs" style={styles.controls}>
-          <WeekPicker week={week} style={styles.weekPicker} />
+          <WeekPicker week={week} />
           <HeaderPill
             icon={Users}
             label={t(seats ? 'team.seats.short' : 'team.title', seats)}
@@ -51,6 +51,4 @@ export function DashboardHeader({ name, week, provider, totals, isOverlapped }) 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.xs },
   controls: { justifyContent: 'space-between' },
-  // Lines the arrow up with the title, rather than the arrow's touch target.
-  weekPicker: { marginLeft: -spacing.lg },
 });

@@ -1,15 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { createThemedStyles, radius } from '@/theme';
 
 /** Steps through the weeks up to the current one, on a GradientHeader. `week` is from `useWeek`. */
 export function WeekPicker({ week: { label, offset, setOffset }, style }) {
   const { t } = useTranslation();
+  const styles = useStyles();
 
   return (
     <Row style={[styles.picker, style]}>
@@ -20,6 +21,7 @@ export function WeekPicker({ week: { label, offset, setOffset }, style }) {
         onPress={() => setOffset(offset - 1)}
       />
       <Text
+        variant="captionStrong"
         aria-live="polite"
         color="onHeader"
         isCentred
@@ -39,8 +41,9 @@ export function WeekPicker({ week: { label, offset, setOffset }, style }) {
   );
 }
 
-const styles = StyleSheet.create({
-  picker: { flexShrink: 1, gap: 0 },
+const useStyles = createThemedStyles((colors) => ({
+  // Without the fill, the left arrow reads as Back.
+  picker: { flexShrink: 1, gap: 0, borderRadius: radius.pill, backgroundColor: colors.headerInset },
   // A steady width keeps the arrows under the thumb from one week to the next.
-  label: { flexShrink: 1, minWidth: 120 },
-});
+  label: { flexShrink: 1, minWidth: 104 },
+}));

@@ -60,7 +60,7 @@ export function InvitationScreen({ navigation, route }) {
       <Screen title={t('team.invitation.title')}>
         <EmptyState
           icon={MailX}
-          tone="neutral"
+          tone="info"
           title={t('team.invitation.closed.title')}
           message={t('team.invitation.closed.message', { name: invitation.providerName })}
           action={{ label: t('common.done'), variant: 'secondary', onPress: navigation.goBack }}

@@ -31,7 +31,7 @@ export function MembershipScreen({ navigation }) {
       <Screen title={t('team.membership.title')}>
         <EmptyState
           icon={Building}
-          tone="neutral"
+          tone="info"
           title={t('team.membership.ended.title')}
           message={t('team.membership.ended.message')}
           action={{ label: t('common.done'), variant: 'secondary', onPress: navigation.goBack }}

@@ -80,7 +80,7 @@ it('shows the limit before anything is typed when the team is full', async () =>
 it('sends a pending invitation again', async () => {
   await renderTeam();
 
-  await pressButton('Send again to mei@example.com');
+  await pressButton('Resend to mei@example.com');
 
   expect(await screen.findByText('Invitation sent to mei@example.com')).toBeOnTheScreen();
 });

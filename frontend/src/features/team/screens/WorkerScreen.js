@@ -78,6 +78,6 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs },
-  weekPicker: { alignSelf: 'center', marginTop: -spacing.sm },
+  header: { gap: spacing.md },
+  weekPicker: { alignSelf: 'center' },
 });
