@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -24,6 +25,7 @@ import {
 } from '@/features/sessions/sessionText';
 import { getSyncErrorMessage } from '@/locales/errorMessages';
 import { ROUTES } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 const ICONS = {
   session: ClipboardList,
@@ -63,7 +65,7 @@ function FailureDetails({ item, title }) {
         {getSyncErrorMessage(t, item.syncErrorCode)}
       </Text>
       {retry.error && <ErrorBanner error={retry.error} />}
-      <Row gap="lg">
+      <Row gap="md" style={styles.actions}>
         <Button
           variant="text"
           label={t('common.retry')}
@@ -110,3 +112,7 @@ export function SyncItemCard({ item }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: 'flex-end', marginVertical: -spacing.sm },
+});

@@ -55,5 +55,5 @@ export function SentInvitationCard({ invitation: { id, email, createdAt } }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
-  actions: { justifyContent: 'flex-end', rowGap: 0 },
+  actions: { justifyContent: 'flex-end', rowGap: 0, marginVertical: -spacing.sm },
 });
