@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createSignedInServices } from './fakes/createSignedInServices';
 import { respondWith, respondWithList } from './fakes/fakeResponses';
 import { renderApp } from './renderApp';
+import { respondWithTotals } from './sharing';
 import { buildAdmin, PROVIDER } from './teams';
 
 export function buildWorker(overrides) {
@@ -36,6 +37,7 @@ export async function renderAdminApp({
     'GET /provider': respondWith({ ...PROVIDER, ...emptyRoster, ...roster }),
     'GET /provider/dashboard': respondWith(dashboard),
     'POST /sessions/search': respondWithList(teamSessions),
+    'POST /sessions/totals': respondWithTotals,
     ...stubs,
   };
   Object.entries(responseByRoute).forEach((stub) => services.server.stubRoute(...stub));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { attestSession, buildFinalisedSession, buildUser, CLIENT_ID } from './factories';
-import { respondWithError, respondWithList } from './fakes/fakeResponses';
+import { respondWith, respondWithError, respondWithList } from './fakes/fakeResponses';
 import { createFakeServer } from './fakes/fakeServer';
 
 import { omitSyncState } from '@/services/storage/syncState';
@@ -41,6 +41,17 @@ export function buildRemoteSession(overrides) {
   return omitSyncState(attestSession(buildFinalisedSession(overrides)));
 }
 
+/** The SessionTotals of one finalised session. */
+export function buildTotals(overrides) {
+  const counts = { matchCount: 1, finalisedCount: 1, sessionCount: 1 };
+  return { ...counts, durationMs: 3_600_000, averageScore: 80, ...overrides };
+}
+
+/** Answers `POST /sessions/totals` for one finalised session, which no `fundingTypes` matches. */
+export function respondWithTotals({ body }) {
+  return respondWith(buildTotals(body.fundingTypes && { matchCount: 0, finalisedCount: 0 }));
+}
+
 /**
  * A fake server that answers a viewer from `shared`: `{clients, sessions, fileBytes}`, which a test
  * may change later. A search filters by `clientIds` only.
@@ -61,6 +72,7 @@ export function createViewerServer(shared) {
     if (!clientIds.every(isShared)) return forbidden;
     return respondWithList(shared.sessions.filter(({ clientId }) => clientIds.includes(clientId)));
   });
+  server.stubRoute('POST /sessions/totals', respondWithTotals);
   server.stubRoute('GET /sessions/:id', ({ params }) =>
     respondIfReadable(params.id, (session) => session),
   );

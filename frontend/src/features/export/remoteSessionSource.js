@@ -1,7 +1,6 @@
-import { summariseRemoteSession } from '@/features/sessions/remote/useRemoteSessions';
 import { pickExportFilter } from '@/services/exports/exportsApi';
 import { QUERY_KEYS } from '@/services/queryKeys';
-import { searchAllSessions } from '@/services/remote/remoteApi';
+import { getSessionTotals, searchAllSessions } from '@/services/remote/remoteApi';
 
 async function listSharedChoices({ shareMonitor }) {
   const { clients } = await shareMonitor.loadSharedClients();
@@ -23,20 +22,40 @@ const CHOICE_LOADERS = { shared: listSharedChoices, provider: listProviderChoice
 export function createRemoteSessionSource(account, scope) {
   const { api } = account;
 
-  function listSummaries(filter) {
-    return searchAllSessions(api, pickExportFilter(filter), { select: summariseRemoteSession });
+  async function countSessions(filter, otherFundingTypes) {
+    const search = pickExportFilter(filter);
+    const [all, unvoided, otherSector] = await Promise.all([
+      getSessionTotals(api, search),
+      getSessionTotals(api, { ...search, statuses: ['finalised'] }),
+      getSessionTotals(api, { ...search, fundingTypes: otherFundingTypes }),
+    ]);
+    const { sessionCount, durationMs, averageScore = null } = unvoided;
+    const included = {
+      includedCount: all.finalisedCount,
+      voidedCount: all.finalisedCount - unvoided.finalisedCount,
+      noShowCount: unvoided.finalisedCount - sessionCount,
+      totals: { sessionCount, durationMs, averageScore },
+    };
+    return {
+      pdf: included,
+      archive: included,
+      unsyncedSummaries: [],
+      unfinalisedCount: all.matchCount - all.finalisedCount,
+      otherSectorCount: otherSector.finalisedCount,
+    };
   }
 
   function listFinalisedSessions(filter, signal) {
     const search = { ...pickExportFilter(filter), statuses: ['finalised', 'voided'] };
-    return searchAllSessions(api, search, { signal });
+    return searchAllSessions(api, search, signal);
   }
 
   return {
     scope,
+    packFeature: scope === 'provider' ? 'team' : 'export',
     queryKey: [...QUERY_KEYS.remote, 'export', scope],
     listChoices: () => CHOICE_LOADERS[scope](account),
-    listSummaries,
+    countSessions,
     listFinalisedSessions,
     getSession: api.getSession,
   };

@@ -18,16 +18,16 @@ export async function searchSessions(api, search, options) {
   return { ...page, items: page.items.map(omitSyncState) };
 }
 
-/** Reads every page of `search`, and keeps only `select(session)` of each session. */
-export async function searchAllSessions(api, search, { signal, select = (session) => session }) {
-  const results = [];
+/** Reads every page of `search`. */
+export async function searchAllSessions(api, search, signal) {
+  const sessions = [];
   let page = { hasMore: true };
   while (page.hasMore) {
     const request = { ...search, cursor: page.nextCursor, limit: MAX_PAGE_SIZE };
     page = await searchSessions(api, request, { signal, timeout: LARGE_PAGE_TIMEOUT_MS });
-    results.push(...page.items.map(select));
+    sessions.push(...page.items);
   }
-  return results;
+  return sessions;
 }
 
 /** @returns {Promise<Schemas['SessionTotals']>} */

@@ -10,14 +10,25 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { ArchiveActions, useRecentExports } from '@/features/pack';
+import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
+
+/** A job goes with its share: its row would tell when a client's sessions were, and how many. */
+function listVisibleJobs(jobs, scope, clients) {
+  const isListed = (clientId) => clients.some(({ id }) => id === clientId);
+  return jobs.filter(
+    (job) => job.scope === scope && (scope !== 'shared' || (job.clientIds ?? []).every(isListed)),
+  );
+}
 
 function ExportFooter({
   form: { format, filter, pack, isPackLocked, exportPack, archive },
+  packFeature,
   isEmpty,
 }) {
   return format === 'pdf' ? (
     <PackActions
       pack={pack}
+      feature={packFeature}
       isLocked={isPackLocked}
       isDisabled={isEmpty}
       onExport={() => exportPack(filter)}
@@ -34,7 +45,7 @@ export function ExportView({ source, initialFilter, notice }) {
   const form = useExport(source, initialFilter);
   const recentExports = useRecentExports();
   const { contentsQuery } = form;
-  const jobs = recentExports.jobs.filter(({ scope }) => scope === source.scope);
+  const jobs = listVisibleJobs(recentExports.jobs, source.scope, contentsQuery.data?.clients ?? []);
 
   function refresh() {
     return Promise.all([syncEngine.syncNow(), contentsQuery.refetch(), recentExports.refresh()]);
@@ -44,11 +55,18 @@ export function ExportView({ source, initialFilter, notice }) {
     <Screen
       title={t('export.title')}
       footer={
-        contentsQuery.data && <ExportFooter form={form} isEmpty={contentsQuery.data.isEmpty} />
+        contentsQuery.data && (
+          <ExportFooter
+            form={form}
+            packFeature={source.packFeature}
+            isEmpty={contentsQuery.data.isEmpty}
+          />
+        )
       }
       onRefresh={refresh}
     >
       {notice}
+      {source.scope !== 'own' && <StaleDataBanner query={contentsQuery} />}
       <QueryContent query={contentsQuery}>
         {(contents) => (
           <>

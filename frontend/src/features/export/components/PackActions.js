@@ -29,7 +29,7 @@ function PackProgress({ progress, onCancel }) {
 }
 
 /** The button, progress and outcome of `pack`, the result of `usePackExport`. */
-export function PackActions({ pack, isLocked, isDisabled, onExport }) {
+export function PackActions({ pack, feature, isLocked, isDisabled, onExport }) {
   const { t } = useTranslation();
 
   return (
@@ -43,11 +43,12 @@ export function PackActions({ pack, isLocked, isDisabled, onExport }) {
       )}
       {isLocked && (
         <Text variant="caption" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>
-          {t('plans.exportHint')}
+          {t('plans.exportHint', { context: feature })}
         </Text>
       )}
       <LockableButton
         isLocked={isLocked}
+        feature={feature}
         label={t('export.pack.action')}
         icon={Share}
         isDisabled={isDisabled}

@@ -21,7 +21,7 @@ export function useExport(source, initialFilter) {
   const [format, setFormat] = useState('pdf');
   const contentsQuery = useExportContents(source, filter, format);
   const pack = usePackExport();
-  const packLock = usePlanLock('export', { isExempt: source.scope === 'shared' });
+  const packLock = usePlanLock(source.packFeature, { isExempt: source.scope === 'shared' });
   const archive = useExportArchive(filter);
 
   function changeFilter(nextFilter) {

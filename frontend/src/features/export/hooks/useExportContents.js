@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { getExportContents } from '../exportContents';
+import { getExportContents, listOtherSectorFundingTypes } from '../exportContents';
 import { loadFinalisedSessions } from '../sessionSource';
 
 import { useAccount } from '@/context/AccountContext';
@@ -14,14 +14,14 @@ export function useExportContents(source, filter, format) {
   const { sector } = useAuth().user;
 
   return useQuery({
-    queryKey: [...source.queryKey, 'contents', filter],
+    queryKey: [...source.queryKey, 'contents', filter, sector],
     queryFn: async () => ({
       choices: await source.listChoices(),
-      summaries: await source.listSummaries(filter),
+      counts: await source.countSessions(filter, listOtherSectorFundingTypes(sector)),
     }),
-    select: ({ choices, summaries }) => ({
+    select: ({ choices, counts }) => ({
       ...choices,
-      ...getExportContents(summaries, { filter, format, sector }),
+      ...getExportContents(counts, { filter, format }),
     }),
     // Behind another screen, every autosave would otherwise read the whole range again.
     enabled: useIsFocused(),
@@ -40,7 +40,8 @@ export function useUnavailablePhotoCount(source, filter) {
     queryKey: [...source.queryKey, 'absentPhotos', filter],
     queryFn: async ({ signal }) =>
       countAbsentPhotos(await loadFinalisedSessions(source, filter, signal), files),
-    enabled: isFocused && !isOnline,
+    // Others' sessions cannot be read offline at all.
+    enabled: isFocused && !isOnline && source.scope === 'own',
   });
   return isOnline ? 0 : data;
 }

@@ -10,13 +10,13 @@ import { OpenSessionBody } from '../remote/OpenSessionBody';
 import { StaleDataBanner } from '../remote/StaleDataBanner';
 import { useRemoteSession } from '../remote/useRemoteSessions';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { wasFinalised } from '@/domain/verification';
 import { useSessionPdf } from '@/features/pack';
+import { LockableButton, usePlanLock } from '@/features/plans';
 import { isForbidden } from '@/services/api/apiErrors';
 import { isDiscarded } from '@/services/sessions/sessionStatus';
 
@@ -34,15 +34,17 @@ function FinalisedSession({ query, scope }) {
   const session = query.data;
   const { verification, verifyAgain } = useVerification(session);
   const { exportPdf, isExporting, error } = useSessionPdf();
+  const exportLock = usePlanLock('export', { isExempt: scope === 'shared' });
 
   const footer = (
     <>
       {error && <ErrorBanner error={error} />}
-      <Button
+      <LockableButton
+        isLocked={exportLock.isLocked}
         label={t('sessions.detail.exportPdf')}
         icon={Share}
         isLoading={isExporting}
-        onPress={() => exportPdf(session, scope)}
+        onPress={() => exportLock.runIfUnlocked(() => exportPdf(session, scope))}
       />
     </>
   );

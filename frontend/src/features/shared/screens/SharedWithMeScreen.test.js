@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { CLIENT_ID } from '@test/factories';
 import { respondWithError } from '@test/fakes/fakeResponses';
 import { fillField, pressButton, pressByRole, renderSignedInApp } from '@test/renderApp';
 import {
@@ -15,7 +16,8 @@ async function renderViewer({ clients = [buildSharedClient()], ...options } = {}
   jest.setSystemTime(new Date(2027, 0, 15, 12));
   const shared = { clients, sessions: [buildRemoteSession()] };
   const server = createViewerServer(shared);
-  return { ...(await renderSignedInApp({ user: buildViewer(), server, ...options })), shared };
+  const user = buildViewer();
+  return { ...(await renderSignedInApp({ user, server, ...options })), shared, user };
 }
 
 function notifyAccessChange({ sockets }) {
@@ -107,6 +109,21 @@ describe('Export', () => {
     await pressButton('Export PDF');
 
     await waitFor(() => expect(sharing.shareBytes).toHaveBeenCalled(), { timeout: 20_000 });
+  });
+
+  it('lists no earlier export of a client that is no longer shared', async () => {
+    const { server, user } = await renderViewer();
+    [CLIENT_ID, randomUUID()].forEach((clientId) => {
+      const job = { id: randomUUID(), userId: user.id, kind: 'pdf', status: 'ready' };
+      const fields = { scope: 'shared', sessionCount: 1, createdAt: '2027-01-14T01:00:00.000Z' };
+      server.database.exportJobs.set(job.id, { ...job, ...fields, clientIds: [clientId] });
+    });
+
+    await pressByRole('tab', 'Export');
+
+    const rows = await screen.findAllByRole('button', { name: /^Export again/ });
+    expect(rows).toHaveLength(1);
+    expect(rows[0]).toHaveTextContent(/Margaret Wilson/);
   });
 
   it('has nothing to export once the only share has ended', async () => {
