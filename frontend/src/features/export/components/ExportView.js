@@ -8,6 +8,7 @@ import { RecentExports } from './RecentExports';
 
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { ArchiveActions, useRecentExports } from '@/features/pack';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
@@ -67,7 +68,7 @@ export function ExportView({ source, initialFilter, notice }) {
     >
       {notice}
       {source.scope !== 'own' && <StaleDataBanner query={contentsQuery} />}
-      <QueryContent query={contentsQuery}>
+      <QueryContent query={contentsQuery} skeleton={<RowsSkeleton rowCounts={[3, 1, 2]} />}>
         {(contents) => (
           <>
             <ExportChoices source={source} form={form} contents={contents} />
