@@ -13,6 +13,10 @@ from tests.support.factories import (
 )
 
 ROTATED_90_DEGREES = 6
+# An orientation, then XResolution as text in place of a rational number
+DAMAGED_EXIF = b"Exif\0\0" + bytes.fromhex(
+    "4d4d002a 00000008 0002 0112 0003 00000001 00060000 011a 0002 00000002 41000000 00000000"
+)
 
 
 def attach_file(account, content) -> str:
@@ -66,6 +70,20 @@ def test_thumbnail_is_a_small_upright_jpeg_without_metadata(account):
 
     thumbnail = Image.open(BytesIO(response.content))
     assert (thumbnail.format, thumbnail.size, dict(thumbnail.getexif())) == ("JPEG", (480, 640), {})
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_size"),
+    [
+        (build_image(size=(1, 5000)), (1, 640)),
+        (build_image(size=(8, 8), exif=DAMAGED_EXIF), (8, 8)),
+    ],
+    ids=["narrow", "damaged EXIF"],
+)
+def test_unusual_image_gets_a_thumbnail(account, content, expected_size):
+    response = download_thumbnail(account, content)
+
+    assert Image.open(BytesIO(response.content)).size == expected_size
 
 
 def test_transparent_png_gets_a_white_background(account):

@@ -5,7 +5,7 @@ from PIL import Image, ImageOps
 
 from visitseal.modules.files.errors import UnsupportedFileTypeError
 
-THUMBNAIL_SIZE = (640, 640)
+MAX_SIDE_PIXELS = 640
 JPEG_QUALITY = 70
 # Bounds the memory for decoding: a few kilobytes of PNG can describe gigabytes of pixels.
 MAX_PIXEL_COUNT = 25_000_000
@@ -17,9 +17,7 @@ def create_thumbnail(path: Path) -> bytes:
         with Image.open(path, formats=["JPEG", "PNG"]) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise UnsupportedFileTypeError(f"The image exceeds {MAX_PIXEL_COUNT} pixels.")
-            image.draft(None, THUMBNAIL_SIZE)
-            image.thumbnail(THUMBNAIL_SIZE)
-            upright = ImageOps.exif_transpose(image).convert("RGBA")
+            upright = _apply_orientation(_scale_down(image)).convert("RGBA")
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
         raise UnsupportedFileTypeError("The file is not a readable JPEG or PNG.") from None
 
@@ -28,3 +26,19 @@ def create_thumbnail(path: Path) -> bytes:
     output = BytesIO()
     thumbnail.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def _scale_down(image: Image.Image) -> Image.Image:
+    """Unlike `Image.thumbnail`, it never rounds the short side of a narrow image to 0."""
+    image.draft(None, (MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+    scale = min(1, MAX_SIDE_PIXELS / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    try:
+        return ImageOps.exif_transpose(image)
+    except Exception:
+        # Damaged EXIF makes Pillow raise any of several built-in errors. The pixels are intact.
+        return image
