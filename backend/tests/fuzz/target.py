@@ -1,4 +1,4 @@
-"""Sends arbitrary input to one route, signed in and with real ids, so that it reaches the service."""
+"""Sends input to one route, signed in and with real ids, so that it reaches the service."""
 
 import json
 from contextlib import suppress

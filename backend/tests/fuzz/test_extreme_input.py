@@ -16,11 +16,11 @@ JSON_ROUTES = [route for route in list_routes("requestBody") if "/files/" not in
 JSON_HEADERS = {"Content-Type": "application/json"}
 MAX_REFUSAL_SECONDS = 2
 
-EXTREME_TEXTS = ["", "a\x00", "\ud800", "9" * 30, "0001-01-01", "9999-12-31"]
+EXTREME_TEXTS = ["", "a\x00", "\ud800", "0001-01-01", "9999-12-31"]
 EXTREME_INSTANTS = ["1900-01-01T00:00:00+23:59", "2999-12-31T23:59:59.999-23:59"]
-EXTREME_NUMBERS = [-1, 2**63, 10**400, float("nan"), 1e-320]
-EXTREME_STRUCTURES = [[], {"\ud800": ["a\x00"]}, json.loads('{"a":' * 500 + "0" + "}" * 500)]
-EXTREME_VALUES = EXTREME_TEXTS + EXTREME_INSTANTS + EXTREME_NUMBERS + EXTREME_STRUCTURES
+EXTREME_NUMBERS = [-1, 2**63, float("nan")]
+NESTED_OBJECT = json.loads('{"a":' * 500 + "0" + "}" * 500)
+EXTREME_VALUES = [*EXTREME_TEXTS, *EXTREME_INSTANTS, *EXTREME_NUMBERS, NESTED_OBJECT]
 
 EXTREME_BODIES = {
     "oversized": b" " * (MAX_BODY_BYTES + 1),

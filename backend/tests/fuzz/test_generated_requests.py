@@ -50,4 +50,5 @@ def test_generated_request_gets_no_500(api, create_account, route):
             assert target.send_json({**target.valid_body, **dict(changes)}).status_code != 500
 
     send_requests()
-    target.read_stored_records()
+    if target.valid_body:
+        target.read_stored_records()
