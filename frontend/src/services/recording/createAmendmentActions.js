@@ -24,18 +24,12 @@ export function createAmendmentActions({ services, sessionStore, getUser, eviden
     return session;
   }
 
-  async function saveAmendments(amendments) {
-    for (const amendment of amendments) {
-      await sessionStore.addAmendment(amendment.sessionId, amendment);
-    }
-  }
-
   /** `request` is `{changes, reason}`; each field that differs becomes one amendment. */
   function amendSession(id, request) {
     return runExclusive(async () => {
       const session = await requireSession(id);
-      await saveAmendments(await createAmendments(session, request, { crypto, user: getUser() }));
-      return sessionStore.getSession(id);
+      const amendments = await createAmendments(session, request, { crypto, user: getUser() });
+      return sessionStore.addAmendments(id, amendments);
     });
   }
 
@@ -62,7 +56,9 @@ export function createAmendmentActions({ services, sessionStore, getUser, eviden
           .map((session) => createInvoiceAmendments(session, invoice, reason)),
       );
       evidenceFiles.retainFile(invoice.storageKey);
-      await saveAmendments(amendmentLists.flat());
+      for (const amendment of amendmentLists.flat()) {
+        await sessionStore.addAmendments(amendment.sessionId, [amendment]);
+      }
     });
   }
 

@@ -42,6 +42,19 @@ it('keeps an amended session verified before it syncs', async () => {
   expect(await verifier.verifyLocalCopy(amended)).toEqual(VERIFIED);
 });
 
+it.each([0, 1, 2, 3, 4, 5, 6, 7])(
+  'saves all fields of a correction or none when killed after %i writes',
+  async (writeCount) => {
+    const { recorder, sessionStore, services } = await openRecordingAccount(session);
+    const changes = { notes: 'Walked to the park', serviceType: 'Transport' };
+    services.keyValueStore.failWritesAfter(writeCount);
+
+    await Promise.allSettled([recorder.amendSession(session.id, { changes, reason: 'Mixed up' })]);
+
+    expect([0, 2]).toContain((await sessionStore.getSession(session.id)).amendments.length);
+  },
+);
+
 it('amends once on a double tap', async () => {
   const { recorder, sessionStore } = await openRecordingAccount(session);
 

@@ -28,7 +28,7 @@ const pulled = ['2026-03-01', '2026-04-01'].map((date) =>
 const photo = buildPhoto();
 
 function amendFinalised(store, changes) {
-  return store.addAmendment(finalised.id, buildAmendment(finalised, changes));
+  return store.addAmendments(finalised.id, [buildAmendment(finalised, changes)]);
 }
 
 const WRITES = {

@@ -170,12 +170,12 @@ export function createSessionStore(storage) {
     return storedCopy;
   }
 
-  function addAmendment(id, amendment) {
+  /** A kill leaves the session with all of `amendments` or none. */
+  function addAmendments(id, amendments) {
     return editSession(id, (stored) => {
       if (!stored) throw createSessionError('session_not_found', id);
       if (!isFinalised(stored)) throw createSessionError('session_not_finalised', id);
-      if (stored.amendments.some((existing) => existing.id === amendment.id)) return stored;
-      return markLocal({ ...stored, amendments: [...stored.amendments, amendment] });
+      return markLocal({ ...stored, amendments: [...stored.amendments, ...amendments] });
     });
   }
 
@@ -208,7 +208,7 @@ export function createSessionStore(storage) {
     createSession,
     updateSession,
     replaceSession,
-    addAmendment,
+    addAmendments,
     mergeSessions,
     subscribe,
   };

@@ -85,7 +85,7 @@ describe('writing', () => {
     const session = buildEndedSession();
     const { store } = await createStoreWith(session);
 
-    await expect(store.addAmendment(session.id, { id: 'amendment' })).rejects.toMatchObject({
+    await expect(store.addAmendments(session.id, [{ id: 'amendment' }])).rejects.toMatchObject({
       code: 'session_not_finalised',
     });
   });
@@ -166,7 +166,9 @@ describe('reading', () => {
     const { store } = await createStoreWith(session);
     const newValue = '2027-01-11T23:00:00.000+11:00';
 
-    await store.addAmendment(session.id, buildAmendment(session, { field: 'startAt', newValue }));
+    await store.addAmendments(session.id, [
+      buildAmendment(session, { field: 'startAt', newValue }),
+    ]);
 
     expect(await store.listSummaries()).toMatchObject([{ localDate: '2027-01-11' }]);
   });
@@ -192,10 +194,9 @@ describe('reading', () => {
     const [earlier, latest] = [buildSessionOn('2027-01-05'), buildSessionOn('2027-01-12')];
     const { store } = await createStoreWith(earlier, latest);
 
-    await store.addAmendment(
-      latest.id,
+    await store.addAmendments(latest.id, [
       buildAmendment(latest, { field: 'void', newValue: 'true' }),
-    );
+    ]);
 
     expect((await store.getLatestByClientId())[CLIENT_ID].id).toBe(earlier.id);
   });
@@ -220,7 +221,7 @@ describe('searching', () => {
     const { store } = await createStoreWith(nguyen, oconnell);
     await store.loadSearchIndex();
 
-    await store.addAmendment(nguyen.id, buildAmendment(nguyen, { newValue: 'Went swimming.' }));
+    await store.addAmendments(nguyen.id, [buildAmendment(nguyen, { newValue: 'Went swimming.' })]);
 
     expect(getIds(await store.listSummaries({ query: 'swim' }))).toEqual([nguyen.id]);
   });

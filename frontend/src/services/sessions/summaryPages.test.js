@@ -90,7 +90,7 @@ it.each([
 ])("keeps a client's totals equal to their sessions' after amending $field", async (changes) => {
   const { store } = await reopenStore();
 
-  await store.addAmendment(sessions[0].id, buildAmendment(sessions[0], changes));
+  await store.addAmendments(sessions[0].id, [buildAmendment(sessions[0], changes)]);
 
   const { summaries } = await store.getSummaryPage({ filters: { clientIds: [CLIENT_ID] } });
   expect(await store.getClientTotals(CLIENT_ID)).toEqual(calculateTotals(summaries));

@@ -152,8 +152,8 @@ describe('two devices', () => {
     const session = buildFinalisedSession();
     const [first, second] = await createSyncedPair(session);
     const amendments = [buildAmendment(session), buildAmendment(session)];
-    await first.sessionStore.addAmendment(session.id, amendments[1]);
-    await second.sessionStore.addAmendment(session.id, amendments[0]);
+    await first.sessionStore.addAmendments(session.id, [amendments[1]]);
+    await second.sessionStore.addAmendments(session.id, [amendments[0]]);
 
     await syncInOrder(second, first, second);
 

@@ -120,7 +120,7 @@ describe('a change during the upload', () => {
     const session = buildFinalisedSession();
     const device = await createDevice({ sessions: [session] });
     runDuringRequest(device.server, PUT_SESSION, () =>
-      device.sessionStore.addAmendment(session.id, buildAmendment(session)),
+      device.sessionStore.addAmendments(session.id, [buildAmendment(session)]),
     );
 
     await device.syncEngine.syncNow();
