@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useIsKeyboardOpen } from '@/components/useIsKeyboardOpen';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { createThemedStyles, radius, spacing, useTheme } from '@/theme';
 
 /** The brand header and the card of a sign-in step. The brand makes way for the keyboard. */
@@ -18,14 +19,17 @@ export function AuthLayout({ title, message, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isKeyboardOpen = useIsKeyboardOpen();
+  const isShortWindow = useIsShortWindow();
 
   const hero = (
     <GradientHeader isOverlapped topBar={<StackHeader color="onHeader" />}>
       {!isKeyboardOpen && (
         <Column isCentred style={styles.brand}>
-          <View style={styles.mark}>
-            <ShieldCheck size={42} color={colors.onHeader} />
-          </View>
+          {!isShortWindow && (
+            <View style={styles.mark}>
+              <ShieldCheck size={42} color={colors.onHeader} />
+            </View>
+          )}
           <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.5}>
             {t('common.appName')}
           </Text>
