@@ -5,10 +5,13 @@ import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Button, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+// Given a maximum alone, the Android dialog moves any date before 1970 to 1 January 1970.
+const DEFAULT_MINIMUM_DATE = new Date(1900, 0, 1);
+
 /** The platform's own picker for `mode` (`date` or `time`), shown while it is mounted. */
-export function DateTimeDialog(props) {
+export function DateTimeDialog({ minimumDate = DEFAULT_MINIMUM_DATE, ...props }) {
   const Dialog = Platform.OS === 'android' ? AndroidDialog : IosSheet;
-  return <Dialog key={props.mode} {...props} />;
+  return <Dialog key={props.mode} minimumDate={minimumDate} {...props} />;
 }
 
 // The library's Android component resets the user's selection whenever a callback prop changes.

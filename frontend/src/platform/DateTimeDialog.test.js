@@ -48,6 +48,12 @@ it('passes the mode, value and limits to the picker', () => {
   expect(nativePicker.getProps()).toMatchObject({ mode: 'date', ...options });
 });
 
+it('allows a date of birth before 1970 when only a maximum is given', () => {
+  render(<DateTimeDialog {...buildProps({ maximumDate: INITIAL_DATE })} />);
+
+  expect(nativePicker.getProps().minimumDate.getFullYear()).toBe(1900);
+});
+
 it('confirms the selected date', () => {
   const props = buildProps();
   render(<DateTimeDialog {...props} />);
