@@ -18,6 +18,9 @@ export function SelectField({ label, options, value, onChange, error, hint }) {
   const [isWheelOpen, setIsWheelOpen] = useState(false);
 
   const selectedOption = options.find((option) => option.value === value);
+  // Both native pickers select by index, so the options must not move after the first choice.
+  const [wasEmpty] = useState(!selectedOption);
+  const hasPlaceholder = wasEmpty || !selectedOption;
   const placeholder = { value: '', label: t('common.choose') };
 
   function toggleWheel() {
@@ -46,7 +49,7 @@ export function SelectField({ label, options, value, onChange, error, hint }) {
           style={!isWheel && styles.dropdown}
           itemStyle={styles.wheelItem}
         >
-          {(selectedOption ? options : [placeholder, ...options]).map((option) => (
+          {(hasPlaceholder ? [placeholder, ...options] : options).map((option) => (
             <Picker.Item
               key={option.value}
               {...option}

@@ -12,12 +12,16 @@ const options = [
   { value: 'private', label: 'Private' },
 ];
 
-function renderOpenPicker(props) {
-  render(
+function buildField(props) {
+  return (
     <ThemeContext value={darkTheme}>
       <SelectField label="Funding type" options={options} value="ndis" {...props} />
-    </ThemeContext>,
+    </ThemeContext>
   );
+}
+
+function renderOpenPicker(props) {
+  render(buildField(props));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button'));
   return screen.UNSAFE_getByType(Picker);
 }
@@ -39,4 +43,12 @@ it('reports the picked value', () => {
   fireEvent(picker, 'valueChange', 'private', 1);
 
   expect(onChange).toHaveBeenCalledWith('private');
+});
+
+it('keeps every option at its index after the first choice', () => {
+  const picker = renderOpenPicker({ value: '' });
+
+  screen.rerender(buildField({ value: 'ndis' }));
+
+  expect(picker.props.children.map(({ props }) => props.value)).toEqual(['', 'ndis', 'private']);
 });
