@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider } from './components/ConfirmProvider';
+import { DialogHost } from './components/Dialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/ToastProvider';
 import { AccountProvider } from './context/AccountContext';
@@ -25,7 +26,9 @@ function SurfaceProviders({ children }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <PaperProvider theme={theme.paper}>
-          <ErrorBoundary>{children}</ErrorBoundary>
+          <DialogHost>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </DialogHost>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 import { MIN_TOUCH_TARGET, radius, spacing, useTheme } from '@/theme';
 
@@ -22,6 +23,7 @@ const TONE_ICONS = {
 /** An inline notice. `action` is `{label, onPress}`. */
 export function Banner({ tone = 'info', icon: Icon = TONE_ICONS[tone], title, message, action }) {
   const { fill, text } = useTheme().colors.tones[tone];
+  useAnnouncement(tone === 'error' && [title, message].filter(Boolean).join('. '));
 
   return (
     <Row

@@ -2,11 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 import { spacing } from '@/theme';
 
 /** Shows a field's `error`, or else its `hint`, below the field. */
 export function FieldMessage({ error, hint, children }) {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {children}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StackHeader, TabHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
 
 import { createThemedStyles, spacing, useTheme } from '@/theme';
 
@@ -28,7 +29,8 @@ export function Screen({
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, hero ? insets.top : 0);
+  const scrollRef = useScrollToFocusedField();
   const [isScrolled, setIsScrolled] = useState(false);
 
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -37,6 +39,8 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      // Another screen's keyboard must not resize this one, which may hold a half-drawn signature.
+      enabled={isFocused}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
@@ -49,6 +53,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           contentContainerStyle={styles.scrollContent}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -12,6 +12,7 @@ export function Text({
   tone,
   isCentred,
   isTabular,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }) {
@@ -20,6 +21,8 @@ export function Text({
   return (
     <NativeText
       {...textProps}
+      // Unlike View, the native Text ignores aria-live.
+      accessibilityLiveRegion={liveRegion}
       style={[
         typography[variant],
         { color: tone ? colors.tones[tone].text : colors[color] },

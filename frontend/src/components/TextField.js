@@ -37,5 +37,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.control },
-  multiline: { minHeight: 112 },
+  // Longer text scrolls inside the field, which keeps the caret above the keyboard.
+  multiline: { minHeight: 112, maxHeight: 168 },
 });

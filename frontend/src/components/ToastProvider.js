@@ -2,6 +2,8 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from './useAnnouncement';
+
 import { radius } from '@/theme';
 
 const TOAST_DURATION_MS = 4000;
@@ -12,6 +14,7 @@ const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState({ id: 0, message: '', isVisible: false });
+  useAnnouncement(toast.isVisible && toast.message);
 
   const showToast = useCallback(
     (message) => setToast(({ id }) => ({ id: id + 1, message, isVisible: true })),

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { object } from 'yup';
 
 import { AuthLayout } from '../components/AuthLayout';
@@ -27,7 +28,11 @@ export function SignInScreen({ navigation }) {
     mutationFn: ({ email }) => requestCode(email),
     onSuccess: (_, { email }) => navigation.navigate(ROUTES.VERIFY_CODE, { email }),
   });
-  const submitForm = handleSubmit((values) => codeRequest.mutate(values));
+  const submitForm = handleSubmit((values) => {
+    // The next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    codeRequest.mutate(values);
+  });
 
   return (
     <AuthLayout

@@ -14,6 +14,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useServices } from '@/context/ServicesContext';
 import { getErrorMessage } from '@/locales/errorMessages';
 import { ROUTES } from '@/navigation/routes';
@@ -50,6 +51,8 @@ export function SignatureCapture({ session, signer }) {
   const { SignaturePad } = useServices();
   const padRef = useRef(null);
   const { changeDrawing, accept, openUnsignedReason } = useSignatureCapture(session.id, signer);
+  const errorMessage = accept.error && getErrorMessage(t, accept.error);
+  useAnnouncement(errorMessage);
 
   if (accept.isSuccess) return <SignatureSaved session={session} />;
 
@@ -109,7 +112,7 @@ export function SignatureCapture({ session, signer }) {
               isCentred
               maxFontSizeMultiplier={1.3}
             >
-              {accept.isError ? getErrorMessage(t, accept.error) : prompt}
+              {errorMessage ?? prompt}
             </Text>
           </View>
         </View>

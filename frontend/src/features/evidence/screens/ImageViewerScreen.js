@@ -19,7 +19,8 @@ function EvidenceImage({ sessionId, image, onSwipe }) {
   const query = useEvidenceFileUri(sessionId, image.storageKey);
   const spinner = (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={darkTheme.colors.primary}
       style={styles.flexible}

@@ -15,6 +15,7 @@ import { listContentStyle, Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column } from '@/components/Stack';
 import { useToast } from '@/components/ToastProvider';
+import { useScrollToFocusedField } from '@/components/useScrollToFocusedField';
 import { useAccount } from '@/context/AccountContext';
 import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 
@@ -23,6 +24,7 @@ export function LinkInvoiceScreen({ route }) {
   const { t } = useTranslation();
   const { recorder } = useAccount();
   const showToast = useToast();
+  const listRef = useScrollToFocusedField();
   const { query, summaries, showOlderSessions } = useLinkableSessions(route.params);
 
   const form = useInvoiceForm({
@@ -86,6 +88,7 @@ export function LinkInvoiceScreen({ route }) {
   return (
     <Screen title={t('evidence.link.title')} footer={footer} isScrollable={false}>
       <FlatList
+        ref={listRef}
         data={summaries}
         renderItem={renderSession}
         ListHeaderComponent={listHeader}

@@ -22,7 +22,8 @@ function NextPageStatus({ query }) {
   return (
     query.hasNextPage && (
       <ActivityIndicator
-        aria-label={t('shared.sessions.loadingMore')}
+        accessible
+        accessibilityLabel={t('shared.sessions.loadingMore')}
         color={colors.primary}
         style={styles.spinner}
       />

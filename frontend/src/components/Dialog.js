@@ -1,0 +1,50 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+
+import { createThemedStyles, radius } from '@/theme';
+
+const SetOpenCountContext = createContext(null);
+
+/** Hides `children` from screen readers while a Dialog is open, which Paper's dialog does not. */
+export function DialogHost({ children }) {
+  const styles = useStyles();
+  const [openCount, setOpenCount] = useState(0);
+  const isCovered = openCount > 0;
+
+  return (
+    <SetOpenCountContext value={setOpenCount}>
+      <View
+        // Otherwise each change would create or remove this native view, and move every screen.
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={styles.host}
+      >
+        {children}
+      </View>
+    </SetOpenCountContext>
+  );
+}
+
+/** A dialog above the whole app, shown while mounted. Takes the props of Paper's Dialog. */
+export function Dialog(dialogProps) {
+  const styles = useStyles();
+  const setOpenCount = useContext(SetOpenCountContext);
+
+  useEffect(() => {
+    setOpenCount((count) => count + 1);
+    return () => setOpenCount((count) => count - 1);
+  }, [setOpenCount]);
+
+  return (
+    <Portal>
+      <PaperDialog {...dialogProps} visible style={styles.dialog} />
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  host: { flex: 1 },
+  dialog: { maxHeight: '90%', borderRadius: radius.header, backgroundColor: colors.surface },
+}));
