@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './fontScale';
 
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '@/theme';
 
@@ -19,6 +20,7 @@ export function Chip({
   const { t } = useTranslation();
   const styles = useStyles();
   const iconColor = useTheme().colors.tones.brand.text;
+  const isLargeText = useIsLargeText();
   const isFilled = isSelected || isRemovable;
   const accessibilityProps = isRemovable
     ? { 'aria-label': t('common.removeItem', { item: label }) }
@@ -32,7 +34,7 @@ export function Chip({
           variant="captionStrong"
           color="secondaryText"
           tone={isFilled ? 'brand' : undefined}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.label}
         >
           {label}

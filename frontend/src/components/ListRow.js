@@ -5,12 +5,13 @@ import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './fontScale';
 
 import { MIN_TOUCH_TARGET, spacing, useTheme } from '@/theme';
 
 /**
  * A row of a RowGroup. It starts with an icon tile or `leading`, and ends with `trailing` or, when
- * it can be pressed, a chevron.
+ * it can be pressed, a chevron. Large text takes the room of the decoration at its start.
  */
 export function ListRow({
   icon,
@@ -23,11 +24,12 @@ export function ListRow({
   ...containerProps
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
 
   return (
     <Container {...containerProps} onPress={onPress && (() => onPress())} style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Column isFlexible>
         <Text variant="label">{title}</Text>
         {Boolean(subtitle) && (

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StackHeader, TabHeader } from './ScreenHeader';
+import { FixedTextLimit } from './fontScale';
 import { useRefreshControl } from './useRefreshControl';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
 
@@ -73,7 +74,7 @@ export function Screen({
           { paddingBottom: bottomInset + (footer ? spacing.md : 0) },
         ]}
       >
-        {footer}
+        <FixedTextLimit>{footer}</FixedTextLimit>
       </View>
     </KeyboardAvoidingView>
   );

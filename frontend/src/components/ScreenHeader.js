@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { FixedTextLimit } from './fontScale';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
 
@@ -37,7 +38,9 @@ export function StackHeader({ title, action, color = 'text' }) {
       >
         {title}
       </Text>
-      <View style={styles.slot}>{action}</View>
+      <View style={styles.slot}>
+        <FixedTextLimit>{action}</FixedTextLimit>
+      </View>
     </Row>
   );
 }

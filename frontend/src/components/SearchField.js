@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
+import { MAX_FONT_SCALE } from './fontScale';
 
 import { createThemedStyles, fonts, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '@/theme';
 
@@ -27,6 +28,7 @@ export function SearchField({ label, value, onChangeText, onFocus }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

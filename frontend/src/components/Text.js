@@ -1,4 +1,7 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { MaxFontScaleContext } from './fontScale';
 
 import { typography, useTheme } from '@/theme';
 
@@ -17,9 +20,11 @@ export function Text({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
 
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       // Unlike View, the native Text ignores aria-live.
       accessibilityLiveRegion={liveRegion}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { FieldMessage } from './FieldMessage';
+import { MAX_FONT_SCALE } from './fontScale';
 
 import { radius } from '@/theme';
 
@@ -27,7 +28,7 @@ export function TextField({
         onChangeText={onChange}
         error={Boolean(error)}
         multiline={multiline}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         outlineStyle={styles.outline}
         contentStyle={[multiline && styles.multiline, contentStyle]}
       />

@@ -14,6 +14,7 @@ import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { listContentStyle, Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
+import { FixedTextLimit } from '@/components/fontScale';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, radius } from '@/theme';
 
@@ -63,7 +64,9 @@ export function CameraCapture({ title, notice, leading, trailing, savePhoto, onC
   return (
     <Screen title={title} footer={footer} isScrollable={false}>
       <View style={listContentStyle}>
-        <Banner tone="neutral" {...notice} />
+        <FixedTextLimit>
+          <Banner tone="neutral" {...notice} />
+        </FixedTextLimit>
         <View style={styles.frame}>
           {/* Stays mounted under the preview, so Retake does not wait for the camera to start. */}
           <Viewfinder

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { ZoomableImage } from '../components/ZoomableImage';
 
@@ -27,10 +27,13 @@ function EvidenceImage({ sessionId, image, onSwipe }) {
     />
   );
 
+  if (query.data) return <ZoomableImage uri={query.data} label={image.title} onSwipe={onSwipe} />;
+
+  // At large text sizes, Retry is below the fold.
   return (
-    <QueryContent query={query} skeleton={spinner}>
-      {(uri) => <ZoomableImage uri={uri} label={image.title} onSwipe={onSwipe} />}
-    </QueryContent>
+    <ScrollView contentContainerStyle={styles.status}>
+      <QueryContent query={query} skeleton={spinner} />
+    </ScrollView>
   );
 }
 
@@ -72,4 +75,4 @@ export function ImageViewerScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ flexible: { flex: 1 } });
+const styles = StyleSheet.create({ flexible: { flex: 1 }, status: { flexGrow: 1 } });

@@ -54,7 +54,7 @@ export function PlanComparison() {
   return (
     <RowGroup>
       <Row style={styles.row}>
-        <Text variant="subheading" role="heading" style={styles.title}>
+        <Text variant="subheading" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
           {t('plans.comparison.title')}
         </Text>
         {PLANS.map((plan) => (

@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { MAX_FONT_SCALE } from '@/components/fontScale';
 import { MAX_LENGTH } from '@/domain/limits';
 import { getDeviceUtcOffsetMin, toInstant } from '@/domain/time';
 import { formatCount, formatTime } from '@/locales/format';
@@ -64,6 +65,7 @@ export function NotesEditor({ notes, promptsKey = 'sessions.notes' }) {
         onFocus={() => notes.setIsFocused(true)}
         onBlur={() => notes.setIsFocused(false)}
         multiline
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       <Text variant="caption" color="secondaryText" isTabular>

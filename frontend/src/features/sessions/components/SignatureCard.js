@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { formatEvidenceTime } from '../evidenceText';
@@ -11,6 +11,8 @@ import { cropSignature, isSignaturePath } from '@/domain/signature';
 import { useTheme } from '@/theme';
 
 const DRAWING_BOX = { width: 128, height: 60, strokeWidth: 1.75 };
+// At the default text size. Larger text moves the drawing below the details.
+const MIN_DETAILS_WIDTH = 112;
 
 function SignatureDrawing({ signature }) {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ function SignatureDrawing({ signature }) {
 /** The session's signature, or else its `unsignedReason`. */
 export function SignatureCard({ session }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { signature, unsignedReason } = session;
 
   if (!signature) {
@@ -49,7 +52,7 @@ export function SignatureCard({ session }) {
   return (
     <Card>
       <Row gap="sm" isWrapping>
-        <Column style={styles.details}>
+        <Column style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
           <Text variant="subheading" role="heading">
             {t('evidence.signature.title')}
           </Text>
@@ -67,4 +70,4 @@ export function SignatureCard({ session }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 112 } });
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexShrink: 1 } });
