@@ -46,7 +46,21 @@ const NATIVE_MODULES = [
   'react-native-webview',
 ];
 
-const HERMES_MISSING_METHODS = ['toSorted', 'groupBy', 'fromAsync', 'isWellFormed', 'toWellFormed'];
+const HERMES_MISSING_METHODS = [
+  'toSorted',
+  'groupBy',
+  'fromAsync',
+  'isWellFormed',
+  'toWellFormed',
+  'throwIfAborted',
+];
+const HERMES_MISSING_INTL_CLASSES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 const layerZones = Object.entries(LAYER_IMPORTS).map(([layer, allowedLayers]) => ({
   target: `${SOURCE_DIRECTORY}/${layer}`,
@@ -124,10 +138,16 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...HERMES_MISSING_METHODS.map((property) => ({ property, message: 'Hermes lacks it.' })),
+        ...HERMES_MISSING_INTL_CLASSES.map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
       ],
       'no-restricted-syntax': ['error', browserBranchSyntax],
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
+      'react-native/no-raw-text': 'error',
     },
   },
   {

@@ -72,5 +72,8 @@ module.exports = {
     require.resolve('./plugins/withoutCleartextTraffic'),
     require.resolve('./plugins/withoutIcloudBackup'),
     require.resolve('./plugins/withoutPushEntitlement'),
+    // Android draws only an icon's outline, which for the app icon is a plain disc. This plugin is
+    // last because plugins run in reverse order, and it adds the push entitlement.
+    ['expo-notifications', { icon: require.resolve('./assets/notification-icon.png') }],
   ],
 };

@@ -80,6 +80,10 @@ describe('Android manifest', () => {
     expect(getApplication().$['android:usesCleartextTraffic']).toBe('false');
   });
 
+  it('gives notifications their own icon', () => {
+    expect(JSON.stringify(android.manifest)).toContain('@drawable/notification_icon');
+  });
+
   it('takes the Maps key from the environment', () => {
     expect(getApplication()['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': MAPS_API_KEY },

@@ -1,8 +1,10 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { createThemedStyles, radius } from '@/theme';
+
+const MAX_HEIGHT_FRACTION = 0.8;
 
 const SetOpenCountContext = createContext(null);
 
@@ -31,6 +33,8 @@ export function DialogHost({ children }) {
 export function Dialog(dialogProps) {
   const styles = useStyles();
   const setOpenCount = useContext(SetOpenCountContext);
+  // Not a percentage: on iOS, Paper applies it inside a layer that is only as tall as the content.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
   useEffect(() => {
     setOpenCount((count) => count + 1);
@@ -39,12 +43,12 @@ export function Dialog(dialogProps) {
 
   return (
     <Portal>
-      <PaperDialog {...dialogProps} visible style={styles.dialog} />
+      <PaperDialog {...dialogProps} visible style={[styles.dialog, { maxHeight }]} />
     </Portal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   host: { flex: 1 },
-  dialog: { maxHeight: '90%', borderRadius: radius.header, backgroundColor: colors.surface },
+  dialog: { borderRadius: radius.header, backgroundColor: colors.surface },
 }));

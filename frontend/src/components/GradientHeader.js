@@ -43,7 +43,12 @@ export function HeaderPill({ icon: Icon, label, onPress, ...containerProps }) {
   return (
     <Container {...containerProps} onPress={onPress} hitSlop={spacing.sm} style={styles.pill}>
       <Icon size={16} color={colors.onHeader} />
-      <Text variant="captionStrong" color="onHeader" style={styles.pillLabel}>
+      <Text
+        variant="captionStrong"
+        color="onHeader"
+        maxFontSizeMultiplier={1.3}
+        style={styles.pillLabel}
+      >
         {label}
       </Text>
     </Container>
