@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 import { spacing } from '@/theme';
 
@@ -20,13 +22,14 @@ function scrollToFocusedField(scrollView) {
  */
 export function useScrollToFocusedField() {
   const scrollRef = useRef(null);
+  const isKeyboardOpen = useIsKeyboardOpen();
 
+  // An effect, so that it measures after a screen has rearranged itself for the keyboard.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (scrollRef.current) scrollToFocusedField(scrollRef.current.getNativeScrollRef());
-    });
-    return () => subscription.remove();
-  }, []);
+    if (isKeyboardOpen && scrollRef.current) {
+      scrollToFocusedField(scrollRef.current.getNativeScrollRef());
+    }
+  }, [isKeyboardOpen]);
 
   return scrollRef;
 }

@@ -1,4 +1,4 @@
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 
 import { useScrollToFocusedField } from './useScrollToFocusedField';
@@ -15,9 +15,11 @@ function showKeyboard({ fieldBottom, isFieldInside = true }) {
   const scrollRef = renderHook(useScrollToFocusedField).result.current;
   scrollRef.current = { getNativeScrollRef: () => scrollView };
 
-  DeviceEventEmitter.emit('keyboardDidShow', {});
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
   return scrollView;
 }
+
+afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
 
 it('scrolls a covered field and its message into view', () => {
   expect(showKeyboard({ fieldBottom: 600 }).scrollTo).toHaveBeenCalledWith({ y: 332 });
