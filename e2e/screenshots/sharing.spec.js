@@ -126,4 +126,11 @@ test('viewer loading and errors', async ({ page, signInAs, createAccount, captur
     url: '**/sessions/search',
     open: openSessions,
   });
+  await captureLoadStates({ page, captureScreen }, 'viewer-detail', {
+    url: `**/sessions/${owner.sessions[0].id}`,
+    async open() {
+      await openSessions();
+      await getButton(page, /Finalised/).click();
+    },
+  });
 });

@@ -8,6 +8,7 @@ export function formatPlanEnd({ planEndsAt }) {
 
 /** One line about the plan in effect: its usage, renewal or end. The argument is `usePlan`'s. */
 export function describePlanStatus(t, user, { plan, usedCount }) {
+  if (plan === 'free' && user.role === 'viewer') return t('plans.status.viewer');
   if (plan === 'free') {
     const usage = { used: usedCount ?? user.sessionCount, limit: FREE_SESSION_LIMIT };
     return t(`plans.status.${usage.used > usage.limit ? 'overLimit' : 'usage'}`, usage);
