@@ -31,8 +31,8 @@ test('an incident recorded offline survives a restart, syncs and is restored on 
   openDevice,
 }) => {
   const account = await signInAs({ clients: [CLIENT] });
-  await device.updateSettings({ network: 'offline' });
   await startSession(page);
+  await device.updateSettings({ network: 'offline' });
   await recordIncident(page, NEGLECT);
   await page.reload();
 
