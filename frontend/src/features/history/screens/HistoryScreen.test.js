@@ -247,7 +247,7 @@ it('shows the change to a session on returning to the list', async () => {
 it('opens from See all on Home', async () => {
   await renderHistory({ tab: ROUTES.HOME });
 
-  await pressButton('See all');
+  await pressButton('See all sessions');
 
   expect(await screen.findByRole('heading', { name: 'History' })).toBeOnTheScreen();
 });

@@ -19,6 +19,7 @@ export function TodaySection({ summaries, onOpen }) {
         title={t('home.today')}
         action={{
           label: t('home.seeAll'),
+          'aria-label': t('home.seeAllSessions'),
           onPress: () => navigation.navigate(ROUTES.HISTORY, { filters: {} }),
         }}
       />
