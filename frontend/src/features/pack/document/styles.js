@@ -46,6 +46,7 @@ h3 { margin-bottom: 6px; padding-bottom: 3px; border-bottom: 1px solid ${colors.
 .cover .section { margin-top: 20px; }
 .facts th { width: 88px; padding: 1.5px 8px 1.5px 0; font-weight: normal; color: ${colors.secondaryText}; }
 .facts td { padding: 1.5px 0; }
+.totals { table-layout: auto; }
 .totals td { padding: 10px 12px; border: 1px solid ${colors.controlBorder}; }
 .figure { font-size: 21px; font-weight: bold; line-height: 1.25; }
 .steps { padding-left: 17px; }
