@@ -5,6 +5,7 @@ import { object } from 'yup';
 import { fromTimeValues, toTimeValues } from '../timeFields';
 
 import { useToast } from '@/components/ToastProvider';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { applyAmendments, parseAmendment } from '@/domain/amendments';
@@ -17,7 +18,6 @@ import {
   toBillingValues,
 } from '@/features/claims/billingFields';
 import { reasonSchema } from '@/features/sessions/components/ReasonField';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 import {
   fromServiceValues,
   serviceFieldSchemas,

@@ -7,10 +7,10 @@ import { useAmendmentForm } from '../hooks/useAmendmentForm';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { ReasonField } from '@/features/sessions/components/ReasonField';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 import { ServiceTypeFields } from '@/features/sessions/components/ServiceTypeFields';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
 

@@ -9,12 +9,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
+import { useSaveForm } from '@/components/useSaveForm';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
 import { useFinishCorrection } from '@/features/sessions/hooks/useFinishCorrection';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 import { formatTimeRange } from '@/locales/format';
 
 function buildFinishSchema(session) {

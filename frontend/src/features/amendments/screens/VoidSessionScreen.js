@@ -6,14 +6,14 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { useConfirmation } from '@/components/ConfirmProvider';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useToast } from '@/components/ToastProvider';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { applyAmendments } from '@/domain/amendments';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 import { formatSessionDate } from '@/features/sessions/sessionText';
 
 const schema = object({ reason: reasonSchema });

@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SectorField } from '@/components/SectorField';
 import { Column } from '@/components/Stack';
+import { SupportedNameField } from '@/components/SupportedNameField';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/context/AuthContext';
 import { useSaveProfile } from '@/context/useSaveProfile';
@@ -94,17 +95,7 @@ export function OnboardingScreen() {
         component={RoleField}
         label={t('auth.onboarding.roleTitle')}
       />
-      {role === 'recipient' && (
-        <Card>
-          <FormField
-            control={control}
-            name="supportedName"
-            label={t('auth.onboarding.supportedName')}
-            hint={t('auth.onboarding.supportedNameHint')}
-            autoCapitalize="words"
-          />
-        </Card>
-      )}
+      {role === 'recipient' && <SupportedNameField control={control} />}
       <Button variant="text" label={t('auth.onboarding.switchAccount')} onPress={signOut} />
     </Screen>
   );

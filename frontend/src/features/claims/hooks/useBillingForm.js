@@ -5,11 +5,11 @@ import { object } from 'yup';
 import { billingFieldSchemas, fromBillingValues, toBillingValues } from '../billingFields';
 
 import { useToast } from '@/components/ToastProvider';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { suggestBilling } from '@/domain/billingSuggestions';
 import { serialiseBilling } from '@/domain/evidenceRecord';
 import { reasonSchema } from '@/features/sessions/components/ReasonField';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 const openSchema = object(billingFieldSchemas);
 const amendmentSchema = openSchema.shape({ reason: reasonSchema });

@@ -3,13 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { mixed, object, string } from 'yup';
 
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { MAX_LENGTH } from '@/domain/limits';
 import { formatCents, parseMoney } from '@/domain/money';
 import { pickPresentFields } from '@/domain/objects';
 import { buildTextSchema } from '@/domain/textSchema';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 import { ROUTES } from '@/navigation/routes';
 
 const FILE_FIELDS = ['fileName', 'mime', 'sizeBytes', 'storageKey'];

@@ -8,9 +8,9 @@ import { useInvoiceForm } from '../hooks/useInvoiceForm';
 
 import { Button } from '@/components/Button';
 import { useConfirmation } from '@/components/ConfirmProvider';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 
 function InvoiceForm({ session }) {
   const { t } = useTranslation();

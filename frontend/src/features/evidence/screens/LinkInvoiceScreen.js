@@ -11,13 +11,13 @@ import { useLinkableSessions } from '../hooks/useLinkableSessions';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { QueryContent } from '@/components/QueryContent';
+import { SaveFooter } from '@/components/SaveFooter';
 import { listContentStyle, Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column } from '@/components/Stack';
 import { useToast } from '@/components/ToastProvider';
 import { useScrollToFocusedField } from '@/components/useScrollToFocusedField';
 import { useAccount } from '@/context/AccountContext';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 
 /** Links one invoice to finalised sessions of one client. See `openLinkInvoice` for the parameters. */
 export function LinkInvoiceScreen({ route }) {

@@ -6,11 +6,11 @@ import { OpenSessionLoader } from '../components/OpenSessionLoader';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 const schema = object({ reason: reasonSchema });
 

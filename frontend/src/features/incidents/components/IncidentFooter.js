@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
+import { SaveFooter } from '@/components/SaveFooter';
 import { Text } from '@/components/Text';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 
 /** The form is longer than a screen, so the footer also names the first field at fault. */
 export function IncidentFooter({ form, label }) {

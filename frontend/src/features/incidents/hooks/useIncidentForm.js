@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ToastProvider';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 // The draft only guards against a kill. A save reports its own storage failure.
 function ignoreDraftError() {}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { timeFieldSchemas } from '../typedTimes';
 
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAuth } from '@/context/AuthContext';
 import { getDeviceLocalDate } from '@/domain/time';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 import { getSessionRoute } from '@/features/sessions/sessionRoutes';
 import {
   createStartSessionSchema,

@@ -13,6 +13,7 @@ import { CheckboxField } from '@/components/CheckboxField';
 import { ChipField } from '@/components/ChipField';
 import { ChoiceField } from '@/components/ChoiceField';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { MAX_LENGTH } from '@/domain/limits';
@@ -20,7 +21,6 @@ import { canBeAtDoor, NO_SHOW_KINDS, NO_SHOW_REASONS } from '@/domain/manualEntr
 import { buildTextSchema } from '@/domain/textSchema';
 import { MINUTE_MS } from '@/domain/time';
 import { ClientsLoader } from '@/features/sessions/components/ClientsLoader';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 import { VisitFields } from '@/features/sessions/components/VisitFields';
 import { useNow } from '@/features/sessions/hooks/useNow';
 import { formatNoShowKind } from '@/locales/claimText';

@@ -7,11 +7,11 @@ import { useManualEntryForm } from '../hooks/useManualEntryForm';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { ClientsLoader } from '@/features/sessions/components/ClientsLoader';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 import { VisitFields } from '@/features/sessions/components/VisitFields';
 import { useToday } from '@/features/sessions/hooks/useToday';
 

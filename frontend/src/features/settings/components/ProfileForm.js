@@ -7,12 +7,13 @@ import { AbnField } from '@/components/AbnField';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { RoleField } from '@/components/RoleField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column } from '@/components/Stack';
+import { SupportedNameField } from '@/components/SupportedNameField';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/context/AuthContext';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 
 function RoleFields({ control, storedRole }) {
   const { t } = useTranslation();
@@ -29,17 +30,7 @@ function RoleFields({ control, storedRole }) {
         label={t('settings.profile.role')}
         hint={isChanged ? t(`settings.profile.roleChange.${role}`) : undefined}
       />
-      {isChanged && role === 'recipient' && (
-        <Card>
-          <FormField
-            control={control}
-            name="supportedName"
-            label={t('auth.onboarding.supportedName')}
-            hint={t('auth.onboarding.supportedNameHint')}
-            autoCapitalize="words"
-          />
-        </Card>
-      )}
+      {isChanged && role === 'recipient' && <SupportedNameField control={control} />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { object, string } from 'yup';
 
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAuth } from '@/context/AuthContext';
 import { useSaveProfile } from '@/context/useSaveProfile';
 import { formatAbn, removeSeparators } from '@/domain/identifiers';
 import { MAX_LENGTH } from '@/domain/limits';
 import { abnSchema, buildTextSchema } from '@/domain/textSchema';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 const profileSchema = object({
   name: buildTextSchema(MAX_LENGTH.name).required('auth.onboarding.nameRequired'),

@@ -11,12 +11,12 @@ import { Card } from '@/components/Card';
 import { ChoiceField } from '@/components/ChoiceField';
 import { EmailField } from '@/components/EmailField';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAuth } from '@/context/AuthContext';
 import { emailSchema } from '@/domain/textSchema';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 function buildInvitationSchema(ownEmail) {
   return object({

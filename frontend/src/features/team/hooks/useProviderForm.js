@@ -6,12 +6,12 @@ import { createProvider, updateProvider } from '../api/teamApi';
 import { useTeamRequest } from './useTeamRequest';
 
 import { useToast } from '@/components/ToastProvider';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAuth } from '@/context/AuthContext';
 import { formatAbn, removeSeparators } from '@/domain/identifiers';
 import { MAX_LENGTH } from '@/domain/limits';
 import { cleanText } from '@/domain/text';
 import { abnSchema, buildTextSchema } from '@/domain/textSchema';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 const providerSchema = object({
   name: buildTextSchema(MAX_LENGTH.businessName).required('team.form.nameRequired'),

@@ -12,12 +12,12 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { EmailField } from '@/components/EmailField';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useToast } from '@/components/ToastProvider';
+import { useSaveForm } from '@/components/useSaveForm';
 import { countUsedSeats } from '@/domain/providers';
 import { emailSchema } from '@/domain/textSchema';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
-import { useSaveForm } from '@/features/sessions/hooks/useSaveForm';
 
 const invitationSchema = object({ email: emailSchema });
 

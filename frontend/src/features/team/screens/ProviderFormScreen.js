@@ -10,11 +10,11 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
 import { usePlanLock } from '@/features/plans';
-import { SaveFooter } from '@/features/sessions/components/SaveFooter';
 
 function ProviderForm({ isNew }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { Button } from '@/components/Button';
-import { ErrorBanner } from '@/components/ErrorBanner';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 
 /** The submit button of a `useSaveForm` form, below the reason why the last save failed. */
 export function SaveFooter({ form, ...buttonProps }) {

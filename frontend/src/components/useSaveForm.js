@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
-import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /**
  * A form that closes its screen once `saveValues(values)` resolves, and asks before it loses
- * changes. `values` are as typed, because the recorder cleans them. `runAndClose(action)` closes
+ * changes. `values` are as typed: `saveValues` cleans them. `runAndClose(action)` closes
  * the screen after any other async `action`. `leaveScreen(result)` replaces going back.
  */
 export function useSaveForm({
