@@ -28,6 +28,13 @@ test('settings', async ({ page, signInAs, captureScreen }) => {
     await getButton(page, 'Back').click();
   }
 
+  await getButton(page, /^Sign out other phones/).click();
+  await captureScreen('sign-out-others');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Sign out$/).click();
+  await captureScreen('sign-out');
+  await getButton(page, 'Cancel').click();
+
   await page.getByRole('button', { name: /Priya Sharma/ }).click();
   await page.getByRole('textbox', { name: 'ABN' }).fill('51 824 753 557');
   await page.getByRole('radio', { name: /^I receive support/ }).click();

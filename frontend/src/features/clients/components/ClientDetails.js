@@ -21,14 +21,16 @@ export function ClientDetails({ client }) {
   return (
     details.length > 0 && (
       <Card>
-        {details.map(({ key, value }) => (
-          <Column key={key} accessible>
-            <Text variant="caption" color="secondaryText">
-              {t(`clients.page.details.${key}`)}
-            </Text>
-            <Text>{value}</Text>
-          </Column>
-        ))}
+        <Column gap="md">
+          {details.map(({ key, value }) => (
+            <Column key={key} accessible>
+              <Text variant="caption" color="secondaryText">
+                {t(`clients.page.details.${key}`)}
+              </Text>
+              <Text>{value}</Text>
+            </Column>
+          ))}
+        </Column>
       </Card>
     )
   );

@@ -34,7 +34,9 @@ export function CurrentPlanCard({ usage }) {
           </Text>
         </Column>
       </Row>
-      {isFree && <ProgressBar fraction={usedCount / FREE_SESSION_LIMIT} label={status} />}
+      {isFree && user.role !== 'viewer' && (
+        <ProgressBar fraction={usedCount / FREE_SESSION_LIMIT} label={status} />
+      )}
       {isFree && user.planEndsAt && (
         <Text variant="caption" color="secondaryText">
           {t('plans.status.lapsed', { date: formatPlanEnd(user) })}

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { ChoiceField } from '@/components/ChoiceField';
-import { Skeleton } from '@/components/Skeleton';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { useServices } from '@/context/ServicesContext';
 
 const ICONS = { pro: InfinityIcon, provider: Users };
@@ -29,7 +29,7 @@ function UnavailableBanner() {
 export function PlanOffers({ query, offers, selectedId, onSelect }) {
   const { t } = useTranslation();
 
-  if (query.isPending) return <Skeleton cardCount={2} hasBadges={false} />;
+  if (query.isPending) return <RowsSkeleton rowCounts={[2]} />;
   if (query.error?.code === 'billing_unavailable') return <UnavailableBanner />;
   if (query.isError || offers.length === 0) {
     const action = { label: t('common.retry'), onPress: query.refetch };

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { SessionDetailBody } from '../components/SessionDetailBody';
+import { SessionSkeleton } from '../components/SessionSkeleton';
 import { useVerification } from '../hooks/useVerification';
 import { SessionIncidents } from '../incidents/SessionIncidents';
 import { AccessEndedScreen } from '../remote/AccessEndedScreen';
@@ -90,7 +91,9 @@ export function RemoteSessionScreen({ navigation, route }) {
 
   return (
     <Screen title={t('sessions.detail.title')} onRefresh={query.refetch}>
-      <QueryContent query={query}>{renderSession}</QueryContent>
+      <QueryContent query={query} skeleton={<SessionSkeleton />}>
+        {renderSession}
+      </QueryContent>
     </Screen>
   );
 }
