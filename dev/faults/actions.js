@@ -8,9 +8,7 @@ import { buildIncidentAnswers } from '@test/incidents';
 const PHOTO_VARIANT_COUNT = 4;
 
 export async function listSessions({ sessionStore }) {
-  const sessions = [];
-  await sessionStore.scanSessions((batch) => sessions.push(...batch));
-  return sessions;
+  return Promise.all((await sessionStore.listSessionIds()).map(sessionStore.getSession));
 }
 
 export function isOwnOpenSession(session, { deviceId }) {

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { listSessions } from './actions';
 
 import { serialiseEvidenceRecord } from '@/domain/evidenceRecord';
+import { listStorageKeys } from '@/domain/sessionFiles';
 import { summariseSession } from '@/domain/sessionSummary';
 import { isFinalised } from '@/services/sessions/sessionStatus';
 
@@ -53,6 +54,8 @@ async function expectIndexesCurrent(app) {
   const summaries = await app.sessionStore.listSummaries();
   expect(sortById(summaries)).toEqual(sortById(sessions.map(summariseSession)));
   expect(await app.sessionStore.getSessionCount()).toBe(sessions.length);
+  const storageKeys = sessions.flatMap(listStorageKeys);
+  expect(await app.sessionStore.listUnreferencedKeys(storageKeys)).toEqual([]);
 }
 
 /** For a session, the server's part includes hashing every file that it references. */
