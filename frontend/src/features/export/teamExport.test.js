@@ -28,7 +28,7 @@ it('downloads no session to count them', async () => {
 
 it.each([
   '9 sessions included',
-  '1 h · average score 80',
+  '1 h, average score 80',
   /^3 sessions are left out/,
   /^2 sessions are void/,
   /^5 .*no-show/i,
