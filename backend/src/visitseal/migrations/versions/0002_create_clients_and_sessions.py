@@ -40,7 +40,6 @@ def upgrade() -> None:
         sa.Column("mime", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("last_used_at", postgresql.TIMESTAMP(timezone=True, precision=3), nullable=False),
-        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_files_owner_id")),
         sa.PrimaryKeyConstraint("owner_id", "storage_key", name=op.f("pk_files")),
     )
     op.create_table(
@@ -62,6 +61,8 @@ def upgrade() -> None:
             "attestation", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("local_start_date", sa.Date(), nullable=False),
+        sa.Column("duration_ms", sa.BigInteger(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("is_voided", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
         sa.Column(
@@ -71,7 +72,6 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "jsonb_typeof(details) = 'object'", name=op.f("ck_sessions_details_is_object")
         ),
-        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_sessions_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
     op.create_index(
@@ -102,7 +102,11 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_index(
-        op.f("ix_sessions_worker_id_start_at"), "sessions", ["worker_id", "start_at"], unique=False
+        op.f("ix_sessions_worker_id_start_at"),
+        "sessions",
+        ["worker_id", "start_at"],
+        unique=False,
+        postgresql_include=["status"],
     )
     op.create_table(
         "amendments",

@@ -39,9 +39,6 @@ def upgrade() -> None:
             name=op.f("fk_former_members_provider_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_former_members_user_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("provider_id", "user_id", name=op.f("pk_former_members")),
     )
     op.create_index(op.f("ix_former_members_user_id"), "former_members", ["user_id"], unique=False)
@@ -96,15 +93,6 @@ def upgrade() -> None:
     op.create_foreign_key(
         op.f("fk_clients_provider_id"), "clients", "providers", ["provider_id"], ["id"]
     )
-    op.add_column("sessions", sa.Column("duration_ms", sa.BigInteger()))
-    op.add_column("sessions", sa.Column("search_text", sa.Text()))
-    op.execute(
-        """UPDATE sessions SET
-            duration_ms = coalesce(extract(epoch FROM end_at - start_at) * 1000, 0),
-            search_text = lower(concat_ws(' ', details #>> '{client,name}', notes))"""
-    )
-    op.alter_column("sessions", "duration_ms", nullable=False)
-    op.alter_column("sessions", "search_text", nullable=False)
     op.create_foreign_key(
         op.f("fk_sessions_provider_id"), "sessions", "providers", ["provider_id"], ["id"]
     )
@@ -136,8 +124,6 @@ def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_provider_id"), "users", type_="foreignkey")
     op.drop_index(op.f("ix_users_provider_id"), table_name="users")
     op.drop_constraint(op.f("fk_sessions_provider_id"), "sessions", type_="foreignkey")
-    op.drop_column("sessions", "search_text")
-    op.drop_column("sessions", "duration_ms")
     op.drop_constraint(op.f("fk_clients_provider_id"), "clients", type_="foreignkey")
     op.drop_index(op.f("ix_shares_viewer_user_id"), table_name="shares")
     op.drop_index(op.f("ix_shares_viewer_email"), table_name="shares")

@@ -9,9 +9,6 @@ down_revision = "0005"
 
 INSTANT = postgresql.TIMESTAMP(timezone=True, precision=3)
 
-# A provider's records outlive the account of the worker who made them.
-WORKER_COLUMNS = (("sessions", "worker_id"), ("files", "owner_id"), ("former_members", "user_id"))
-
 
 def upgrade() -> None:
     op.add_column("users", sa.Column("purge_at", INSTANT, nullable=True))
@@ -39,16 +36,9 @@ def upgrade() -> None:
         sa.Column("user_id_hash", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("user_id_hash", name=op.f("pk_purged_accounts")),
     )
-    for table, column in WORKER_COLUMNS:
-        op.drop_constraint(op.f(f"fk_{table}_{column}"), table, type_="foreignkey")
 
 
 def downgrade() -> None:
-    for table, column in WORKER_COLUMNS:
-        on_delete = "CASCADE" if table == "former_members" else None
-        op.create_foreign_key(
-            op.f(f"fk_{table}_{column}"), table, "users", [column], ["id"], ondelete=on_delete
-        )
     op.drop_table("purged_accounts")
     op.drop_table("deletion_notices")
     op.drop_column("users", "purge_at")
