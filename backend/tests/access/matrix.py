@@ -128,7 +128,6 @@ RULES = [
     Rule("DELETE /provider/invitations/{invitation_id}", ADMIN),
     Rule("DELETE /provider/workers/{worker_id}", ADMIN),
     Rule("POST /provider/leave", SIGNED_IN - ADMINS),
-    Rule("GET /invitations", SIGNED_IN),
     Rule("POST /invitations/{invitation_id}/accept", INVITEE),
     Rule("POST /invitations/{invitation_id}/decline", INVITEE),
 

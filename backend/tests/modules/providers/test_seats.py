@@ -118,4 +118,4 @@ def test_simultaneous_acceptances_join_one_provider(account, invitation, create_
     )
 
     assert sorted(response.status_code for response in responses) == [204, 409]
-    assert len(read_json(account.get("/invitations"))["items"]) == 1
+    assert len(read_json(account.get("/me"))["invitations"]) == 1

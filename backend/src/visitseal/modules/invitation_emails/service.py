@@ -17,7 +17,7 @@ class OwnEmailError(ApiError):
     status, code = 409, "own_email"
 
 
-def admit_invitation(db: Transaction, queue: TaskQueue, sender: UserRow, email: str) -> None:
+def queue_invitation_email(db: Transaction, queue: TaskQueue, sender: UserRow, email: str) -> None:
     """Count an invitation against the limits, and queue the sending of the emails that are due."""
     if email == sender.email:
         raise OwnEmailError("The address is the caller's own.")

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from visitseal.database import Transaction
 from visitseal.errors import NotFoundError
 from visitseal.instants import get_current_time
-from visitseal.modules.invitation_emails.service import admit_invitation
+from visitseal.modules.invitation_emails.service import queue_invitation_email
 from visitseal.modules.notifications.publishing import Topic, notify_email, notify_users
 from visitseal.modules.plans.rules import Plan
 from visitseal.modules.plans.service import require_plan
@@ -15,7 +15,7 @@ from visitseal.modules.providers import repository
 from visitseal.modules.providers.access import get_administered_provider
 from visitseal.modules.providers.errors import AlreadyMemberError, SeatLimitError
 from visitseal.modules.providers.models import ProviderInvitationRow, ProviderRow
-from visitseal.modules.providers.schemas import SEAT_LIMIT, ReceivedInvitationPage, SentInvitation
+from visitseal.modules.providers.schemas import SEAT_LIMIT, SentInvitation
 from visitseal.modules.providers.service import join_provider
 from visitseal.modules.users.models import UserRow
 from visitseal.task_queue import TaskQueue
@@ -25,7 +25,7 @@ def invite_worker(db: Transaction, queue: TaskQueue, user: UserRow, email: str) 
     """The result does not depend on whether `email` has an account or another provider."""
     provider = get_administered_provider(db, user)
     require_plan(db, user, Plan.PROVIDER)
-    admit_invitation(db, queue, user, email)
+    queue_invitation_email(db, queue, user, email)
     _lock_provider(db, provider.id)
     workers = repository.list_workers(db, provider)
     if any(worker.email == email for worker in workers):
@@ -48,10 +48,6 @@ def invite_worker(db: Transaction, queue: TaskQueue, user: UserRow, email: str) 
 def cancel_invitation(db: Transaction, user: UserRow, invitation_id: UUID) -> None:
     provider = get_administered_provider(db, user)
     _delete_invitation(db, invitation_id, provider_id=provider.id)
-
-
-def list_invitations(db: Transaction, user: UserRow) -> ReceivedInvitationPage:
-    return ReceivedInvitationPage(items=repository.list_received_invitations(db, user))
 
 
 def accept_invitation(db: Transaction, user: UserRow, invitation_id: UUID) -> None:

@@ -11,7 +11,6 @@ from visitseal.modules.providers.schemas import (
     Dashboard,
     Provider,
     ProviderDetails,
-    ReceivedInvitationPage,
     SentInvitation,
     WorkerInvitation,
 )
@@ -75,12 +74,6 @@ def remove_worker(worker_id: UUID, user: CurrentUser, db: TransactionDep) -> Non
 def leave_provider(user: CurrentUser, db: TransactionDep) -> None:
     """Idempotent. The admin cannot leave."""
     service.leave_provider(db, user)
-
-
-@router.get("/invitations", response_model_exclude_none=True)
-def list_invitations(user: CurrentUser, db: TransactionDep) -> ReceivedInvitationPage:
-    """The pending invitations to the caller's address."""
-    return invitations.list_invitations(db, user)
 
 
 @router.post("/invitations/{invitation_id}/accept", status_code=204)

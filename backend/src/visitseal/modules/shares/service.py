@@ -8,7 +8,7 @@ from visitseal.instants import get_current_time
 from visitseal.modules.clients import repository as clients
 from visitseal.modules.clients.access import build_manage_condition
 from visitseal.modules.clients.models import ClientRow
-from visitseal.modules.invitation_emails.service import admit_invitation
+from visitseal.modules.invitation_emails.service import queue_invitation_email
 from visitseal.modules.notifications.publishing import Topic, notify_email, notify_users
 from visitseal.modules.plans.rules import Plan
 from visitseal.modules.plans.service import require_plan
@@ -47,7 +47,7 @@ def invite_viewer(
     share = next((share for share in shares if share.viewer_email == email), None)
     share = share or ShareRow(client_id=client_id, viewer_email=email)
     if share.status != ShareStatus.ACTIVE:
-        admit_invitation(db, queue, user, email)
+        queue_invitation_email(db, queue, user, email)
         share.status = ShareStatus.PENDING
         share.created_at = get_current_time()
         share.revoked_at = None
