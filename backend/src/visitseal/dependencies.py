@@ -3,9 +3,10 @@
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
-from fastapi import Depends, Request
+from fastapi import Depends, Header, Request
 
 from visitseal.database import Database, Transaction
+from visitseal.schemas import Instant
 from visitseal.settings import Settings
 
 
@@ -25,6 +26,7 @@ async def get_client_ip(request: Request) -> str:
 SettingsDep = Annotated[Settings, Depends(get_settings)]
 DatabaseDep = Annotated[Database, Depends(get_database)]
 ClientIp = Annotated[str, Depends(get_client_ip)]
+DeviceTime = Annotated[Instant | None, Header(alias="X-Device-Time")]
 
 
 async def begin_transaction(database: DatabaseDep) -> AsyncIterator[Transaction]:

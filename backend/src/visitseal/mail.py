@@ -1,6 +1,7 @@
 import logging
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
+from typing import NamedTuple
 
 import aiosmtplib
 
@@ -14,6 +15,16 @@ logger = logging.getLogger(__name__)
 
 class EmailUnavailableError(ApiError):
     status, code = 503, "email_unavailable"
+
+
+class Message(NamedTuple):
+    subject: str
+    body: str
+
+
+def join_lines(text: str) -> str:
+    """Keep typed text from passing as a paragraph of VisitSeal's own."""
+    return " ".join(text.split())
 
 
 async def send_email(settings: Settings, *, recipient: str, subject: str, body: str) -> None:

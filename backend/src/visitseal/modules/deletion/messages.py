@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta, timezone
 
-from visitseal.modules.invitation_emails.messages import Message, join_lines
+from visitseal.mail import Message, join_lines
 
 # Australia's westernmost state, so that the date is never later than the reader's own.
 PERTH_TIME = timezone(timedelta(hours=8))

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import JSONResponse
 
-from visitseal.dependencies import TransactionDep
+from visitseal.dependencies import DeviceTime, TransactionDep
 from visitseal.modules.attestations.dependencies import KeyringDep
 from visitseal.modules.auth.dependencies import CurrentUser
 from visitseal.modules.incidents import service, upload
@@ -16,7 +16,6 @@ from visitseal.modules.incidents.schemas import (
     IncidentUpload,
 )
 from visitseal.modules.sessions.changes import CURSOR_PATTERN
-from visitseal.schemas import Instant
 
 router = APIRouter(prefix="/incidents", tags=["incidents"])
 
@@ -53,7 +52,7 @@ def save_incident(
     user: CurrentUser,
     db: TransactionDep,
     keyring: KeyringDep,
-    device_time: Annotated[Instant | None, Header(alias="X-Device-Time")] = None,
+    device_time: DeviceTime = None,
 ) -> JSONResponse:
     """Stores and attests an incident, on any plan. Idempotent.
 

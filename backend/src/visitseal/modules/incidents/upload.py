@@ -1,6 +1,6 @@
 """`PUT /incidents/{id}`: an idempotent insert. Nothing changes or removes an incident."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError, HashMismatchError, InvalidRequestError
-from visitseal.instants import get_current_time
+from visitseal.instants import get_current_time, get_local_date
 from visitseal.modules.attestations.keyring import Keyring
 from visitseal.modules.attestations.schemas import Flag
 from visitseal.modules.incidents import integrity
@@ -59,12 +59,11 @@ def save_incident(
         Flag.FORMER_MEMBER: is_former_member(user, provider_id),
     }
     flags = [flag for flag, is_set in flag_states.items() if is_set]
-    utc_offset = timedelta(minutes=upload.occurred_utc_offset_min)
     row = IncidentRow(
         **upload.model_dump(include={"id", "worker_id", "session_id", "client_id", "content_hash"}),
         provider_id=provider_id,
         session_start_at=upload.session_start_at,
-        local_date=(upload.occurred_at.astimezone(UTC) + utc_offset).date(),
+        local_date=get_local_date(upload.occurred_at, upload.occurred_utc_offset_min),
         received_at=received_at,
         change_number=change_number,
         record=integrity.build_incident_record(incident),

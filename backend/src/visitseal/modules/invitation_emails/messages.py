@@ -1,14 +1,8 @@
 """An invitation can go to a mistyped address, so it never names a client."""
 
-from typing import NamedTuple
-
+from visitseal.mail import Message, join_lines
 from visitseal.modules.providers.models import ProviderRow
 from visitseal.modules.users.models import UserRow
-
-
-class Message(NamedTuple):
-    subject: str
-    body: str
 
 
 def build_share_message(sender: UserRow) -> Message:
@@ -35,8 +29,3 @@ def build_team_message(sender: UserRow, provider: ProviderRow) -> Message:
 
 def _describe_sender(sender: UserRow) -> str:
     return f"{join_lines(sender.name)} ({sender.email})" if sender.name else sender.email
-
-
-def join_lines(text: str) -> str:
-    """Keep typed text from passing as a paragraph of VisitSeal's own."""
-    return " ".join(text.split())

@@ -10,10 +10,9 @@ from sqlalchemy import select
 
 from visitseal.database import Transaction, begin_standalone_transaction
 from visitseal.instants import get_current_time
-from visitseal.mail import EmailUnavailableError, send_email
+from visitseal.mail import EmailUnavailableError, Message, send_email
 from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.invitation_emails.messages import (
-    Message,
     build_share_message,
     build_team_message,
 )

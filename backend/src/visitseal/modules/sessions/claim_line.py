@@ -1,9 +1,7 @@
 """What a session claims, as docs/evidence-format.md specifies it."""
 
-from datetime import timedelta
-
 from visitseal.hashing import pick_present_fields
-from visitseal.modules.sessions.times import get_duration
+from visitseal.modules.sessions.times import get_duration, round_to_minutes
 from visitseal.schemas import JsonObject
 
 DEFAULT_CLAIM_TYPE = "direct_service"
@@ -32,8 +30,7 @@ def _get_quantity_fraction(amended: JsonObject) -> tuple[int, int]:
     """Whole minutes, as printed, so that a reader can recompute the amount."""
     if amended["billing"]["unit"] == "each":
         return 1, 1
-    minute_count = (get_duration(amended) + timedelta(seconds=30)) // timedelta(minutes=1)
-    return minute_count, MINUTES_PER_HOUR
+    return round_to_minutes(get_duration(amended)), MINUTES_PER_HOUR
 
 
 def _divide_half_up(dividend: int, divisor: int) -> int:

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import JSONResponse
 
-from visitseal.dependencies import TransactionDep
+from visitseal.dependencies import DeviceTime, TransactionDep
 from visitseal.modules.attestations.dependencies import KeyringDep
 from visitseal.modules.auth.dependencies import CurrentUser
 from visitseal.modules.files.dependencies import StorageDep
@@ -22,7 +22,6 @@ from visitseal.modules.sessions.search_schemas import (
     SessionTotals,
 )
 from visitseal.responses import JsonTextResponse
-from visitseal.schemas import Instant
 
 router = APIRouter(prefix="/sessions", tags=["sessions"])
 
@@ -81,7 +80,7 @@ def save_session(
     db: TransactionDep,
     keyring: KeyringDep,
     storage: StorageDep,
-    device_time: Annotated[Instant | None, Header(alias="X-Device-Time")] = None,
+    device_time: DeviceTime = None,
 ) -> JsonTextResponse:
     """Idempotent upsert. A stale upload gets the newer stored copy back.
 

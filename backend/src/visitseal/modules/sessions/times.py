@@ -16,3 +16,8 @@ def get_duration(session: JsonObject) -> timedelta:
     """Amendments from two devices can put the end before the start; the duration is then 0."""
     duration = datetime.fromisoformat(session["endAt"]) - datetime.fromisoformat(session["startAt"])
     return max(duration, timedelta(0))
+
+
+def round_to_minutes(duration: timedelta) -> int:
+    """Half a minute rounds up; `round` would round it to the even minute."""
+    return (duration + timedelta(seconds=30)) // timedelta(minutes=1)

@@ -5,8 +5,8 @@ from datetime import datetime, timedelta
 from functools import cache
 from importlib.resources import files
 
-STRONG_SCORE = 80
-FAIR_SCORE = 60
+from visitseal.modules.sessions.categories import MIN_FAIR_SCORE, MIN_STRONG_SCORE
+from visitseal.modules.sessions.times import round_to_minutes
 
 
 def format_date(local_time: datetime) -> str:
@@ -23,17 +23,16 @@ def format_utc_offset(local_time: datetime) -> str:
 
 
 def format_duration(duration: timedelta) -> str:
-    # Half a minute rounds up; `round` would round it to the even minute.
-    hours, minutes = divmod((duration + timedelta(seconds=30)) // timedelta(minutes=1), 60)
+    hours, minutes = divmod(round_to_minutes(duration), 60)
     if hours == 0:
         return f"{minutes} min"
     return f"{hours} h {minutes} min" if minutes else f"{hours} h"
 
 
 def get_score_band(proof_score: int) -> str:
-    if proof_score >= STRONG_SCORE:
+    if proof_score >= MIN_STRONG_SCORE:
         return "strong"
-    return "fair" if proof_score >= FAIR_SCORE else "weak"
+    return "fair" if proof_score >= MIN_FAIR_SCORE else "weak"
 
 
 @cache
