@@ -40,7 +40,7 @@ import { PrivacyScreen } from '@/features/settings/screens/PrivacyScreen';
 import { ProfileScreen } from '@/features/settings/screens/ProfileScreen';
 import { SectorScreen } from '@/features/settings/screens/SectorScreen';
 import { ThemeScreen } from '@/features/settings/screens/ThemeScreen';
-import { SharedWithMeScreen } from '@/features/shared/screens/SharedWithMeScreen';
+import { SharedWithMeScreen } from '@/features/sharedWithMe/screens/SharedWithMeScreen';
 import { InviteViewerScreen } from '@/features/sharing/screens/InviteViewerScreen';
 import { SharingScreen } from '@/features/sharing/screens/SharingScreen';
 import { SyncStatusScreen } from '@/features/sync/screens/SyncStatusScreen';

@@ -14,7 +14,7 @@ import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
-import { SharedWithMeScreen } from '@/features/shared/screens/SharedWithMeScreen';
+import { SharedWithMeScreen } from '@/features/sharedWithMe/screens/SharedWithMeScreen';
 import { DashboardScreen } from '@/features/team/screens/DashboardScreen';
 
 const HOME_TAB = {
