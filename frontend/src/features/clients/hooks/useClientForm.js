@@ -1,12 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { boolean, object, string } from 'yup';
 
 import { useConfirmation } from '@/components/ConfirmProvider';
-import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useLatestSessionByClient, useOpenSessions } from '@/context/useSessions';
@@ -45,7 +41,6 @@ function getRemovalKind({ providerId }, hasSessions) {
 /** The form and the actions for `client`, or for a new client when it is absent. */
 export function useClientForm(client) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { user } = useAuth();
   const { clientStore } = useAccount();
@@ -54,19 +49,6 @@ export function useClientForm(client) {
     fundingType: getDefaultFundingType(user.sector),
     isSelf: user.role === 'recipient',
   };
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(clientSchema),
-    defaultValues: buildFormValues(baseClient),
-  });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
-
-  const change = useMutation({
-    mutationFn: (writeChange) => writeChange(),
-    onSuccess: () => {
-      allowLeaving();
-      navigation.goBack();
-    },
-  });
 
   const { data: latestSessions = {} } = useLatestSessionByClient();
   const { data: openSessions = [] } = useOpenSessions();
@@ -79,8 +61,14 @@ export function useClientForm(client) {
 
   function saveValues({ isPrivate, ...values }) {
     const ownership = offeredProvider && !isPrivate && { providerId: offeredProvider.id };
-    change.mutate(() => clientStore.saveClient({ ...baseClient, ...values, ...ownership }));
+    return clientStore.saveClient({ ...baseClient, ...values, ...ownership });
   }
+
+  const form = useSaveForm({
+    schema: clientSchema,
+    defaultValues: buildFormValues(baseClient),
+    saveValues,
+  });
 
   async function removeClient() {
     const isConfirmed = await requestConfirmation({
@@ -89,18 +77,15 @@ export function useClientForm(client) {
       confirmLabel: t(`clients.${removalKind}.confirm`),
       isDestructive: true,
     });
-    if (isConfirmed) change.mutate(() => clientStore.deleteClient(client.id));
+    if (isConfirmed) form.runAndClose(() => clientStore.deleteClient(client.id));
   }
 
   return {
-    control,
-    error: change.error,
-    isSaving: change.isPending,
-    saveClient: handleSubmit(saveValues),
+    ...form,
     offeredProvider,
     canRemove:
       Boolean(client) && !client.archived && !client.isSelf && canManageClient(user, client),
-    restoreClient: () => change.mutate(() => clientStore.restoreClient(client.id)),
+    restoreClient: () => form.runAndClose(() => clientStore.restoreClient(client.id)),
     removalKind,
     removeClient,
   };

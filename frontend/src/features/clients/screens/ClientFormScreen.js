@@ -9,32 +9,17 @@ import { useClientForm } from '../hooks/useClientForm';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorBanner } from '@/components/ErrorBanner';
 import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useClients } from '@/context/useClients';
 
 function ClientForm({ client }) {
   const { t } = useTranslation();
-  const {
-    control,
-    error,
-    isSaving,
-    saveClient,
-    restoreClient,
-    offeredProvider,
-    canRemove,
-    removalKind,
-    removeClient,
-  } = useClientForm(client);
-
-  const footer = (
-    <>
-      {error && <ErrorBanner error={error} />}
-      <Button label={t('clients.form.save')} isLoading={isSaving} onPress={saveClient} />
-    </>
-  );
+  const form = useClientForm(client);
+  const { control, restoreClient, offeredProvider, canRemove, removalKind, removeClient } = form;
+  const footer = <SaveFooter form={form} label={t('clients.form.save')} />;
 
   return (
     <Screen title={t(client ? 'clients.form.editTitle' : 'clients.add')} footer={footer}>
