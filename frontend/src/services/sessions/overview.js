@@ -3,7 +3,7 @@ import { isSynced } from '../storage/syncState';
 import { isDiscarded, isFinalised, isOpen } from './sessionStatus';
 
 /** Increase it when the fields of a summary or an index change; the indexes are then rebuilt. */
-export const INDEX_VERSION = 6;
+export const INDEX_VERSION = 1;
 
 export const EMPTY_OVERVIEW = Object.freeze({
   version: INDEX_VERSION,
