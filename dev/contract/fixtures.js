@@ -33,7 +33,7 @@ export function verifyCode(server, email, code) {
 }
 
 /** `ids` are the overrides that make a factory's session this account's. */
-export async function signUp(server) {
+async function signUp(server) {
   const email = createEmail();
   const { token, user } = (await verifyCode(server, email, await requestCode(server, email))).data;
   const api = createContractClient(server, token);

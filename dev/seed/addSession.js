@@ -37,7 +37,7 @@ function finaliseSession(session, previousSessions) {
 }
 
 /** Uploads an amendment (`field`, `newValue`, `reason`) and returns the stored session. */
-export async function addAmendment(account, session, fields) {
+async function addAmendment(account, session, fields) {
   const at = addMinutes(session.finalisedAt, 45);
   const amendment = buildAmendment(session, { at, utcOffsetMin: getUtcOffsetMin(at), ...fields });
   const url = `/sessions/${session.id}/amendments/${amendment.id}`;

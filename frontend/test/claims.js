@@ -1,6 +1,6 @@
 import { buildFinalisedSession } from './factories';
 
-export const NDIS_CLIENT = { name: 'Kirra Walker', fundingType: 'ndis', fundingRef: '430123456' };
+const NDIS_CLIENT = { name: 'Kirra Walker', fundingType: 'ndis', fundingRef: '430123456' };
 export const BILLING = { itemNumber: '01_011_0107_1_1', unit: 'hour', rateCents: 7023 };
 
 /** Overrides for weekday self-care with an NDIS participant. */

@@ -12,7 +12,7 @@ function renderCopies(count, renderCopy) {
 }
 
 /** Wraps a skeleton, so that a screen reader announces it once as loading. */
-export function SkeletonFrame({ children }) {
+function SkeletonFrame({ children }) {
   const { t } = useTranslation();
 
   return (

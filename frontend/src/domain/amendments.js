@@ -51,8 +51,6 @@ const FIELD_CODECS = {
   },
 };
 
-export const AMENDABLE_FIELDS = Object.freeze(Object.keys(FIELD_CODECS));
-
 /** The text whose SHA-256 is the amendment's `hash`. */
 export function serialiseAmendment(amendment, contentHash) {
   return canonicalize({ ...pickPresentFields(amendment, HASHED_FIELDS), contentHash });

@@ -4,6 +4,7 @@ import { formatCoordinate, SESSION_EDGES } from './locationFix';
 import { omitAbsentFields, pickPresentFields } from './objects';
 
 export const FORMAT_VERSION = 1;
+export const SALT_BYTE_COUNT = 16;
 
 const EDGE_FIELDS = ['At', 'UtcOffsetMin', 'FixAt', 'AccuracyM', 'Mocked', 'LocationError'];
 const SESSION_FIELDS = [

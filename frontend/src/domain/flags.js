@@ -1,14 +1,5 @@
 import { getDurationMs, MAX_SESSION_DURATION_MS } from './time';
 
-export const FLAGS = Object.freeze([
-  'clock_moved_back',
-  'clock_skew',
-  'duration_capped',
-  'former_member',
-  'mock_location',
-  'overlap',
-]);
-
 function isDurationCapped({ startAt, endAt }) {
   return Boolean(endAt) && getDurationMs(startAt, endAt) >= MAX_SESSION_DURATION_MS;
 }

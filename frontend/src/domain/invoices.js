@@ -12,6 +12,8 @@ export const INVOICE_FORMATS = Object.freeze({
   pdf: { header: /%PDF-/, extension: 'pdf', mediaType: 'application/pdf' },
 });
 
+export const INVOICE_FILE_FIELDS = Object.freeze(['fileName', 'mime', 'sizeBytes', 'storageKey']);
+
 const HEIC_HEADER = /^[\s\S]{4}ftyp(?:hei[cxms]|hev[cx]|m[is]f1)/;
 
 export function requireInvoiceSize(sizeBytes) {
@@ -40,7 +42,7 @@ function isValidAmount(amountCents) {
 export function parseInvoice({ invoiceNumber, amountCents, ...file }) {
   if (amountCents != null && !isValidAmount(amountCents)) throw new DomainError('invalid_amount');
   return omitAbsentFields({
-    ...pickPresentFields(file, ['fileName', 'mime', 'sizeBytes', 'storageKey']),
+    ...pickPresentFields(file, INVOICE_FILE_FIELDS),
     invoiceNumber: parseOptionalText(invoiceNumber, MAX_LENGTH.invoiceNumber),
     amountCents,
   });

@@ -10,7 +10,7 @@ export const MAX_POINTS = Object.freeze({
   invoice: 10,
 });
 export const MIN_SCORED_NOTES_LENGTH = 30;
-export const MAX_FULL_POINTS_ACCURACY_M = 100;
+const MAX_FULL_POINTS_ACCURACY_M = 100;
 export const SCORE_BANDS = Object.freeze(['strong', 'fair', 'weak']);
 
 /** Returns `accurate`, `inaccurate`, `unknown_accuracy`, `mocked` or `missing`. */

@@ -8,7 +8,7 @@ function isSelected(selectedValues, value) {
   return selectedValues.length === 0 || selectedValues.includes(value);
 }
 
-export function getHistoryStatus(summary) {
+function getHistoryStatus(summary) {
   return summary.isVoided ? 'voided' : summary.status;
 }
 

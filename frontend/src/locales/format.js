@@ -2,7 +2,7 @@ import { format, parseISO } from 'date-fns';
 
 import { i18n } from '.';
 
-import { getLocalDate, getLocalParts, splitDuration } from '@/domain/time';
+import { getDeviceLocalDate, getLocalDate, getLocalParts, splitDuration } from '@/domain/time';
 
 const DATE_PATTERNS = {
   standard: 'd MMM yyyy',
@@ -13,6 +13,11 @@ const DATE_PATTERNS = {
   dayAndMonth: 'd MMMM',
   dayAndShortMonth: 'd MMM',
 };
+
+const SIZE_UNITS = [
+  { key: 'gigabytes', byteCount: 1024 ** 3 },
+  { key: 'megabytes', byteCount: 1024 ** 2 },
+];
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
@@ -29,6 +34,11 @@ function getClockParts(instant, utcOffsetMin) {
 /** Formats a `YYYY-MM-DD` date: "11 Jan 2027". `style` is a key of DATE_PATTERNS. */
 export function formatDate(localDate, style = 'standard') {
   return format(parseISO(localDate), DATE_PATTERNS[style]);
+}
+
+/** "18 Jan 2027", in the device's time zone. */
+export function formatDeviceDate(instant) {
+  return formatDate(getDeviceLocalDate(Date.parse(instant)));
 }
 
 /** "9:02 am", with a no-break space so that a line never wraps inside it. */
@@ -76,4 +86,11 @@ export function formatTimer(elapsedMs) {
 /** "10,000" */
 export function formatCount(count) {
   return count.toLocaleString('en-AU');
+}
+
+/** "3.2 MB" */
+export function formatFileSize(sizeBytes) {
+  const unit = SIZE_UNITS.find(({ byteCount }) => sizeBytes >= byteCount);
+  if (!unit) return i18n.t('export.size.kilobytes', { size: Math.ceil(sizeBytes / 1024) });
+  return i18n.t(`export.size.${unit.key}`, { size: (sizeBytes / unit.byteCount).toFixed(1) });
 }

@@ -1,3 +1,4 @@
+import { getProvider } from '@/features/team/api/teamApi';
 import { pickExportFilter } from '@/services/exports/exportsApi';
 import { QUERY_KEYS } from '@/services/queryKeys';
 import { getSessionTotals, searchAllSessions } from '@/services/remote/remoteApi';
@@ -8,7 +9,7 @@ async function listSharedChoices({ shareMonitor }) {
 }
 
 async function listProviderChoices({ api, clientStore, profileStore }) {
-  const { workers, formerWorkers } = await api.request({ url: '/provider' });
+  const { workers, formerWorkers } = await getProvider(api);
   const members = [profileStore.getUser(), ...workers, ...formerWorkers];
   return {
     clients: (await clientStore.listClients()).filter(({ providerId }) => providerId),

@@ -1,4 +1,3 @@
-export { formatDeviceDate } from './archiveText';
 export { ArchiveActions } from './components/ArchiveActions';
 export { ProgressDialog } from './components/ProgressDialog';
 export { UnsyncedArchiveBanner } from './components/UnsyncedArchiveBanner';

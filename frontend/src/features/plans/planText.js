@@ -1,10 +1,5 @@
 import { FREE_SESSION_LIMIT } from '@/domain/plans';
-import { getDeviceLocalDate } from '@/domain/time';
-import { formatDate } from '@/locales/format';
-
-export function formatPlanEnd({ planEndsAt }) {
-  return formatDate(getDeviceLocalDate(Date.parse(planEndsAt)));
-}
+import { formatDeviceDate } from '@/locales/format';
 
 /** One line about the plan in effect: its usage, renewal or end. The argument is `usePlan`'s. */
 export function describePlanStatus(t, user, { plan, usedCount }) {
@@ -15,5 +10,6 @@ export function describePlanStatus(t, user, { plan, usedCount }) {
   }
   if (user.isPlanFromProvider) return t('plans.status.fromProvider');
   if (!user.planEndsAt) return t('plans.status.unlimited');
-  return t(`plans.status.${user.planWillRenew ? 'renews' : 'ends'}`, { date: formatPlanEnd(user) });
+  const date = formatDeviceDate(user.planEndsAt);
+  return t(`plans.status.${user.planWillRenew ? 'renews' : 'ends'}`, { date });
 }

@@ -1,8 +1,5 @@
 import { formatCents } from '@/domain/money';
-import { formatDateTime, formatTime } from '@/locales/format';
-
-const KIBIBYTE = 1024;
-const MEBIBYTE = 1024 * KIBIBYTE;
+import { formatDateTime, formatFileSize, formatTime } from '@/locales/format';
 
 /** "9:24 am". A photo or signature without its own `utcOffsetMin` takes the session's at its start. */
 export function formatEvidenceTime(session, instant, utcOffsetMin = session.startUtcOffsetMin) {
@@ -16,11 +13,7 @@ export function formatEvidenceDateTime(session, instant, utcOffsetMin = session.
 
 /** "PDF, 52 KB" */
 export function describeInvoiceFile(t, { mime, sizeBytes }) {
-  const size =
-    sizeBytes < MEBIBYTE
-      ? t('evidence.invoice.kilobytes', { size: Math.ceil(sizeBytes / KIBIBYTE) })
-      : t('evidence.invoice.megabytes', { size: (sizeBytes / MEBIBYTE).toFixed(1) });
-  return `${t(`evidence.invoice.types.${mime}`)}, ${size}`;
+  return `${t(`evidence.invoice.types.${mime}`)}, ${formatFileSize(sizeBytes)}`;
 }
 
 /** "No. INV-1042, $147.16". Empty when neither was entered. */

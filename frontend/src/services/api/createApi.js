@@ -32,6 +32,7 @@ export function createApi(options) {
   return {
     ...transport,
 
+    /** @param {Schemas['CodeRequest']['email']} email */
     requestCode(email) {
       const url = '/auth/request-code';
       const data = { email };

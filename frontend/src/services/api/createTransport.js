@@ -61,11 +61,7 @@ export function createTransport({ httpClient, apiUrl, getToken, onTokenRejected 
     return send(transfer, { url, isExpected, isPublic });
   }
 
-  function getAuthorisedSource(url) {
-    return { uri: apiUrl + url, headers: createHeaders(getToken()) };
-  }
-
-  return { send, request, getAuthorisedSource };
+  return { send, request };
 }
 
 function isObjectOrNoContent(body, status) {

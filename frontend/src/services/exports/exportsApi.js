@@ -1,6 +1,6 @@
 /** @import { components } from '../api/schema' */
 /** @typedef {components['schemas']['ExportJob']} ExportJob */
-/** @typedef {{scope?: string, fromDate?: string, toDate?: string, clientIds?: string[], workerIds?: string[], sessionIds?: string[], fundingType?: string, includesIncidents?: boolean}} ExportFilter */
+/** @typedef {Omit<components['schemas']['ExportRequest'], 'kind' | 'createdAt' | 'sessionCount'>} ExportFilter */
 
 import { isList } from '../api/apiErrors';
 import { sendDownload } from '../api/sendDownload';

@@ -1,4 +1,5 @@
 import { DomainError } from '@/domain/errors';
+import { SALT_BYTE_COUNT } from '@/domain/evidenceRecord';
 import {
   buildIncidentRecord,
   buildIncidentSubject,
@@ -7,8 +8,6 @@ import {
   serialiseIncident,
 } from '@/domain/incidentRecord';
 import { getIncidentSession } from '@/domain/incidents';
-
-const SALT_BYTE_COUNT = 16;
 
 /** Seals and stores incidents without the network. Both actions resolve with the stored record. */
 export function createIncidentRecorder({ services: { crypto }, incidentStore, profileStore }) {

@@ -2,10 +2,9 @@
 /** @typedef {components['schemas']} Schemas */
 
 import { isJsonObject, isList } from '../api/apiErrors';
+import { readAllPages } from '../api/readAllPages';
 
 import { isDisplayableIncident } from '@/domain/incidentRecord';
-
-const MAX_PAGE_SIZE = 200;
 
 // The id is not compared: a row whose id was altered must be reported as a mismatch.
 function isIncident(body) {
@@ -47,12 +46,7 @@ export async function searchIncidents(api, search) {
   );
 }
 
-export async function searchAllIncidents(api, search) {
-  const incidents = [];
-  let page = { hasMore: true };
-  while (page.hasMore) {
-    page = await searchIncidents(api, { ...search, cursor: page.nextCursor, limit: MAX_PAGE_SIZE });
-    incidents.push(...page.items);
-  }
-  return incidents;
+/** @returns {Promise<Schemas['Incident'][]>} */
+export function searchAllIncidents(api, search) {
+  return readAllPages((paging) => searchIncidents(api, { ...search, ...paging }));
 }

@@ -2,10 +2,9 @@ import { isRefusal } from '../api/apiErrors';
 import { createEmitter } from '../createEmitter';
 import { createLock } from '../storage/createLock';
 
-const STORAGE_KEY = 'receipts';
+import { postReceipt } from './receiptsApi';
 
-// The server makes up to three requests to the store.
-const TIMEOUT_MS = 45_000;
+const STORAGE_KEY = 'receipts';
 
 /**
  * Keeps each store receipt (`{store, token}`) until the server refuses it. Its status is `queued`
@@ -30,8 +29,7 @@ export function createReceiptQueue({ storage, api, profileStore }) {
 
   async function sendReceipt(receipt) {
     try {
-      const request = { method: 'POST', url: '/billing/receipts', timeout: TIMEOUT_MS };
-      await profileStore.saveServerUser(await api.request({ ...request, data: receipt }));
+      await profileStore.saveServerUser(await postReceipt(api, receipt));
       await saveStatus(receipt, 'accepted');
       return 'accepted';
     } catch (error) {

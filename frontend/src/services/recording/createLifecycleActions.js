@@ -3,7 +3,7 @@ import { assertSessionAllowed } from '../plans/sessionUsage';
 import { createAmendments } from './createAmendments';
 
 import { DomainError } from '@/domain/errors';
-import { serialiseEvidenceRecord } from '@/domain/evidenceRecord';
+import { SALT_BYTE_COUNT, serialiseEvidenceRecord } from '@/domain/evidenceRecord';
 import { buildNoShow, buildPastVisit } from '@/domain/manualEntry';
 import {
   buildActiveSession,
@@ -15,8 +15,6 @@ import {
   reviseSession,
 } from '@/domain/openSession';
 import { listStorageKeys } from '@/domain/sessionFiles';
-
-const SALT_BYTE_COUNT = 16;
 
 export function createLifecycleActions(dependencies) {
   const { services, sessionStore, clientStore, incidentStore, deviceId, getUser } = dependencies;

@@ -2,9 +2,9 @@
 /** @typedef {components['schemas']} Schemas */
 
 import { isList } from '../api/apiErrors';
+import { readAllPages } from '../api/readAllPages';
 import { omitSyncState } from '../storage/syncState';
 
-const MAX_PAGE_SIZE = 200;
 const LARGE_PAGE_TIMEOUT_MS = 60_000;
 
 /**
@@ -18,19 +18,19 @@ export async function searchSessions(api, search, options) {
   return { ...page, items: page.items.map(omitSyncState) };
 }
 
-/** Reads every page of `search`. */
-export async function searchAllSessions(api, search, signal) {
-  const sessions = [];
-  let page = { hasMore: true };
-  while (page.hasMore) {
-    const request = { ...search, cursor: page.nextCursor, limit: MAX_PAGE_SIZE };
-    page = await searchSessions(api, request, { signal, timeout: LARGE_PAGE_TIMEOUT_MS });
-    sessions.push(...page.items);
-  }
-  return sessions;
+/**
+ * @param {Schemas['SessionSearch']} search
+ * @returns {Promise<Schemas['Session'][]>}
+ */
+export function searchAllSessions(api, search, signal) {
+  const options = { signal, timeout: LARGE_PAGE_TIMEOUT_MS };
+  return readAllPages((paging) => searchSessions(api, { ...search, ...paging }, options));
 }
 
-/** @returns {Promise<Schemas['SessionTotals']>} */
+/**
+ * @param {Schemas['SessionSearch']} search
+ * @returns {Promise<Schemas['SessionTotals']>}
+ */
 export function getSessionTotals(api, search) {
   return api.request({ method: 'post', url: '/sessions/totals', data: search });
 }

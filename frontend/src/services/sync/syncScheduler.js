@@ -1,6 +1,6 @@
-export const RETRY_DELAYS_MS = Object.freeze([5_000, 30_000, 120_000, 600_000]);
+const RETRY_DELAYS_MS = Object.freeze([5_000, 30_000, 120_000, 600_000]);
 export const EDIT_DELAY_MS = 1_000;
-export const IDLE_INTERVAL_MS = 600_000;
+const IDLE_INTERVAL_MS = 600_000;
 
 /** Decides when `runSync` runs, and never runs it twice at once. */
 export function createSyncScheduler({ runSync, onProgress }) {

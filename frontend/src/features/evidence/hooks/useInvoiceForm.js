@@ -6,13 +6,12 @@ import { mixed, object, string } from 'yup';
 import { useSaveForm } from '@/components/useSaveForm';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
+import { INVOICE_FILE_FIELDS } from '@/domain/invoices';
 import { MAX_LENGTH } from '@/domain/limits';
 import { formatCents, parseMoney } from '@/domain/money';
 import { pickPresentFields } from '@/domain/objects';
 import { buildTextSchema } from '@/domain/textSchema';
 import { ROUTES } from '@/navigation/routes';
-
-const FILE_FIELDS = ['fileName', 'mime', 'sizeBytes', 'storageKey'];
 
 const invoiceSchema = object({
   file: mixed().required('evidence.invoice.fileRequired'),
@@ -27,7 +26,7 @@ const invoiceSchema = object({
 function toFormValues(invoice) {
   if (!invoice) return { file: null, invoiceNumber: '', amount: '' };
   return {
-    file: pickPresentFields(invoice, FILE_FIELDS),
+    file: pickPresentFields(invoice, INVOICE_FILE_FIELDS),
     invoiceNumber: invoice.invoiceNumber ?? '',
     amount: invoice.amountCents === undefined ? '' : formatCents(invoice.amountCents),
   };

@@ -12,9 +12,10 @@ import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatDeviceDate, isUnfinished } from '@/features/pack';
+import { isUnfinished } from '@/features/pack';
 import { describeDateRange } from '@/features/sessions/filters/datePresets';
 import { useToday } from '@/features/sessions/hooks/useToday';
+import { formatDeviceDate } from '@/locales/format';
 import { useTheme } from '@/theme';
 
 const COLLAPSED_JOB_COUNT = 5;

@@ -3,7 +3,6 @@ import Download from 'lucide-react-native/icons/download';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useTranslation } from 'react-i18next';
 
-import { formatDeviceDate, formatSize } from '../archiveText';
 import { isUnfinished } from '../hooks/useExportJobs';
 
 import { ProgressDialog } from './ProgressDialog';
@@ -15,6 +14,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { formatDeviceDate, formatFileSize } from '@/locales/format';
 
 const ENDED_STATUS_TONES = { failed: 'error', expired: 'warning' };
 
@@ -43,7 +43,7 @@ function ReadyBanner({ job: { sessionCount, mismatchCount, sizeBytes, expiresAt 
   const sentences = [
     t('export.archive.ready.message', {
       count: sessionCount,
-      size: formatSize(t, sizeBytes),
+      size: formatFileSize(sizeBytes),
       date: formatDeviceDate(expiresAt),
     }),
     mismatchCount > 0 && t('export.archive.ready.mismatches', { count: mismatchCount }),
@@ -78,8 +78,8 @@ function DownloadProgress({ archive: { job, downloadedBytes, cancelDownload } })
       icon={Download}
       title={t('export.archive.downloading')}
       message={t('export.archive.downloadProgress', {
-        completed: formatSize(t, downloadedBytes),
-        total: formatSize(t, job.sizeBytes),
+        completed: formatFileSize(downloadedBytes),
+        total: formatFileSize(job.sizeBytes),
       })}
       fraction={downloadedBytes / job.sizeBytes}
       onCancel={cancelDownload}

@@ -1,4 +1,5 @@
-import { FLAGS } from '@/domain/flags';
+import openApi from '../../../../../backend/openapi.json';
+
 import {
   appendAmendment,
   attestSession,
@@ -75,11 +76,14 @@ describe('a session page', () => {
     expect(await printSessionText(buildFinalisedSession(), { hashStatus })).toContain(expected);
   });
 
-  it.each([...FLAGS, 'future_flag'])('words the flag %s', async (flag) => {
-    const session = attestSession(buildFinalisedSession(), { flags: [flag] });
+  it.each([...openApi.components.schemas.Flag.enum, 'future_flag'])(
+    'words the flag %s',
+    async (flag) => {
+      const session = attestSession(buildFinalisedSession(), { flags: [flag] });
 
-    expect(await printSessionText(session)).toMatch(/Flagged The [^.]+\./);
-  });
+      expect(await printSessionText(session)).toMatch(/Flagged The [^.]+\./);
+    },
+  );
 
   it.each(['endAt', 'finalisedAt', 'notes'])(
     'reports a mismatch that removed %s',

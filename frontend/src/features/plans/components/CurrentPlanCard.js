@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 
-import { describePlanStatus, formatPlanEnd } from '../planText';
+import { describePlanStatus } from '../planText';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/context/AuthContext';
 import { FREE_SESSION_LIMIT } from '@/domain/plans';
+import { formatDeviceDate } from '@/locales/format';
 
 /** `usage` is the result of `usePlan`. */
 export function CurrentPlanCard({ usage }) {
@@ -39,7 +40,7 @@ export function CurrentPlanCard({ usage }) {
       )}
       {isFree && user.planEndsAt && (
         <Text variant="caption" color="secondaryText">
-          {t('plans.status.lapsed', { date: formatPlanEnd(user) })}
+          {t('plans.status.lapsed', { date: formatDeviceDate(user.planEndsAt) })}
         </Text>
       )}
     </Card>

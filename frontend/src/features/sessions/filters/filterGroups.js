@@ -1,7 +1,6 @@
 import { FUNDING_TYPES } from '@/domain/fundingTypes';
+import { SCORE_BANDS } from '@/domain/proofScore';
 import { HISTORY_STATUSES } from '@/domain/sessionFilters';
-
-const SCORE_BANDS = ['strong', 'fair', 'weak'];
 
 function buildOptions(t, textKey, values) {
   return values.map((value) => ({ value, label: t(`${textKey}.${value}`) }));

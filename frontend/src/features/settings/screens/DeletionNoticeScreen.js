@@ -9,7 +9,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { useDeletionMonitor, useDeletionNotice } from '@/context/useAccountDeletion';
-import { formatDeviceDate } from '@/features/pack';
+import { formatDeviceDate } from '@/locales/format';
 
 const STATUS_ICONS = { pending: CalendarClock, purged: UserX };
 

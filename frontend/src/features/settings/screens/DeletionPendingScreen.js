@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { RowGroup } from '@/components/RowGroup';
 import { useAuth } from '@/context/AuthContext';
-import { formatDeviceDate } from '@/features/pack';
+import { formatDeviceDate } from '@/locales/format';
 
 export function DeletionPendingScreen() {
   const { t } = useTranslation();

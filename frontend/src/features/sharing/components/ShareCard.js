@@ -14,8 +14,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { getDeviceLocalDate } from '@/domain/time';
-import { formatDate } from '@/locales/format';
+import { formatDeviceDate } from '@/locales/format';
 import { spacing } from '@/theme';
 
 const STATUS_STYLES = {
@@ -29,7 +28,7 @@ export function ShareCard({ client, share, canInvite }) {
   const { t } = useTranslation();
   const { inviteAgain, revokeAccess, error, isPending } = useShareActions(client, share);
   const { viewerEmail, role, status } = share;
-  const date = formatDate(getDeviceLocalDate(Date.parse(share.revokedAt ?? share.createdAt)));
+  const date = formatDeviceDate(share.revokedAt ?? share.createdAt);
 
   function renderAction(textKey, variant, onPress) {
     const label = t(textKey);

@@ -6,12 +6,18 @@ export function getProvider(api) {
   return api.request({ url: '/provider' });
 }
 
-/** @param {Schemas['ProviderDetails']} details */
+/**
+ * @param {Schemas['ProviderDetails']} details
+ * @returns {Promise<Schemas['Provider']>}
+ */
 export function createProvider(api, details) {
   return api.request({ method: 'post', url: '/provider', data: details });
 }
 
-/** @param {Schemas['ProviderDetails']} details */
+/**
+ * @param {Schemas['ProviderDetails']} details
+ * @returns {Promise<Schemas['Provider']>}
+ */
 export function updateProvider(api, details) {
   return api.request({ method: 'put', url: '/provider', data: details });
 }
@@ -21,7 +27,12 @@ export function getDashboard(api, { fromDate, toDate }) {
   return api.request({ url: '/provider/dashboard', params: { fromDate, toDate } });
 }
 
-/** For an `email` that is already invited, it sends the invitation again. */
+/**
+ * For an `email` that is already invited, it sends the invitation again.
+ *
+ * @param {Schemas['WorkerInvitation']['email']} email
+ * @returns {Promise<Schemas['SentInvitation']>}
+ */
 export function sendInvitation(api, email) {
   return api.request({ method: 'post', url: '/provider/invitations', data: { email } });
 }

@@ -13,8 +13,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { useToast } from '@/components/ToastProvider';
-import { getDeviceLocalDate } from '@/domain/time';
-import { formatDate } from '@/locales/format';
+import { formatDeviceDate } from '@/locales/format';
 import { spacing } from '@/theme';
 
 export function SentInvitationCard({ invitation: { id, email, createdAt } }) {
@@ -27,7 +26,7 @@ export function SentInvitationCard({ invitation: { id, email, createdAt } }) {
     onSuccess: () => showToast(t('team.invite.done', { email })),
   });
   const error = cancellation.error ?? resend.error;
-  const date = formatDate(getDeviceLocalDate(Date.parse(createdAt)));
+  const date = formatDeviceDate(createdAt);
 
   return (
     <Card style={styles.card}>

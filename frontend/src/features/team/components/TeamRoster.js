@@ -13,8 +13,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { countUsedSeats } from '@/domain/providers';
-import { getDeviceLocalDate } from '@/domain/time';
-import { formatDate } from '@/locales/format';
+import { formatDeviceDate } from '@/locales/format';
 import { ROUTES } from '@/navigation/routes';
 
 function WorkerRow({ worker }) {
@@ -22,7 +21,7 @@ function WorkerRow({ worker }) {
   const navigation = useNavigation();
   const { id, email, leftAt } = worker;
   const name = getWorkerName(t, worker);
-  const leftDate = leftAt && formatDate(getDeviceLocalDate(Date.parse(leftAt)));
+  const leftDate = leftAt && formatDeviceDate(leftAt);
 
   return (
     <ListRow
