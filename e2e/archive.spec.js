@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { expect, test } from './support/fixtures';
 import { scanQrCode } from './support/renderedPdf';
+import { exportPdf } from './support/visits';
 
 async function downloadArchive(api) {
   const url = `/exports/${randomUUID()}`;
@@ -27,9 +28,7 @@ test('the QR code on a rendered pack page opens the page of that session', async
     ],
   });
   await page.getByRole('button', { name: /Thanh Nguyen.*Meals/ }).click();
-  const pdf = await device.captureSharedPdf(() =>
-    page.getByRole('button', { name: 'Export PDF' }).click(),
-  );
+  const pdf = await exportPdf(device);
 
   const auditorPage = await browser.newPage();
   await auditorPage.goto(await scanQrCode(auditorPage, pdf.bytes, 2));

@@ -1,7 +1,7 @@
 import { getDateDaysAgo } from '../dev/seed/localTime';
 
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText } from './support/visits';
+import { exportPdf, getButton, getShownText } from './support/visits';
 
 import { addDays, getMonthRange } from '@/domain/dateRanges';
 import { computeSha256 } from '@test/factories';
@@ -17,10 +17,6 @@ async function selectLastMonth(page, { clientName, expectedCount }) {
   await page.getByRole('radio', { name: 'Last month' }).click();
   if (clientName) await page.getByRole('checkbox', { name: clientName }).click();
   await getButton(page, `Use ${expectedCount} session`).click();
-}
-
-function exportPdf(device) {
-  return device.captureSharedPdf(() => getButton(device.page, 'Export PDF').click());
 }
 
 async function listExportJobs(account) {

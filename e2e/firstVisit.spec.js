@@ -1,7 +1,7 @@
 import { createUniqueEmail, grantPlan } from '../dev/seed/createAccount';
 
 import { expect, test } from './support/fixtures';
-import { CLIENT, getButton, getShownText, NOTES, recordVisit } from './support/visits';
+import { CLIENT, NOTES, exportPdf, getButton, getShownText, recordVisit } from './support/visits';
 
 async function completeOnboarding(page, { name, role }) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
@@ -43,7 +43,7 @@ test('a new worker adds a client, records a visit and shares its PDF', async ({
 
   await recordVisit(page);
   await getShownText(page, 'Received by VisitSeal').waitFor();
-  const pdf = await device.captureSharedPdf(() => getButton(page, 'Export PDF').click());
+  const pdf = await exportPdf(device);
 
   await expect(getShownText(page, 'Verified')).toBeVisible();
   for (const expectedText of [CLIENT.name, 'Priya Sharma', NOTES, '-33.883012', 'Verified']) {
@@ -56,7 +56,7 @@ test("a recipient's PDF names them and the worker who came", async ({ page, devi
   await completeOnboarding(page, { name: 'Helen Tran', role: 'I receive support' });
 
   await recordVisit(page, { visitingWorkerName: 'Mei Chen' });
-  const pdf = await device.captureSharedPdf(() => getButton(page, 'Export PDF').click());
+  const pdf = await exportPdf(device);
 
   expect(pdf.text).toContain('CLIENT Name Helen Tran');
   expect(pdf.text).toContain('SUPPORT WORKER Name Mei Chen Recorded by Helen Tran');

@@ -14,12 +14,13 @@ import { expect, test } from './support/fixtures';
 import { listServerIncidents, recordIncident } from './support/incidents';
 import { readSessionsCsv, sumColumn } from './support/sessionsCsv';
 import {
+  NOTES,
   endSession,
+  exportPdf,
   finaliseSession,
   getButton,
   getNotesField,
   getShownText,
-  NOTES,
 } from './support/visits';
 
 import { addDays, getWeekRange } from '@/domain/dateRanges';
@@ -192,7 +193,7 @@ async function exportPackAndArchive(device) {
   await getShownText(page, 'All synced').waitFor({ timeout: 60_000 });
   await page.getByRole('tab', { name: 'History' }).click();
   await getButton(page, 'Export sessions').click();
-  const pdf = await device.captureSharedPdf(() => getButton(page, 'Export PDF').click());
+  const pdf = await exportPdf(device);
   await page.getByRole('radio', { name: /^Archive/ }).click();
   await getButton(page, 'Prepare archive').click();
   await getShownText(page, 'Your archive is ready').waitFor({ timeout: 60_000 });

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { scanQrCode } from './support/renderedPdf';
+import { exportPdf } from './support/visits';
 
 test('a new phone exports a session with its photos and a QR code that opens its page', async ({
   page,
@@ -13,9 +14,7 @@ test('a new phone exports a session with its photos and a QR code that opens its
   });
   await page.getByRole('button', { name: /Thanh Nguyen.*Personal care/ }).click();
 
-  const pdf = await device.captureSharedPdf(() =>
-    page.getByRole('button', { name: 'Export PDF' }).click(),
-  );
+  const pdf = await exportPdf(device);
 
   expect(pdf.text).toContain('Hash status Verified');
   expect(pdf.text).toContain('PHOTOS (2)');

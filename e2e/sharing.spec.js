@@ -4,7 +4,7 @@ import { createUniqueEmail } from '../dev/seed/createAccount';
 
 import { expect, test } from './support/fixtures';
 import { getSessionCards, openSharing, submitInvitation, VIEWER } from './support/sharing';
-import { CLIENT, getButton, getShownText } from './support/visits';
+import { CLIENT, exportPdf, getButton, getShownText } from './support/visits';
 
 const OTHER_CLIENT = { name: 'Thanh Nguyen' };
 
@@ -99,7 +99,7 @@ test("nothing of a client remains on a revoked viewer's phone", async ({
   const { owner, share } = await openSharedClient({ page, createAccount, signInAs }, sessions);
   await getSessionCards(page).click();
   await expect.poll(() => countStoredFiles(page)).toBe(1);
-  await device.captureSharedPdf(() => getButton(page, 'Export PDF').click());
+  await exportPdf(device);
 
   await revokeShare(owner, share);
 
@@ -155,7 +155,7 @@ test("a viewer's PDF holds only the shared client", async ({
   await openSharedClient({ page, createAccount, signInAs }, sessions);
   await getButton(page, 'Export these sessions').click();
 
-  const { text } = await device.captureSharedPdf(() => getButton(page, 'Export PDF').click());
+  const { text } = await exportPdf(device);
 
   expect(text).toContain(CLIENT.name);
   expect(text).not.toContain(OTHER_CLIENT.name);

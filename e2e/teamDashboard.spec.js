@@ -2,7 +2,7 @@ import { addTeamSession, createTeam } from '../dev/seed/createTeam';
 
 import { expect, test } from './support/fixtures';
 import { openDashboard } from './support/teams';
-import { getButton, getShownText } from './support/visits';
+import { exportPdf, getButton, getShownText } from './support/visits';
 
 import { computeSha256 } from '@test/factories';
 
@@ -25,10 +25,6 @@ async function signInToDashboard(device, stack) {
   await openDashboard(device.page);
   await getButton(device.page, /^Mei Chen, 1 session/).waitFor();
   return team;
-}
-
-function exportPdf(device) {
-  return device.captureSharedPdf(() => getButton(device.page, 'Export PDF').click());
 }
 
 async function prepareArchive(page) {

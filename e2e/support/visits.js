@@ -72,3 +72,7 @@ export async function waitForServerSession(account, expectedFields = { status: '
   await expect.poll(() => listServerSessions(account)).toMatchObject([expectedFields]);
   return (await listServerSessions(account))[0];
 }
+
+export function exportPdf(device) {
+  return device.captureSharedPdf(() => getButton(device.page, 'Export PDF').click());
+}
