@@ -1,7 +1,7 @@
 import { createUniqueEmail, grantPlan } from '../dev/seed/createAccount';
 
 import { expect, test } from './support/fixtures';
-import { CLIENT, NOTES, exportPdf, getButton, getShownText, recordVisit } from './support/visits';
+import { CLIENT, exportPdf, getButton, getShownText, NOTES, recordVisit } from './support/visits';
 
 async function completeOnboarding(page, { name, role }) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);

@@ -14,13 +14,13 @@ import { expect, test } from './support/fixtures';
 import { listServerIncidents, recordIncident } from './support/incidents';
 import { readSessionsCsv, sumColumn } from './support/sessionsCsv';
 import {
-  NOTES,
   endSession,
   exportPdf,
   finaliseSession,
   getButton,
   getNotesField,
   getShownText,
+  NOTES,
 } from './support/visits';
 
 import { addDays, getWeekRange } from '@/domain/dateRanges';

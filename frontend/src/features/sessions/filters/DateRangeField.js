@@ -12,13 +12,13 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { Column } from '@/components/Stack';
 import { spacing } from '@/theme';
 
-/** Picks `{fromDate, toDate}` from `presets` or by date. An undefined bound is open. */
-export function DateRangeField({ value, onChange, presets = DATE_PRESETS }) {
+/** Picks `{fromDate, toDate}` from a preset or by date. An undefined bound is open. */
+export function DateRangeField({ value, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
   const [isCustomSelected, setIsCustomSelected] = useState(false);
   const matchingPreset = findDatePreset(value, today);
-  const isCustom = isCustomSelected || !presets.includes(matchingPreset);
+  const isCustom = isCustomSelected || !DATE_PRESETS.includes(matchingPreset);
 
   function selectPreset(preset) {
     setIsCustomSelected(false);
@@ -28,7 +28,7 @@ export function DateRangeField({ value, onChange, presets = DATE_PRESETS }) {
   return (
     <FilterSection label={t('history.dates.title')}>
       <ChipGroup role="radiogroup" aria-label={t('history.dates.title')}>
-        {presets.map((preset) => (
+        {DATE_PRESETS.map((preset) => (
           <Chip
             key={preset}
             role="radio"
