@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,8 @@ function ignoreDraftError() {}
 /** A `useSaveForm` whose answers, stored under `draftId` while it is open, survive a kill. */
 export function useIncidentForm({ draftId, saveValues, ...formOptions }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key: routeKey } = useRoute();
   const { storage } = useAccount();
   const showToast = useToast();
   const form = useSaveForm({
@@ -34,9 +37,11 @@ export function useIncidentForm({ draftId, saveValues, ...formOptions }) {
     });
     return () => {
       unsubscribe();
-      storage.remove(draftKey).catch(ignoreDraftError);
+      // Android also unmounts an app that is closed, and that must keep the draft.
+      const isRouteOpen = navigation.getState().routes.some(({ key }) => key === routeKey);
+      if (!isRouteOpen) storage.remove(draftKey).catch(ignoreDraftError);
     };
-  }, [draftId, reset, storage, subscribe]);
+  }, [draftId, navigation, reset, routeKey, storage, subscribe]);
 
   return form;
 }
