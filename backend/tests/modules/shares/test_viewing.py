@@ -1,5 +1,11 @@
 from tests.support.account import get_error
-from tests.support.factories import build_active_session, build_finalised_session, edit_session
+from tests.support.claims import NO_SHOW
+from tests.support.factories import (
+    build_active_session,
+    build_amendment,
+    build_finalised_session,
+    edit_session,
+)
 from tests.support.teams import (
     add_client,
     grant_plan,
@@ -61,6 +67,16 @@ def test_shared_client_omits_birth_date_address_and_notes(owner, viewer):
             "lastSessionDate": "2027-01-12",
         }
     ]
+
+
+def test_last_session_date_ignores_no_shows_and_voided_sessions(owner, viewer):
+    owner.save_session(build_finalised_session(owner, noShow=NO_SHOW))
+    voided = owner.save_session(build_finalised_session(owner))
+    owner.save_amendment(build_amendment(voided, field="void", newValue="true"))
+
+    share_client(owner, viewer)
+
+    assert "lastSessionDate" not in list_shared_clients(viewer)[0]
 
 
 def test_viewer_lists_clients_across_owners_and_providers(owner, team, viewer):

@@ -7,8 +7,8 @@ from visitseal.database import Transaction
 from visitseal.modules.clients.access import select_shared_client_ids
 from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.providers.models import ProviderRow
+from visitseal.modules.sessions.categories import IS_COUNTED, STATUS_CONDITIONS, ListedStatus
 from visitseal.modules.sessions.models import SessionRow
-from visitseal.modules.sessions.schemas import SessionStatus
 from visitseal.modules.shares.models import ShareRow
 from visitseal.modules.shares.schemas import SharedClient, ShareStatus
 from visitseal.modules.users.models import UserRow
@@ -36,7 +36,7 @@ def has_shared_clients(db: Transaction, viewer: UserRow) -> bool:
 
 def list_shared_clients(db: Transaction, viewer: UserRow) -> list[SharedClient]:
     last_session_date = select(func.max(SessionRow.local_start_date)).where(
-        SessionRow.client_id == ClientRow.id, SessionRow.status != SessionStatus.DISCARDED
+        SessionRow.client_id == ClientRow.id, IS_COUNTED | STATUS_CONDITIONS[ListedStatus.ACTIVE]
     )
     query = (
         select_shared_client_ids(viewer.id)
