@@ -2,6 +2,10 @@ import { getDateDaysAgo, getInstant } from '../seed/localTime';
 
 import { MINUTE_MS } from '@/domain/time';
 
+export function compareStartTimes(first, second) {
+  return first.startAt.localeCompare(second.startAt);
+}
+
 /**
  * Repeats weekly visits over the last `dayCount` days, oldest first, leaving out any that has not
  * ended yet. A visit is a session description with `weekdays` (0 is Sunday) and `variants`, the
@@ -22,5 +26,5 @@ export function expandWeeklyRoster(visits, dayCount) {
     .filter(
       ({ startAt, durationMin }) => Date.parse(startAt) + durationMin * MINUTE_MS < Date.now(),
     )
-    .sort((first, second) => first.startAt.localeCompare(second.startAt));
+    .sort(compareStartTimes);
 }

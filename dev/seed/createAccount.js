@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addIncident } from './addIncident';
 import { addSession } from './addSession';
 import { signInThroughApi } from './apiClient';
 import { getDateDaysAgo } from './localTime';
@@ -33,7 +34,8 @@ export async function addClient(account, fields) {
 
 /**
  * Signs up through the API and uploads the account's clients and sessions, as a phone would.
- * `sessions` are descriptions for `addSession`; any other field is sent to `PATCH /me`.
+ * `sessions` are descriptions for `addSession`, each with an optional `incident` for `addIncident`.
+ * Any other field is sent to `PATCH /me`.
  *
  * @returns {Promise<{email, token, api, user, deviceId, clients, sessions}>}
  */
@@ -52,6 +54,9 @@ export async function createAccount(
 
   const account = { email, token, api, user, deviceId: randomUUID(), clients: [], sessions: [] };
   for (const client of clients) await addClient(account, client);
-  for (const session of sessions) await addSession(account, session);
+  for (const { incident, ...description } of sessions) {
+    const session = await addSession(account, description);
+    if (incident) await addIncident(account, session, incident);
+  }
   return account;
 }
