@@ -11,7 +11,7 @@ export function buildWorker(overrides) {
 }
 
 export function buildCounts(overrides) {
-  const names = ['session', 'active', 'strong', 'fair', 'weak'];
+  const names = ['session', 'active', 'excluded', 'strong', 'fair', 'weak'];
   const checks = ['unsigned', 'noLocation', 'notFinalised', 'flagged'];
   const zeroCounts = [...names, ...checks].map((name) => [`${name}Count`, 0]);
   return { ...Object.fromEntries(zeroCounts), durationMs: 0, ...overrides };

@@ -47,6 +47,7 @@ def test_dashboard_counts_the_week(team):
     assert get_dashboard(team)["totals"] == {
         "sessionCount": 4,
         "activeCount": 1,
+        "excludedCount": 1,
         "durationMs": 5 * 3_600_000,
         "averageScore": 55,
         "strongCount": 1,

@@ -80,9 +80,10 @@ def test_no_show_overlaps_nothing(account, no_shows):
     assert sessions[1]["attestation"]["flags"] == []
 
 
-def test_dashboard_counts_no_no_show(team, worker):
+def test_dashboard_counts_a_no_show_only_as_excluded(team, worker):
     worker.save_session(build_finalised_session(worker, clientId=team.client_id, noShow=NO_SHOW))
 
     response = team.admin.get("/provider/dashboard", fromDate="2027-01-11", toDate="2027-01-17")
 
-    assert not any(read_json(response)["totals"].values())
+    totals = read_json(response)["totals"]
+    assert {name: count for name, count in totals.items() if count} == {"excludedCount": 1}

@@ -12,6 +12,7 @@ from visitseal.modules.sessions.categories import (
     BAND_CONDITIONS,
     COMPLIANCE_CONDITIONS,
     IS_COUNTED,
+    IS_VISIT,
     STATUS_CONDITIONS,
     TOTAL_COLUMNS,
     Compliance,
@@ -25,6 +26,7 @@ MAX_RANGE_DAYS = 92
 
 _COUNT_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "active": STATUS_CONDITIONS[ListedStatus.ACTIVE],
+    "excluded": ~IS_VISIT | STATUS_CONDITIONS[ListedStatus.VOIDED],
     **{band: IS_COUNTED & condition for band, condition in BAND_CONDITIONS.items()},
     **{name: COMPLIANCE_CONDITIONS[name] for name in Compliance if name != Compliance.LOW_SCORE},
 }

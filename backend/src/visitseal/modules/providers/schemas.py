@@ -58,10 +58,14 @@ class Membership(StrEnum):
 
 
 class SessionCounts(ApiModel):
-    """Voided sessions are in no count, and active ones only in two: active and not finalised."""
+    """No-shows and voided sessions are only in `excludedCount`.
+
+    Active sessions are only in `activeCount` and `notFinalisedCount`.
+    """
 
     session_count: int = 0
     active_count: int = 0
+    excluded_count: int = 0
     duration_ms: int = 0
     average_score: int | None = None
     strong_count: int = 0

@@ -15,7 +15,7 @@ import { formatDuration } from '@/locales/format';
 /** One worker's `counts` for a week. `onOpenSessions` receives a compliance check, if any. */
 export function WorkerWeek({ counts, onOpenSessions }) {
   const { t } = useTranslation();
-  const { sessionCount, activeCount, weakCount, durationMs } = counts;
+  const { sessionCount, activeCount, excludedCount, weakCount, durationMs } = counts;
 
   return (
     <>
@@ -27,7 +27,11 @@ export function WorkerWeek({ counts, onOpenSessions }) {
         <ListRow
           icon={History}
           title={t('team.allSessions.title')}
-          subtitle={t('team.sessionCount', { count: sessionCount + activeCount })}
+          subtitle={t('team.sessionCount', {
+            count: sessionCount + activeCount + excludedCount,
+            context: excludedCount > 0 && 'excluded',
+            excludedCount,
+          })}
           onPress={onOpenSessions}
         />
         {weakCount > 0 && (

@@ -14,9 +14,13 @@ import { MIN_TOUCH_TARGET, spacing } from '@/theme';
 
 function WorkerBar({ worker, fullCount, onPress }) {
   const { t } = useTranslation();
-  const { sessionCount, averageScore, activeCount, membership } = worker;
+  const { sessionCount, averageScore, activeCount, excludedCount, membership } = worker;
   const name = t(`team.dashboard.workerName.${membership}`, { name: getWorkerName(t, worker) });
-  const totals = t('team.dashboard.workerTotals', { count: sessionCount, averageScore });
+  const totals = t('team.dashboard.workerTotals', {
+    count: sessionCount,
+    context: excludedCount > 0 && 'excluded',
+    averageScore,
+  });
   const activeText = activeCount > 0 && t('team.dashboard.inProgress');
   const description = [name, totals, sessionCount > 0 && t('team.bands.all', worker), activeText];
 

@@ -143,6 +143,22 @@ describe('a worker’s page', () => {
     await expectSearch(services, { ...THIS_WEEK, workerIds: [LIAM.id], compliance: 'unsigned' });
   });
 
+  it('lists a week that holds only no-shows or voided sessions', async () => {
+    await renderDashboard({ dashboard: buildDashboard(buildCounts({ excludedCount: 2 })) });
+
+    await pressButton('Liam Carter, No delivered visits');
+
+    expect(await screen.findByText('2 sessions, 2 not delivered or void')).toBeOnTheScreen();
+  });
+
+  it('keeps no-shows and voided sessions out of the worker’s totals', async () => {
+    await renderDashboard({ dashboard: buildDashboard({ ...COUNTS, excludedCount: 1 }) });
+
+    await pressButton(/^Liam Carter, 4 sessions, avg 71/);
+
+    expect(await screen.findByText('5 sessions, 1 not delivered or void')).toBeOnTheScreen();
+  });
+
   it('exports only that worker', async () => {
     const services = await renderDashboard();
     await pressButton(/^Liam Carter, /);

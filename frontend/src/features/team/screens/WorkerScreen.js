@@ -22,7 +22,7 @@ import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { spacing } from '@/theme';
 
 // The dashboard leaves out a former worker in a week without their sessions.
-const NO_SESSIONS = { sessionCount: 0, activeCount: 0, weakCount: 0 };
+const NO_SESSIONS = { sessionCount: 0, activeCount: 0, excludedCount: 0, weakCount: 0 };
 
 /** Route params: the worker's `id` and `name`, and optionally the `weekOffset` to open at. */
 export function WorkerScreen({ navigation, route: { params: worker } }) {
@@ -34,7 +34,7 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
   const isRemovable = useProvider().data?.workers.some(({ id }) => id === worker.id);
   const counts =
     query.data && (query.data.workers.find(({ id }) => id === worker.id) ?? NO_SESSIONS);
-  const hasSessions = counts && counts.sessionCount + counts.activeCount > 0;
+  const hasSessions = counts && counts.sessionCount + counts.activeCount + counts.excludedCount > 0;
 
   const header = (
     <GradientHeader
