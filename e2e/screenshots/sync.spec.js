@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { failRequests } from '../support/interception';
+import { getShownText } from '../support/visits';
 
 const CLIENTS = [{ name: 'Margaret O’Connell' }];
 const UPLOAD_URL = '**/sessions/*';
@@ -28,7 +29,7 @@ test('queue', async ({ page, device, signInAs, captureScreen }) => {
 
   await failRequests(page, UPLOAD_URL, { status: 409, code: 'active_session_exists' });
   await page.getByRole('button', { name: 'Sync now' }).click();
-  await expect(page.getByText('1 record could not sync')).toBeVisible();
+  await expect(getShownText(page, '1 record could not sync')).toBeVisible();
   await captureScreen('failed');
 
   await failRequests(page, UPLOAD_URL, { status: 401, code: 'invalid_token' });
