@@ -1,4 +1,8 @@
+import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
+import { submitOnboarding } from '../support/onboarding';
+import { CLIENT, endSession, finaliseSession, getButton, startSession } from '../support/visits';
 
 const CLIENTS = ['Margaret O’Connell', 'Thanh Nguyễn', 'Kirra Walker'].map((name) => ({ name }));
 const FINALISED_SESSION = {
@@ -9,11 +13,34 @@ const FINALISED_SESSION = {
   serviceType: 'Meals',
 };
 
-test('new account', async ({ page, signInAs, captureScreen }) => {
-  await signInAs({ plan: 'free' });
-
+test('new worker', async ({ page, device, captureScreen }) => {
+  await device.signIn(createUniqueEmail());
+  await submitOnboarding(page, { name: 'Priya Sharma', role: 'I give support' });
   await expect(page.getByText(/No sessions yet/)).toBeVisible();
   await captureScreen('empty');
+
+  await getButton(page, 'Add Client').click();
+  await page.getByRole('textbox', { name: 'Full name' }).fill(CLIENT.name);
+  await getButton(page, 'Save Client').click();
+  await getButton(page, 'Start Session').waitFor();
+  await captureScreen('first-client');
+
+  await startSession(page);
+  await captureScreen('first-session');
+});
+
+test('new recipient', async ({ page, device, captureScreen }) => {
+  await device.signIn(createUniqueEmail());
+  await submitOnboarding(page, { name: 'Helen Tran', role: 'I receive support' });
+  await startSession(page, { visitingWorkerName: 'Mei Chen' });
+  await captureScreen('recipient-live');
+
+  await endSession(page);
+  await captureScreen('recipient-review');
+
+  await finaliseSession(page);
+  await getButton(page, 'Back').click();
+  await captureScreen('recipient-first-visit');
 });
 
 test('between sessions', async ({ page, device, signInAs, captureScreen }) => {
@@ -45,4 +72,6 @@ test('during a session', async ({ page, signInAs, captureScreen }) => {
 
   await expect(page.getByRole('button', { name: 'Open session' })).toBeVisible();
   await captureScreen('active-session');
+
+  await captureLoadStates({ page, captureScreen }, 'home', { keyPart: 'index/clientIds' });
 });

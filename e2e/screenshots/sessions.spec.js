@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
 
 const NOTES =
   'Assisted with shower and dressing. Steady with the walking frame today. Breakfast eaten in full.';
@@ -155,4 +156,9 @@ test('session detail', async ({ page, stack, signInAs, captureScreen }) => {
   await openDetail();
   await expectText(page, 'Mismatch');
   await captureScreen('detail-mismatch');
+
+  await captureLoadStates({ page, captureScreen }, 'detail', {
+    keyPart: `/session/${sessions[0].id}`,
+    open: openDetail,
+  });
 });
