@@ -75,6 +75,6 @@ test('provider', async ({ page, device, stack, captureScreen }) => {
   await captureScreen('dashboard');
 
   await getButton(page, 'See all incidents').click();
-  await getShownText(page, 'VisitSeal reports this to nobody').waitFor();
+  await getShownText(page, 'VisitSeal does not report incidents').waitFor();
   await captureScreen('list');
 });

@@ -28,7 +28,8 @@ export function requireValidDuration(startAt, endAt) {
   if (durationMs > MAX_SESSION_DURATION_MS) throw new DomainError('duration_too_long');
 }
 
-function requireValidTimes(session, corrections, nowMs) {
+/** `corrections` are `{field, newValue}`; those of other fields than the times are ignored. */
+export function requireValidTimes(session, corrections, nowMs) {
   const timeCorrections = corrections.filter(({ field }) => TIME_FIELDS.includes(field));
   if (timeCorrections.length === 0) return;
   const isInFuture = timeCorrections.some(({ newValue }) => Date.parse(newValue) > nowMs);

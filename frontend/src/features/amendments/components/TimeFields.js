@@ -11,8 +11,8 @@ const FIELDS = [
   { suffix: 'Time', mode: 'time', minWidth: 140 },
 ];
 
-/** The date and time fields of `toTimeValues` for `edge`. */
-export function TimeFields({ control, edge }) {
+/** The date and time fields of `toTimeValues` for `edge`, validated on each change. */
+export function TimeFields({ form, edge }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
 
@@ -21,10 +21,11 @@ export function TimeFields({ control, edge }) {
       {FIELDS.map(({ suffix, mode, minWidth }) => (
         <View key={mode} style={[styles.field, { flexBasis: minWidth * fontScale }]}>
           <FormField
-            control={control}
+            control={form.control}
             name={`${edge}${suffix}`}
             component={DateTimeField}
             mode={mode}
+            onChanged={() => form.trigger(['startTime', 'endTime'])}
             label={t(`amendments.form.${edge}${suffix}`)}
           />
         </View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { fromTimeValues, toTimeValues } from '../timeFields';
+import { buildTimeSchema, fromTimeValues, toTimeValues } from '../timeFields';
 
 import { useToast } from '@/components/ToastProvider';
 import { useSaveForm } from '@/components/useSaveForm';
@@ -24,12 +24,16 @@ import {
   toServiceValues,
 } from '@/features/sessions/serviceTypeFields';
 
-const schema = object({
-  ...serviceFieldSchemas,
-  ...billingFieldSchemas,
-  notes: buildTextSchema(MAX_LENGTH.notes),
-  reason: reasonSchema,
-});
+function buildSchema(session) {
+  return object({
+    startTime: buildTimeSchema(session, 'start'),
+    endTime: buildTimeSchema(session, 'end'),
+    ...serviceFieldSchemas,
+    ...billingFieldSchemas,
+    notes: buildTextSchema(MAX_LENGTH.notes),
+    reason: reasonSchema,
+  });
+}
 
 function toFormValues(session, sector) {
   const amended = applyAmendments(session);
@@ -85,5 +89,8 @@ export function useAmendmentForm(session) {
     };
   }
 
-  return { ...useSaveForm({ schema, defaultValues, saveValues }), previewSession };
+  return {
+    ...useSaveForm({ schema: buildSchema(session), defaultValues, saveValues }),
+    previewSession,
+  };
 }

@@ -22,13 +22,13 @@ function AmendmentForm({ session }) {
   return (
     <Screen
       title={t('amendments.form.title')}
-      footer={<SaveFooter form={form} label={t('amendments.form.save')} />}
+      footer={<SaveFooter form={form} isLongForm label={t('amendments.form.save')} />}
     >
       <Banner message={t('amendments.form.notice')} />
       <Card title={t('amendments.form.detailsTitle')}>
         <Column gap="md">
-          <TimeFields control={control} edge="start" />
-          <TimeFields control={control} edge="end" />
+          <TimeFields form={form} edge="start" />
+          <TimeFields form={form} edge="end" />
           <ServiceTypeFields control={control} />
           <FormField
             control={control}

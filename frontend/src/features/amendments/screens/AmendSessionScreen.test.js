@@ -57,6 +57,17 @@ it('starts from the amended values', async () => {
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Walked to the park.');
 });
 
+it('shows the error of a time as soon as it is picked', async () => {
+  await openForm();
+
+  await pickTime('Start time', 12, 0);
+
+  expect(
+    await screen.findByText("The finish time can't be before the start time."),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Check 1 answer above to continue.')).toBeOnTheScreen();
+});
+
 it.each([
   ['before the start', 8, "The finish time can't be before the start time."],
   ['in the future', 23, "That time hasn't happened yet."],

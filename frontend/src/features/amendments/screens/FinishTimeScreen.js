@@ -61,7 +61,7 @@ function FinishTimeForm({ session, finish }) {
         message={t('amendments.finish.notice')}
       />
       <Card title={t('amendments.finish.question')}>
-        <TimeFields control={form.control} edge="end" />
+        <TimeFields form={form} edge="end" />
         <FormField
           control={form.control}
           name="reason"

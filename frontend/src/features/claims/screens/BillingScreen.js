@@ -27,7 +27,10 @@ function BillingForm({ session, history }) {
   const saveLabel = t(form.isAmendment ? 'amendments.form.save' : 'claims.form.save');
 
   return (
-    <Screen title={t('claims.form.title')} footer={<SaveFooter form={form} label={saveLabel} />}>
+    <Screen
+      title={t('claims.form.title')}
+      footer={<SaveFooter form={form} isLongForm label={saveLabel} />}
+    >
       {session.noShow && <Banner message={t('claims.form.cancellationNotice')} />}
       <Column>
         <Text variant="subheading">{session.client.name}</Text>

@@ -7,7 +7,10 @@ import { Text } from '@/components/Text';
 /** The form is longer than a screen, so the footer also names the first field at fault. */
 export function IncidentFooter({ form, label }) {
   const { t } = useTranslation();
-  const [invalidField] = Object.keys(form.formState.errors);
+  const { errors } = form.formState;
+  // `errors` has no defined order, while the labels are listed in the order of the form.
+  const fieldNames = Object.keys(t('incidents.fields', { returnObjects: true }));
+  const invalidField = fieldNames.find((name) => name in errors);
 
   return (
     <>

@@ -57,7 +57,6 @@ export function IncidentScreen({ navigation, route }) {
     <Button
       label={t('incidents.update.action')}
       icon={Plus}
-      variant="secondary"
       onPress={() => navigation.navigate(ROUTES.UPDATE_INCIDENT, { group })}
     />
   );

@@ -51,7 +51,7 @@ function NoShowForm({ clients, initialClient }) {
   return (
     <Screen
       title={t('claims.noShow.title')}
-      footer={<SaveFooter form={form} label={t('claims.entry.continue')} />}
+      footer={<SaveFooter form={form} isLongForm label={t('claims.entry.continue')} />}
     >
       <FormField
         control={control}

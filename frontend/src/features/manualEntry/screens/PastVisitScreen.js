@@ -29,7 +29,7 @@ function PastVisitForm({ clients, initialClient }) {
   return (
     <Screen
       title={t('claims.pastVisit.title')}
-      footer={<SaveFooter form={form} label={t('claims.entry.continue')} />}
+      footer={<SaveFooter form={form} isLongForm label={t('claims.entry.continue')} />}
     >
       <Banner message={t('claims.pastVisit.notice')} />
       <VisitFields form={form} clients={clients}>

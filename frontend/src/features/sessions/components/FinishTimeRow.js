@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
-import { RowGroup } from '@/components/RowGroup';
 import { formatDateTime } from '@/locales/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -16,14 +15,12 @@ export function FinishTimeRow({ finish }) {
   const time = formatDateTime(endAt, endUtcOffsetMin);
 
   return (
-    <RowGroup>
-      <ListRow
-        icon={Clock}
-        tone={isCorrected ? 'info' : 'brand'}
-        title={t(isCorrected ? 'amendments.finish.given' : 'amendments.finish.title', { time })}
-        subtitle={t(isCorrected ? 'amendments.finish.givenHint' : 'amendments.finish.actionHint')}
-        onPress={() => navigation.navigate(ROUTES.FINISH_TIME, { sessionId })}
-      />
-    </RowGroup>
+    <ListRow
+      icon={Clock}
+      tone={isCorrected ? 'info' : 'brand'}
+      title={t(isCorrected ? 'amendments.finish.given' : 'amendments.finish.title', { time })}
+      subtitle={t(isCorrected ? 'amendments.finish.givenHint' : 'amendments.finish.actionHint')}
+      onPress={() => navigation.navigate(ROUTES.FINISH_TIME, { sessionId })}
+    />
   );
 }

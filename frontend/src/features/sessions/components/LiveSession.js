@@ -24,6 +24,7 @@ import { SyncBanner } from './SyncBanner';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { RowGroup } from '@/components/RowGroup';
 
 export function LiveSession({ session }) {
   const { t } = useTranslation();
@@ -57,11 +58,13 @@ export function LiveSession({ session }) {
       <NotesEditor notes={notes} />
       <EvidenceTiles session={session} />
       <ScoreProgressCard session={{ ...session, notes: notes.text }} />
-      <PreviousNotesCard session={session} />
       <EditableEvidenceCards session={session} />
-      <SessionIncidents session={session} />
-      <RecordIncidentRow sessionId={session.id} />
       <ClientDetailsCard clientId={session.clientId} />
+      <PreviousNotesCard session={session} />
+      <SessionIncidents session={session} />
+      <RowGroup>
+        <RecordIncidentRow sessionId={session.id} />
+      </RowGroup>
       <ReminderOffer />
     </NotesScreen>
   );

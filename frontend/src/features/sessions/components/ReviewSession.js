@@ -26,6 +26,7 @@ import { SyncBanner } from './SyncBanner';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { getManualEntry, listLocationEdges } from '@/domain/entryMode';
 import { getFix } from '@/domain/locationFix';
@@ -77,12 +78,14 @@ export function ReviewSession({ session }) {
       <FreePointsBanner session={session} />
       {noShow && getFix(session, edge) && <LocationCard session={session} />}
       {!noShow && <ScoreBreakdown session={draftSession} isEditable />}
-      <BillingCard session={draftSession} isEditable />
-      {!getManualEntry(session) && <FinishTimeRow finish={finish} />}
       <NotesEditor notes={notes} promptsKey={noShow && 'claims.noShow.notes'} />
       <EditableEvidenceCards session={session} />
+      <BillingCard session={draftSession} isEditable />
       <SessionIncidents session={session} />
-      <RecordIncidentRow sessionId={session.id} />
+      <RowGroup>
+        {!getManualEntry(session) && <FinishTimeRow finish={finish} />}
+        <RecordIncidentRow sessionId={session.id} />
+      </RowGroup>
       <Button
         label={t('sessions.discard.action')}
         icon={Trash}

@@ -58,9 +58,9 @@ function SessionRecord({ session, isAmendable, verification, notices }) {
       {notices}
       <FlagsBanner session={session} />
       <LocationCard session={amended} />
-      <BillingCard session={amended} isEditable={isAmendable && !amended.isVoided} />
       <NotesCard text={amended.notes} />
       <EvidenceCards session={amended} />
+      <BillingCard session={amended} isEditable={isAmendable && !amended.isVoided} />
       {amendments.length > 0 && <AmendmentLog session={session} />}
       {!session.noShow && (
         <>

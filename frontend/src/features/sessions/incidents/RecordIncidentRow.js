@@ -3,7 +3,6 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
-import { RowGroup } from '@/components/RowGroup';
 import { ROUTES } from '@/navigation/routes';
 
 export function RecordIncidentRow({ sessionId }) {
@@ -11,14 +10,12 @@ export function RecordIncidentRow({ sessionId }) {
   const navigation = useNavigation();
 
   return (
-    <RowGroup>
-      <ListRow
-        icon={ClipboardPen}
-        tone="warning"
-        title={t('incidents.record.action')}
-        subtitle={t('incidents.record.actionHint')}
-        onPress={() => navigation.navigate(ROUTES.RECORD_INCIDENT, { sessionId })}
-      />
-    </RowGroup>
+    <ListRow
+      icon={ClipboardPen}
+      tone="warning"
+      title={t('incidents.record.action')}
+      subtitle={t('incidents.record.actionHint')}
+      onPress={() => navigation.navigate(ROUTES.RECORD_INCIDENT, { sessionId })}
+    />
   );
 }

@@ -3,14 +3,13 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AmendmentActions } from '../components/AmendmentActions';
 import { PredecessorBanner } from '../components/PredecessorBanner';
 import { ResendBanner } from '../components/ResendBanner';
+import { SessionActions } from '../components/SessionActions';
 import { SessionDetailBody } from '../components/SessionDetailBody';
 import { SessionLoader } from '../components/SessionLoader';
 import { SyncBanner } from '../components/SyncBanner';
 import { useVerification } from '../hooks/useVerification';
-import { RecordIncidentRow } from '../incidents/RecordIncidentRow';
 import { SessionIncidents } from '../incidents/SessionIncidents';
 
 import { Button } from '@/components/Button';
@@ -79,8 +78,7 @@ function SessionDetail({ session }) {
           </>
         }
       />
-      <RecordIncidentRow sessionId={session.id} />
-      {!summary.isVoided && <AmendmentActions summary={summary} />}
+      <SessionActions summary={summary} />
     </Screen>
   );
 }
