@@ -4,6 +4,6 @@ import { listAmendments, parseAmendment } from './amendments';
 export function listStorageKeys(session) {
   const amendedInvoices = listAmendments(session).map((item) => parseAmendment(item).invoice);
   // A tampered record can lack `photos`, and must still be stored so that it shows as a mismatch.
-  const files = [session.photos, session.invoice, amendedInvoices].flat().filter(Boolean);
+  const files = [...(session.photos ?? []), session.invoice, ...amendedInvoices].filter(Boolean);
   return [...new Set(files.map((file) => file.storageKey))];
 }
