@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from visitseal.modules.users.schemas import Abn, Email, ReceivedInvitation
-from visitseal.schemas import ApiModel, Instant, Page, RequestModel, limit_text
+from visitseal.modules.users.schemas import Abn, Email
+from visitseal.schemas import ApiModel, Instant, RequestModel, limit_text
 
 SEAT_LIMIT = 5
 
@@ -23,10 +23,6 @@ class SentInvitation(ApiModel):
     id: UUID
     email: str
     created_at: Instant
-
-
-class ReceivedInvitationPage(Page[ReceivedInvitation]):
-    pass
 
 
 class Worker(ApiModel):
