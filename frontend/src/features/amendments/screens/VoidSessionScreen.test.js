@@ -13,13 +13,21 @@ async function requestVoid(session) {
   return services;
 }
 
-it('marks the session void with the reason, and keeps its original visible', async () => {
+it('marks the session void with the reason', async () => {
+  await requestVoid(buildFinalisedSession());
+
+  await pressButton('Yes, void it');
+
+  expect(await screen.findByText(/left out of totals. Reason: Recorded twice/)).toBeOnTheScreen();
+});
+
+it("keeps a void session's original visible", async () => {
   const session = buildFinalisedSession();
   await requestVoid(session);
 
   await pressButton('Yes, void it');
 
-  expect(await screen.findByText(/left out of totals. Reason: Recorded twice/)).toBeOnTheScreen();
+  await screen.findByText(/left out of totals. Reason:/);
   expect(screen.getByText(session.notes)).toBeOnTheScreen();
 });
 

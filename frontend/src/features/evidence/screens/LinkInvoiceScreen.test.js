@@ -47,7 +47,7 @@ it('links one stored file to the chosen sessions only', async () => {
   expect(countStoredFiles(services)).toBe(1);
 });
 
-it('shows the linked invoice on the session, and earns no points', async () => {
+it('shows the linked invoice on the session', async () => {
   const services = await openForm([buildPastSession(1)]);
   await pickFile(services);
 
@@ -55,8 +55,15 @@ it('shows the linked invoice on the session, and earns no points', async () => {
 
   expect(await screen.findByText('Amended: invoice')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Open invoice INVOICE.PDF/ })).toBeOnTheScreen();
+});
+
+it('gives a linked invoice no points', async () => {
+  await pickFile(await openForm([buildPastSession(1)]));
+
+  await pressButton('Link to 1 session');
+
   expect(
-    screen.getByLabelText('Invoice: 0 of 10 points. Linked after finalising'),
+    await screen.findByLabelText('Invoice: 0 of 10 points. Linked after finalising'),
   ).toBeOnTheScreen();
 });
 
