@@ -91,6 +91,6 @@ export function formatCount(count) {
 /** "3.2 MB" */
 export function formatFileSize(sizeBytes) {
   const unit = SIZE_UNITS.find(({ byteCount }) => sizeBytes >= byteCount);
-  if (!unit) return i18n.t('export.size.kilobytes', { size: Math.ceil(sizeBytes / 1024) });
-  return i18n.t(`export.size.${unit.key}`, { size: (sizeBytes / unit.byteCount).toFixed(1) });
+  if (!unit) return i18n.t('common.size.kilobytes', { size: Math.ceil(sizeBytes / 1024) });
+  return i18n.t(`common.size.${unit.key}`, { size: (sizeBytes / unit.byteCount).toFixed(1) });
 }

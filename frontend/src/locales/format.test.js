@@ -1,4 +1,11 @@
-import { formatDate, formatDuration, formatTime, formatTimer, formatTimeRange } from './format';
+import {
+  formatDate,
+  formatDuration,
+  formatFileSize,
+  formatTime,
+  formatTimer,
+  formatTimeRange,
+} from './format';
 
 import { MINUTE_MS } from '@/domain/time';
 
@@ -52,4 +59,12 @@ it.each([
 
 it('formats a timer without rounding up', () => {
   expect(formatTimer(39 * MINUTE_MS + 12_999)).toBe('0:39:12');
+});
+
+it.each([
+  [1, '1 KB'],
+  [1024 ** 2, '1.0 MB'],
+  [2.5 * 1024 ** 3, '2.5 GB'],
+])('formats %i bytes as %s', (sizeBytes, expected) => {
+  expect(formatFileSize(sizeBytes)).toBe(expected);
 });
