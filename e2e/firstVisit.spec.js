@@ -1,14 +1,8 @@
 import { createUniqueEmail, grantPlan } from '../dev/seed/createAccount';
 
 import { expect, test } from './support/fixtures';
+import { submitOnboarding } from './support/onboarding';
 import { CLIENT, exportPdf, getButton, getShownText, NOTES, recordVisit } from './support/visits';
-
-async function completeOnboarding(page, { name, role }) {
-  await page.getByRole('textbox', { name: 'Your name' }).fill(name);
-  await page.getByRole('radio', { name: 'Aged care' }).click();
-  await page.getByRole('radio', { name: role }).click();
-  await getButton(page, 'Continue').click();
-}
 
 /** Signs up, and has an operator grant Pro, which exporting a PDF needs. */
 async function signUpOnProPlan(device, stack) {
@@ -24,7 +18,7 @@ test('acceptance 1: a new account without clients sees the empty state and Add C
 }) => {
   await device.signIn(createUniqueEmail());
 
-  await completeOnboarding(page, { name: 'Priya Sharma', role: 'I give support' });
+  await submitOnboarding(page, { name: 'Priya Sharma', role: 'I give support' });
 
   await expect(page.getByText('No sessions yet — add a client to begin.')).toBeVisible();
   await expect(getButton(page, 'Add Client')).toBeVisible();
@@ -36,7 +30,7 @@ test('a new worker adds a client, records a visit and shares its PDF', async ({
   stack,
 }) => {
   await signUpOnProPlan(device, stack);
-  await completeOnboarding(page, { name: 'Priya Sharma', role: 'I give support' });
+  await submitOnboarding(page, { name: 'Priya Sharma', role: 'I give support' });
   await getButton(page, 'Add Client').click();
   await page.getByRole('textbox', { name: 'Full name' }).fill(CLIENT.name);
   await getButton(page, 'Save Client').click();
@@ -53,7 +47,7 @@ test('a new worker adds a client, records a visit and shares its PDF', async ({
 
 test("a recipient's PDF names them and the worker who came", async ({ page, device, stack }) => {
   await signUpOnProPlan(device, stack);
-  await completeOnboarding(page, { name: 'Helen Tran', role: 'I receive support' });
+  await submitOnboarding(page, { name: 'Helen Tran', role: 'I receive support' });
 
   await recordVisit(page, { visitingWorkerName: 'Mei Chen' });
   const pdf = await exportPdf(device);

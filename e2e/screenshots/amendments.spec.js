@@ -13,6 +13,7 @@ test('amend and void', async ({ page, signInAs, captureScreen }) => {
   await getNotesField(page).fill(NOTES);
   await page.getByRole('radio', { name: 'The time was wrong' }).click();
   await getButton(page, 'Save amendment').click();
+  await page.getByText(/can't be before the start/).scrollIntoViewIfNeeded();
   await captureScreen('form-refused');
 
   await pickTime(page, 'End time', '10:30');

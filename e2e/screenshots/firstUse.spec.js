@@ -2,15 +2,9 @@ import { addShare } from '../../dev/seed/addShare';
 import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { createTeam, inviteWorker } from '../../dev/seed/createTeam';
 import { expect, test } from '../support/fixtures';
+import { submitOnboarding } from '../support/onboarding';
 import { submitInvitation } from '../support/teams';
 import { CLIENT, getButton, getShownText, openTab } from '../support/visits';
-
-async function submitOnboarding(page, { name, role }) {
-  await page.getByRole('textbox', { name: 'Your name' }).fill(name);
-  await page.getByRole('radio', { name: /^Aged care/ }).click();
-  await page.getByRole('radio', { name: role }).click();
-  await getButton(page, 'Continue').click();
-}
 
 test('invited viewer', async ({ page, device, createAccount, captureScreen }) => {
   const owner = await createAccount({ clients: [CLIENT] });

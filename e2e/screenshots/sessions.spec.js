@@ -59,6 +59,7 @@ test('start session', async ({ page, signInAs, captureScreen }) => {
 test('recipient', async ({ page, signInAs, captureScreen }) => {
   const clients = [{ name: 'Priya Sharma', isSelf: true }];
   await signInAs({ plan: 'free', role: 'recipient', clients });
+  await expectText(page, 'Quick start');
   await captureScreen('home-recipient');
 
   await pressButton(page, 'Start Session');

@@ -51,6 +51,8 @@ export async function captureScreen(page, testInfo, name) {
   const directory = path.join(SCREENSHOT_DIRECTORY, path.basename(testInfo.file, '.spec.js'));
 
   for (const colorScheme of ['dark', 'light']) {
+    // Chromium drops the change event if a render reads the media query first, so let renders end.
+    await page.waitForTimeout(SETTLE_TIME_MS);
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       const basePath = path.join(directory, `${name}-${colorScheme}-${viewport.width}`);

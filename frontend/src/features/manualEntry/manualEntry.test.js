@@ -49,7 +49,7 @@ describe('a past visit', () => {
   it('says when its times cross midnight', async () => {
     await openForm(/^Add a past visit/, 22, 6);
 
-    expect(screen.getByText('That is 8 h, ending the next day.')).toBeOnTheScreen();
+    expect(screen.getByText('Duration: 8 h, ending the next day')).toBeOnTheScreen();
   });
 });
 

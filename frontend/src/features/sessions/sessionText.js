@@ -58,7 +58,7 @@ export function describeFix(t, session, edge) {
 /** "Personal care, Fri 8 Jan", for a client of `useClientsByRecency`. */
 export function describeLastSession(t, { lastSession }) {
   if (!lastSession) return t('sessions.noLastSession');
-  const date = formatDate(lastSession.localDate, 'weekdayShort');
+  const date = formatDate(lastSession.localDate, 'weekdayShort').replace(/ /g, '\u00a0');
   const { noShowKind } = lastSession;
   const serviceType = noShowKind ? formatNoShowKind(noShowKind) : lastSession.serviceType;
   return t('sessions.lastSession', { serviceType, date });

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CheckboxField } from '@/components/CheckboxField';
@@ -8,6 +9,7 @@ import { suggestBilling } from '@/domain/billingSuggestions';
 import { toBillingValues } from '@/features/claims/billingFields';
 import { BillingFields } from '@/features/claims/components/BillingFields';
 import { useBillingHistory } from '@/features/claims/hooks/useBillingHistory';
+import { spacing } from '@/theme';
 
 /** Adds, changes or removes billing details. Quantity and band follow the form's own times. */
 export function BillingSection({ form }) {
@@ -26,7 +28,7 @@ export function BillingSection({ form }) {
   }
 
   return (
-    <Card>
+    <Card style={!values.hasBilling && styles.collapsed}>
       <FormField
         control={form.control}
         name="hasBilling"
@@ -39,3 +41,5 @@ export function BillingSection({ form }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ collapsed: { paddingVertical: spacing.xs } });

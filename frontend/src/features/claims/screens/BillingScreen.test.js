@@ -20,7 +20,7 @@ async function openForm(session = buildEndedSession(SELF_CARE), previousSessions
 it('seals the suggested item with the typed rate and kilometres', async () => {
   const readStoredSession = await openForm();
   await fillField(RATE, '70.23');
-  await fillField('Kilometres travelled (optional)', '12.5 km');
+  await fillField('Kilometres (optional)', '12.5 km');
   await pressButton('Save billing details');
 
   await pressButton('Finalise');
@@ -67,7 +67,7 @@ it('asks an aged care worker for no NDIS item', async () => {
 it.each([
   [RATE, '70,23', /^Enter dollars and cents/],
   [RATE, '100000', /^Enter dollars and cents/],
-  ['Kilometres travelled (optional)', 'ten', /^Enter kilometres/],
+  ['Kilometres (optional)', 'ten', /^Enter kilometres/],
 ])('refuses in "%s" the text %s', async (label, text, expectedMessage) => {
   await openForm();
   await fillField(label, text);

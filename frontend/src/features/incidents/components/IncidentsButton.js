@@ -17,6 +17,7 @@ export function IncidentsButton() {
     data.length > 0 && (
       <IconButton
         icon={TriangleAlert}
+        color="primary"
         label={t('incidents.list.title')}
         onPress={() => navigation.navigate(ROUTES.INCIDENTS, { scope: 'own' })}
       />

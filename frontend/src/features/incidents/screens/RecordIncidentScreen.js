@@ -13,6 +13,7 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
@@ -45,9 +46,11 @@ function IncidentForm({ session, openedAtMs }) {
     >
       <NoReportBanner />
       <Card title={session.client.name}>
-        <FormField {...bindField('description')} multiline hint={t('incidents.form.factsHint')} />
-        <FormField {...bindField('occurredDate')} component={DateTimeField} />
-        <FormField {...bindField('occurredClock')} component={DateTimeField} mode="time" />
+        <Column gap="md">
+          <FormField {...bindField('description')} multiline hint={t('incidents.form.factsHint')} />
+          <FormField {...bindField('occurredDate')} component={DateTimeField} />
+          <FormField {...bindField('occurredClock')} component={DateTimeField} mode="time" />
+        </Column>
       </Card>
       <ClassificationFields
         control={form.control}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Column } from '@/components/Stack';
@@ -16,7 +17,12 @@ export function ReasonField({ suggestionsKey, ...fieldProps }) {
 
   return (
     <Column gap="xs">
-      <TextField label={t('amendments.log.reason')} multiline {...fieldProps} />
+      <TextField
+        label={t('amendments.log.reason')}
+        multiline
+        contentStyle={styles.input}
+        {...fieldProps}
+      />
       {/* Hidden once the user types, so that a stray press replaces nothing of theirs. */}
       {(value === '' || suggestions.includes(value)) && (
         <ChipGroup role="radiogroup" aria-label={t('amendments.commonReasons')}>
@@ -34,3 +40,5 @@ export function ReasonField({ suggestionsKey, ...fieldProps }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 56 } });

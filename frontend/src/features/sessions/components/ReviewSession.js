@@ -75,9 +75,9 @@ export function ReviewSession({ session }) {
       {hasLocation && <LocationBanner location={location} isNoShow={Boolean(noShow)} />}
       <ManualEntryBanner session={session} />
       <FlagsBanner session={session} />
-      <FreePointsBanner session={session} />
       {noShow && getFix(session, edge) && <LocationCard session={session} />}
       {!noShow && <ScoreBreakdown session={draftSession} isEditable />}
+      <FreePointsBanner session={session} />
       <NotesEditor notes={notes} promptsKey={noShow && 'claims.noShow.notes'} />
       <EditableEvidenceCards session={session} />
       <BillingCard session={draftSession} isEditable />

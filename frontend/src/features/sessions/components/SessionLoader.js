@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getSessionRoute } from '../sessionRoutes';
 
+import { SessionSkeleton } from './SessionSkeleton';
+
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { useSession } from '@/context/useSessions';
 
 function SessionRedirect({ session }) {
@@ -20,7 +21,7 @@ function SessionRedirect({ session }) {
     if (isFocused) navigation.replace(...getSessionRoute({ id, status }));
   }, [navigation, isFocused, id, status]);
 
-  return <Skeleton />;
+  return <SessionSkeleton />;
 }
 
 function SessionRemoved() {
@@ -48,10 +49,10 @@ export function SessionLoader({ sessionId, status, title, children }) {
 
   return (
     <Screen title={title}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SessionSkeleton />}>
         {(session) => {
           // A cached copy can hold an outdated status until the store has been read again.
-          if (query.isFetching) return <Skeleton />;
+          if (query.isFetching) return <SessionSkeleton />;
           return session ? <SessionRedirect session={session} /> : <SessionRemoved />;
         }}
       </QueryContent>
