@@ -12,7 +12,7 @@ function renderCopies(count, renderCopy) {
 }
 
 /** Wraps a skeleton, so that a screen reader announces it once as loading. */
-function SkeletonFrame({ children }) {
+export function SkeletonFrame({ children }) {
   const { t } = useTranslation();
 
   return (
