@@ -9,12 +9,14 @@ import { SessionMark } from './SessionMark';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { calculateProofScore } from '@/domain/proofScore';
 import { formatTimeRange } from '@/locales/format';
 
 /** The score, client, service and times of an ended session. */
 export function ReviewSummary({ session }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const { noShow, enteredLater } = session;
   const score = calculateProofScore(session);
   const lines = [
@@ -28,7 +30,7 @@ export function ReviewSummary({ session }) {
   return (
     <Card>
       <Row gap="lg">
-        <SessionMark isNoShow={Boolean(noShow)} score={score} size={noShow ? 64 : 92} />
+        <SessionMark isNoShow={Boolean(noShow)} score={score} size={noShow || isNarrow ? 64 : 92} />
         <Column gap="xs" isFlexible>
           <Row gap="xs" isWrapping>
             {!noShow && <ScoreBadge score={score} />}

@@ -9,6 +9,7 @@ import { SessionMark } from './SessionMark';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useTheme } from '@/theme';
 
 /**
@@ -17,6 +18,7 @@ import { useTheme } from '@/theme';
  */
 export function SessionCard({ summary, showsDate, showsWorker, caption, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const { colors } = useTheme();
   const workerName = summary.visitingWorkerName ?? (showsWorker && summary.workerName);
   const lines = [
@@ -40,7 +42,7 @@ export function SessionCard({ summary, showsDate, showsWorker, caption, onPress 
           </Column>
           <SessionBadges summary={summary} />
         </Column>
-        <ChevronRight size={20} color={colors.secondaryText} />
+        {!isNarrow && <ChevronRight size={20} color={colors.secondaryText} />}
       </Row>
     </Card>
   );
