@@ -18,6 +18,7 @@ PUBLIC_PATHS = {
     "/health/ready",
     "/auth/request-code",
     "/auth/verify",
+    "/account-deletions/{user_id}",
     "/attestation-keys",
     "/billing/apple-notifications",
     "/verify/{session_id}/{content_hash}",
