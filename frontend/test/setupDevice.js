@@ -22,3 +22,7 @@ jest.mock('@sentry/react-native', () => {
   setIntervalSpy.mockRestore();
   return sdk;
 });
+
+// jest-expo has no mock for these native modules, which only Android has.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
