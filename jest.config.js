@@ -54,7 +54,8 @@ function createDeviceProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first render of a file also compiles the lazy imports of React Native.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,
