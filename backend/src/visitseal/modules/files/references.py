@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, delete, func, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import any_, bindparam, delete, func, text, update
 
 from visitseal.database import Transaction
 from visitseal.modules.files.errors import FilesMissingError
@@ -11,7 +10,12 @@ from visitseal.modules.files.models import FileReferenceRow, FileRow
 from visitseal.modules.files.storage import FileStorage
 
 # Every upload with files runs these statements, so they are built once.
-_INSERT_REFERENCE = insert(FileReferenceRow).on_conflict_do_nothing()
+# The insert is text, because SQLAlchemy compiles its own ON CONFLICT again for each execution.
+_INSERT_REFERENCES = text("""
+    INSERT INTO file_references (session_id, owner_id, storage_key)
+    VALUES (:session_id, :owner_id, unnest(CAST(:keys AS text[])))
+    ON CONFLICT DO NOTHING
+""")
 _MARK_USED = (
     update(FileRow)
     .where(FileRow.owner_id == bindparam("user_id"), FileRow.storage_key == any_(bindparam("keys")))
@@ -38,11 +42,9 @@ def require_files(
 def add_references(
     db: Transaction, session_id: UUID, owner_id: UUID, storage_keys: set[str]
 ) -> None:
-    rows = [
-        {"session_id": session_id, "owner_id": owner_id, "storage_key": key} for key in storage_keys
-    ]
-    if rows:
-        db.connection().execute(_INSERT_REFERENCE, rows)
+    if storage_keys:
+        parameters = {"session_id": session_id, "owner_id": owner_id, "keys": list(storage_keys)}
+        db.connection().execute(_INSERT_REFERENCES, parameters)
 
 
 def remove_references(db: Transaction, session_id: UUID, owner_id: UUID) -> None:
