@@ -3,6 +3,7 @@ from sqlalchemy import inspect
 from typer.testing import CliRunner
 
 from tests.support.database import create_temporary_database
+from tests.support.factories import build_finalised_session
 from visitseal.cli import app as cli
 from visitseal.database import Base, begin_standalone_transaction
 from visitseal.migrations import build_alembic_config
@@ -17,6 +18,17 @@ def test_migrations_match_the_models(database_url):
         command.check(config)
 
     assert messages == ["No new upgrade operations detected."]
+
+
+def test_session_stored_before_revision_0009_is_returned_unchanged(database_url, account):
+    session = account.save_session(build_finalised_session(account))
+    with begin_standalone_transaction(database_url) as db:
+        config = build_alembic_config(db.connection())
+        command.downgrade(config, "0008")
+
+        command.upgrade(config, "head")
+
+    assert account.pull_changes()["items"] == [session]
 
 
 def test_migrate_command_creates_every_table():

@@ -1,12 +1,11 @@
 """The change feed: an account's own sessions in commit order, after a cursor `EPOCH.NUMBER`."""
 
-import json
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
 
 from visitseal.database import Transaction
-from visitseal.modules.sessions.document import DOCUMENT_TEXT
+from visitseal.modules.sessions.document import DOCUMENT_TEXT, build_page_json
 from visitseal.modules.sessions.models import SessionRow, SyncEpochRow
 from visitseal.modules.users.models import UserRow
 
@@ -17,6 +16,16 @@ _INCREMENT_CHANGE_NUMBER = (
     .where(UserRow.id == bindparam("user_id"))
     .values(last_change_number=UserRow.last_change_number + 1)
     .returning(UserRow.last_change_number)
+)
+_SELECT_EPOCH = select(SyncEpochRow.id)
+_SELECT_CHANGES = (
+    select(SessionRow.change_number, DOCUMENT_TEXT.label("document"))
+    .where(
+        SessionRow.worker_id == bindparam("user_id"),
+        SessionRow.change_number > bindparam("last_number"),
+    )
+    .order_by(SessionRow.change_number)
+    .limit(bindparam("row_count"))
 )
 
 
@@ -31,29 +40,21 @@ def allocate_change_number(db: Transaction, user_id: UUID) -> int:
 
 def resolve_cursor(db: Transaction, cursor: str) -> tuple[str, int]:
     """Return the current epoch, and the last change number of it that `cursor` covers."""
-    epoch = str(db.execute(select(SyncEpochRow.id)).scalar_one())
+    epoch = str(db.connection().execute(_SELECT_EPOCH).scalar_one())
     cursor_epoch, _, cursor_number = cursor.partition(".")
     return epoch, int(cursor_number) if cursor_epoch == epoch else 0
 
 
-def list_changes(db: Transaction, user: UserRow, cursor: str, limit: int) -> str:
-    """Return a `SessionChangePage` as JSON text."""
+def list_changes(db: Transaction, user: UserRow, cursor: str, limit: int) -> bytes:
+    """Return a `SessionChangePage` as JSON."""
     epoch, last_number = resolve_cursor(db, cursor)
-    query = (
-        select(SessionRow.change_number, DOCUMENT_TEXT.label("document"))
-        .where(SessionRow.worker_id == user.id, SessionRow.change_number > last_number)
-        .order_by(SessionRow.change_number)
-        .limit(limit + 1)
-    )
-    rows = db.connection().execute(query).all()
+    parameters = {"user_id": user.id, "last_number": last_number, "row_count": limit + 1}
+    rows = db.connection().execute(_SELECT_CHANGES, parameters).all()
     page = rows[:limit]
 
-    items = ",".join(document for _, document in page)
     next_cursor = f"{epoch}.{page[-1].change_number if page else last_number}"
-    has_more = json.dumps(len(rows) > limit)
-    return (
-        f'{{"items":[{items}],"nextCursor":"{next_cursor}","hasMore":{has_more},"epoch":"{epoch}"}}'
-    )
+    fields = {"nextCursor": next_cursor, "hasMore": len(rows) > limit, "epoch": epoch}
+    return build_page_json((document for _, document in page), fields)
 
 
 def rotate_epoch(db: Transaction) -> UUID:

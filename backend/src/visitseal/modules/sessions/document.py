@@ -1,6 +1,6 @@
 """Converts between a session's row and its document, the JSON that the API exchanges.
 
-PostgreSQL builds the document. A pull therefore does no work per row in Python, and a row that was
+PostgreSQL builds the document. A pull therefore parses nothing in Python, and a row that was
 edited into something invalid is still returned as it is, for the verifier to report.
 """
 
@@ -32,21 +32,18 @@ COLUMN_FIELDS = {
     "notes",
     "content_hash",
 }
-INSTANT_COLUMNS = {"start_at", "end_at", "at"}
+_COLUMN_KEYS = {to_camel(field) for field in COLUMN_FIELDS}
 
 
-def _build_members_sql(table: str, columns: Iterable[str]) -> str:
-    """Return SQL for the JSON members of `columns`. A NULL column gives NULL, and so no member."""
-    members = []
-    for column in columns:
-        value = f"{table}.{column}"
-        if column in INSTANT_COLUMNS:
-            value = f"""to_char({value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
-        members.append(f"""'"{to_camel(column)}":' || to_json({value})""")
-    return ", ".join(members)
+def _build_amendment_member_sql(column: str) -> str:
+    """Return SQL for the JSON member of `column`. A NULL column gives NULL, and so no member."""
+    value = f"amendments.{column}"
+    if column == "at":
+        value = f"""to_char({value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+    return f"""'"{to_camel(column)}":' || to_json({value})"""
 
 
-_AMENDMENT_MEMBERS_SQL = _build_members_sql("amendments", Amendment.model_fields)
+_AMENDMENT_MEMBERS_SQL = ", ".join(map(_build_amendment_member_sql, Amendment.model_fields))
 _AMENDMENTS_SQL = f"""array_to_string(ARRAY(
     SELECT '{{' || concat_ws(',', {_AMENDMENT_MEMBERS_SQL}) || '}}'
     FROM amendments
@@ -54,17 +51,17 @@ _AMENDMENTS_SQL = f"""array_to_string(ARRAY(
     ORDER BY amendments.position
 ), ',')"""
 
-# Joining text is faster than merging jsonb values. The columns follow the members of `details`,
-# because JSON parsers keep the last of duplicate keys: no key can hide a column.
+# `amendments` comes last, because JSON parsers keep the last of duplicate keys.
 DOCUMENT_TEXT = literal_column(
-    f"""'{{' || concat_ws(',',
-        nullif(left(substr(sessions.details::text, 2), -1), ''),
-        {_build_members_sql("sessions", [*sorted(COLUMN_FIELDS), "provider_id"])},
-        '"attestation":' || sessions.attestation::text,
-        '"amendments":[' || {_AMENDMENTS_SQL} || ']'
-    ) || '}}'""",
-    Text,
+    f"""concat('{{', sessions.json_members, ',"amendments":[', {_AMENDMENTS_SQL}, ']}}')""", Text
 )
+
+
+def build_page_json(document_texts: Iterable[str], fields: JsonObject) -> bytes:
+    """Return a list response, without parsing its `items`."""
+    # Encoded one by one: a single emoji would make a joined string four times as large.
+    items = b",".join(text.encode() for text in document_texts)
+    return b'{"items":[%b],%b' % (items, json.dumps(fields).removeprefix("{").encode())
 
 
 def parse_document(document_text: str) -> JsonObject:
@@ -75,10 +72,9 @@ def parse_document(document_text: str) -> JsonObject:
     return document
 
 
-def build_row_values(upload: SessionUpload) -> dict[str, Any]:
-    details: JsonObject = upload.model_dump(
-        mode="json", by_alias=True, exclude_none=True, exclude=COLUMN_FIELDS
-    )
+def build_row_values(upload: SessionUpload, document: JsonObject) -> dict[str, Any]:
+    """`document` is `upload` as JSON, which the caller already has."""
+    details = {key: value for key, value in document.items() if key not in _COLUMN_KEYS}
     return {**upload.model_dump(include=COLUMN_FIELDS), "details": details}
 
 

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, SmallInteger, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, SmallInteger, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -10,7 +10,7 @@ from visitseal.schemas import JsonObject
 
 
 class SessionRow(Base):
-    """Each field is stored once: in its own column if queries need it, otherwise in `details`."""
+    """Each field is written once: to its own column if queries need it, otherwise to `details`."""
 
     __tablename__ = "sessions"
     __table_args__ = (
@@ -61,6 +61,16 @@ class SessionRow(Base):
     change_number: Mapped[int] = mapped_column(BigInteger)
     first_seen_at: Mapped[datetime]
     has_clock_skew: Mapped[bool]
+
+    # The document without its braces and amendments, so that a pull formats nothing. PostgreSQL
+    # regenerates it on every write and refuses a direct one, so it cannot hide an edited column.
+    json_members: Mapped[str] = mapped_column(
+        Computed(
+            "build_session_json_members(id, worker_id, client_id, provider_id, device_id, status,"
+            " revision, start_at, end_at, proof_score, notes, content_hash, details, attestation)"
+        ),
+        deferred=True,
+    )
 
 
 class SyncEpochRow(Base):

@@ -1,6 +1,5 @@
 """Filtered lists and totals, above all of the sessions that others recorded."""
 
-import json
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
@@ -13,7 +12,7 @@ from visitseal.errors import InvalidRequestError
 from visitseal.instants import format_instant
 from visitseal.modules.clients.access import select_shared_client_ids
 from visitseal.modules.sessions import categories
-from visitseal.modules.sessions.document import DOCUMENT_TEXT
+from visitseal.modules.sessions.document import DOCUMENT_TEXT, build_page_json
 from visitseal.modules.sessions.filters import (
     FUNDING_TYPE,
     SessionScope,
@@ -38,18 +37,17 @@ CURSOR_SEPARATOR = "_"
 _CURSOR_ADAPTER: TypeAdapter[tuple[date, datetime, UUID]] = TypeAdapter(tuple[date, Instant, UUID])
 
 
-def search_sessions(db: Transaction, user: UserRow, request: SessionPageRequest) -> str:
-    """Return a `SessionPage` as JSON text, newest first."""
+def search_sessions(db: Transaction, user: UserRow, request: SessionPageRequest) -> bytes:
+    """Return a `SessionPage` as JSON, newest first."""
     require_filter_access(db, user, request)
     keys = _select_page_keys(user, request).subquery()
     query = select(*SORT_KEY, DOCUMENT_TEXT).join(keys, keys.c.id == SessionRow.id)
     rows = db.connection().execute(query.order_by(*(column.desc() for column in SORT_KEY))).all()
+    page = rows[: request.limit]
 
-    items = ",".join(row[-1] for row in rows[: request.limit])
-    if len(rows) <= request.limit:
-        return f'{{"items":[{items}],"hasMore":false}}'
-    cursor = _format_cursor(*rows[request.limit - 1][:-1])
-    return f'{{"items":[{items}],"nextCursor":{json.dumps(cursor)},"hasMore":true}}'
+    has_more = len(rows) > request.limit
+    next_cursor = {"nextCursor": _format_cursor(*page[-1][:-1])} if has_more else {}
+    return build_page_json((row[-1] for row in page), {**next_cursor, "hasMore": has_more})
 
 
 def calculate_totals(db: Transaction, user: UserRow, search: SessionSearch) -> SessionTotals:

@@ -69,7 +69,7 @@ def save_session(
     provider_id = _get_provider_id(db, user, upload, stored)
     check_session_plan(db, keyring, user, upload, stored, provider_id)
     values = {
-        **build_row_values(upload),
+        **build_row_values(upload, session),
         **build_derived_values(apply_amendments(session, [])),
         "provider_id": provider_id,
         "proof_score": calculate_proof_score(session),

@@ -1,4 +1,5 @@
 import pytest
+from psycopg.errors import GeneratedAlways
 
 from tests.support.complete_session import (
     RECORD_PATHS,
@@ -58,6 +59,22 @@ def test_session_moved_to_another_id_is_a_mismatch(sql, account):
     sql.execute("UPDATE sessions SET id = %s WHERE id = %s", [new_id, stored_id])
 
     assert account.get_problems({"id": new_id}) == ["content_hash", "attestation"]
+
+
+def test_generated_json_cannot_be_set_to_hide_an_edit(sql, session):
+    with pytest.raises(GeneratedAlways):
+        sql.execute(
+            "UPDATE sessions SET notes = 'Edited', json_members = json_members WHERE id = %s",
+            [session["id"]],
+        )
+
+
+def test_row_rewritten_in_another_time_zone_is_intact(sql, account, session):
+    with sql.transaction():
+        sql.execute("SET LOCAL TimeZone = 'Australia/Perth'")
+        sql.execute("UPDATE sessions SET start_at = start_at WHERE id = %s", [session["id"]])
+
+    assert account.get_problems(session) == []
 
 
 def test_original_notes_in_the_details_do_not_hide_an_edit(sql, account, session):
