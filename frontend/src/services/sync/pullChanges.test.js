@@ -1,3 +1,4 @@
+import { SESSION_PAGE_SIZE } from '../api/createApi';
 import { createAuthStore } from '../auth/authStore';
 
 import {
@@ -40,7 +41,7 @@ async function syncInOrder(...devices) {
 }
 
 describe('a new device', () => {
-  const sessions = Array.from({ length: 201 }, () => buildSyncedSession());
+  const sessions = Array.from({ length: SESSION_PAGE_SIZE + 1 }, () => buildSyncedSession());
   const user = buildUser({ sessionCount: sessions.length });
 
   it('restores identical sessions', async () => {
@@ -61,7 +62,7 @@ describe('a new device', () => {
 
     await syncEngine.syncNow();
 
-    expect([...restoredCounts].filter(Number.isInteger)).toEqual([0, 200]);
+    expect([...restoredCounts].filter(Number.isInteger)).toEqual([0, SESSION_PAGE_SIZE]);
     expect(syncEngine.getStatus().restore).toBeNull();
   });
 
