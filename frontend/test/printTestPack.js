@@ -1,6 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { buildUser } from './factories';
+import { collapseWhitespace } from './text';
 
 import { createPack } from '@/features/pack/createPack';
 import { applySectorTerminology } from '@/locales';
@@ -13,7 +14,7 @@ async function createBlankPdf() {
 
 function extractText(document) {
   const body = document.slice(document.indexOf('<body>'));
-  return body.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+  return collapseWhitespace(body.replace(/<[^>]*>/g, ' '));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { formatDuration } from './format';
+import { formatDuration, preventWrapping } from './format';
 
 import { i18n } from '.';
 
@@ -12,7 +12,7 @@ const translate = i18n.getFixedT(null, null, 'claims');
 
 /** "12.5 km" */
 export function formatDistance(distanceM) {
-  return translate('kilometres', { kilometres: distanceM / METRES_PER_KILOMETRE });
+  return preventWrapping(translate('kilometres', { kilometres: distanceM / METRES_PER_KILOMETRE }));
 }
 
 export function formatClaimType(claimType) {

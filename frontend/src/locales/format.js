@@ -4,14 +4,19 @@ import { i18n } from '.';
 
 import { getDeviceLocalDate, getLocalDate, getLocalParts, splitDuration } from '@/domain/time';
 
+const NO_BREAK_SPACE = '\u00a0';
+// Unlike the word joiner U+2060, it matches `\s`, so code that collapses whitespace removes it.
+const ZERO_WIDTH_NO_BREAK_SPACE = '\ufeff';
+
 const DATE_PATTERNS = {
-  standard: 'd MMM yyyy',
-  weekday: 'EEE d MMM yyyy',
-  weekdayShort: 'EEE d MMM',
-  heading: 'EEEE d MMMM',
-  headingWithYear: 'EEEE d MMMM yyyy',
-  dayAndMonth: 'd MMMM',
-  dayAndShortMonth: 'd MMM',
+  standard: preventWrapping('d MMM yyyy'),
+  weekday: preventWrapping('EEE d MMM yyyy'),
+  weekdayShort: preventWrapping('EEE d MMM'),
+  dayAndMonth: preventWrapping('d MMMM'),
+  dayAndShortMonth: preventWrapping('d MMM'),
+  // With large text, a whole heading is wider than the screen.
+  heading: `EEEE ${preventWrapping('d MMMM')}`,
+  headingWithYear: `EEEE ${preventWrapping('d MMMM')} yyyy`,
 };
 
 const SIZE_UNITS = [
@@ -19,8 +24,22 @@ const SIZE_UNITS = [
   { key: 'megabytes', byteCount: 1024 ** 2 },
 ];
 
+/** Keeps `text` on one line. A line can break after an en dash, even before a no-break space. */
+export function preventWrapping(text) {
+  return text.replace(/ /g, NO_BREAK_SPACE).replace(/–/g, `–${ZERO_WIDTH_NO_BREAK_SPACE}`);
+}
+
+/** "4 Jan 2027 – 8 Jan 2027". It can be wider than a line, so it may wrap after the dash. */
+export function formatRange(startText, endText) {
+  return `${startText}${NO_BREAK_SPACE}– ${endText}`;
+}
+
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
+}
+
+function formatQuantity(textKey, values) {
+  return preventWrapping(i18n.t(textKey, values));
 }
 
 function getClockParts(instant, utcOffsetMin) {
@@ -41,10 +60,10 @@ export function formatDeviceDate(instant) {
   return formatDate(getDeviceLocalDate(Date.parse(instant)));
 }
 
-/** "9:02 am", with a no-break space so that a line never wraps inside it. */
+/** "9:02 am" */
 export function formatTime(instant, utcOffsetMin) {
   const { clock, period } = getClockParts(instant, utcOffsetMin);
-  return `${clock}\u00a0${period}`;
+  return preventWrapping(`${clock} ${period}`);
 }
 
 /** "11 Jan 2027, 9:02 am" */
@@ -59,20 +78,23 @@ export function formatTimeRange({ startAt, startUtcOffsetMin, endAt, endUtcOffse
   const startTime = formatTime(startAt, startUtcOffsetMin);
   const endTime = formatTime(endAt, endUtcOffsetMin);
   if (startDate !== endDate) {
-    return `${formatDate(startDate, 'weekdayShort')}, ${startTime} – ${formatDate(endDate, 'weekdayShort')}, ${endTime}`;
+    return formatRange(
+      `${formatDate(startDate, 'weekdayShort')}, ${startTime}`,
+      `${formatDate(endDate, 'weekdayShort')}, ${endTime}`,
+    );
   }
 
   const start = getClockParts(startAt, startUtcOffsetMin);
   const isSamePeriod = start.period === getClockParts(endAt, endUtcOffsetMin).period;
-  return `${isSamePeriod ? start.clock : startTime} – ${endTime}`;
+  return preventWrapping(formatRange(isSamePeriod ? start.clock : startTime, endTime));
 }
 
 /** "2 h 3 min" */
 export function formatDuration(durationMs) {
   const { hours, minutes } = splitDuration(durationMs);
-  if (hours === 0) return i18n.t('common.duration.minutes', { minutes });
-  if (minutes === 0) return i18n.t('common.duration.hours', { hours });
-  return i18n.t('common.duration.hoursAndMinutes', { hours, minutes });
+  if (hours === 0) return formatQuantity('common.duration.minutes', { minutes });
+  if (minutes === 0) return formatQuantity('common.duration.hours', { hours });
+  return formatQuantity('common.duration.hoursAndMinutes', { hours, minutes });
 }
 
 /** "0:39:12" */
@@ -91,6 +113,8 @@ export function formatCount(count) {
 /** "3.2 MB" */
 export function formatFileSize(sizeBytes) {
   const unit = SIZE_UNITS.find(({ byteCount }) => sizeBytes >= byteCount);
-  if (!unit) return i18n.t('common.size.kilobytes', { size: Math.ceil(sizeBytes / 1024) });
-  return i18n.t(`common.size.${unit.key}`, { size: (sizeBytes / unit.byteCount).toFixed(1) });
+  if (!unit) return formatQuantity('common.size.kilobytes', { size: Math.ceil(sizeBytes / 1024) });
+  return formatQuantity(`common.size.${unit.key}`, {
+    size: (sizeBytes / unit.byteCount).toFixed(1),
+  });
 }

@@ -6,6 +6,7 @@ import {
   formatCount,
   formatDate,
   formatDuration,
+  formatRange,
   formatTime,
   formatTimeRange,
 } from '@/locales/format';
@@ -38,13 +39,20 @@ export function formatSessionDate({ startAt, startUtcOffsetMin }) {
   return formatDate(getLocalDate(startAt, startUtcOffsetMin), 'weekday');
 }
 
+/** "Mon 11 Jan 2027", or both dates for a session that crosses midnight. */
+export function formatSessionDates(session) {
+  const startText = formatSessionDate(session);
+  const endText = formatDate(getLocalDate(session.endAt, session.endUtcOffsetMin), 'weekday');
+  return isOvernight(session) ? formatRange(startText, endText) : startText;
+}
+
 export function isOvernight({ startAt, startUtcOffsetMin, endAt, endUtcOffsetMin }) {
   return getLocalDate(startAt, startUtcOffsetMin) !== getLocalDate(endAt, endUtcOffsetMin);
 }
 
-/** "2 h 3 min", with no-break spaces so that it wraps as a whole. */
+/** "2 h 3 min" */
 export function formatSessionDuration({ startAt, endAt }) {
-  return formatDuration(getDurationMs(startAt, endAt)).replace(/ /g, '\u00A0');
+  return formatDuration(getDurationMs(startAt, endAt));
 }
 
 /** "Within 8 m", or why the fix at `edge` is missing or earns fewer points. */
@@ -58,7 +66,7 @@ export function describeFix(t, session, edge) {
 /** "Personal care, Fri 8 Jan", for a client of `useClientsByRecency`. */
 export function describeLastSession(t, { lastSession }) {
   if (!lastSession) return t('sessions.noLastSession');
-  const date = formatDate(lastSession.localDate, 'weekdayShort').replace(/ /g, '\u00a0');
+  const date = formatDate(lastSession.localDate, 'weekdayShort');
   const { noShowKind } = lastSession;
   const serviceType = noShowKind ? formatNoShowKind(noShowKind) : lastSession.serviceType;
   return t('sessions.lastSession', { serviceType, date });

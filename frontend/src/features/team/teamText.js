@@ -1,15 +1,18 @@
 import { formatAbn } from '@/domain/identifiers';
-import { formatDate } from '@/locales/format';
+import { formatDate, formatRange, preventWrapping } from '@/locales/format';
 
 /** "11 – 17 January" or "29 Mar – 4 Apr". A week that ends in another year names that year. */
 export function formatWeek({ fromDate, toDate }, today) {
   if (toDate.slice(0, 4) !== today.slice(0, 4)) {
-    return `${formatDate(fromDate, 'dayAndShortMonth')} – ${formatDate(toDate)}`;
+    return formatRange(formatDate(fromDate, 'dayAndShortMonth'), formatDate(toDate));
   }
   if (fromDate.slice(0, 7) !== toDate.slice(0, 7)) {
-    return `${formatDate(fromDate, 'dayAndShortMonth')} – ${formatDate(toDate, 'dayAndShortMonth')}`;
+    return formatRange(
+      formatDate(fromDate, 'dayAndShortMonth'),
+      formatDate(toDate, 'dayAndShortMonth'),
+    );
   }
-  return `${Number(fromDate.slice(8))} – ${formatDate(toDate, 'dayAndMonth')}`;
+  return preventWrapping(formatRange(Number(fromDate.slice(8)), formatDate(toDate, 'dayAndMonth')));
 }
 
 /** A worker has no name until they finish signing up. */

@@ -9,6 +9,7 @@ import { SessionMark } from './SessionMark';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/fontScale';
 import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useTheme } from '@/theme';
 
@@ -19,6 +20,8 @@ import { useTheme } from '@/theme';
 export function SessionCard({ summary, showsDate, showsWorker, caption, onPress }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
+  // A time range does not wrap, so large text needs the card's whole width.
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const workerName = summary.visitingWorkerName ?? (showsWorker && summary.workerName);
   const lines = [
@@ -26,11 +29,13 @@ export function SessionCard({ summary, showsDate, showsWorker, caption, onPress 
     describeService(t, summary),
     workerName && t('sessions.withWorker', { name: workerName }),
   ];
+  const mark = <SessionMark isNoShow={Boolean(summary.noShowKind)} score={summary.proofScore} />;
 
   return (
     <Card onPress={() => onPress(summary)}>
+      {isLargeText && mark}
       <Row>
-        <SessionMark isNoShow={Boolean(summary.noShowKind)} score={summary.proofScore} />
+        {!isLargeText && mark}
         <Column gap="xs" isFlexible>
           <Column>
             <Text variant="labelLarge" numberOfLines={2}>
@@ -42,7 +47,7 @@ export function SessionCard({ summary, showsDate, showsWorker, caption, onPress 
           </Column>
           <SessionBadges summary={summary} />
         </Column>
-        {!isNarrow && <ChevronRight size={20} color={colors.secondaryText} />}
+        {!isNarrow && !isLargeText && <ChevronRight size={20} color={colors.secondaryText} />}
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { describeDuration, formatSessionDate } from '../sessionText';
+import { describeDuration, formatSessionDates } from '../sessionText';
 
 import { AmendmentBanner } from './AmendmentBanner';
 import { AmendmentLog } from './AmendmentLog';
@@ -22,14 +22,6 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { applyAmendments, listAmendments } from '@/domain/amendments';
 import { getScoreBand } from '@/domain/proofScore';
-import { getLocalDate } from '@/domain/time';
-import { formatDate } from '@/locales/format';
-
-function formatDates(t, session) {
-  const start = formatSessionDate(session);
-  const end = formatDate(getLocalDate(session.endAt, session.endUtcOffsetMin), 'weekday');
-  return start === end ? start : t('sessions.detail.dateRange', { start, end });
-}
 
 function SessionRecord({ session, isAmendable, verification, notices }) {
   const { t } = useTranslation();
@@ -45,7 +37,7 @@ function SessionRecord({ session, isAmendable, verification, notices }) {
             {session.client.name}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {[amended.serviceType, formatDates(t, amended), describeDuration(t, amended)].join(
+            {[amended.serviceType, formatSessionDates(amended), describeDuration(t, amended)].join(
               ', ',
             )}
           </Text>

@@ -4,7 +4,7 @@ import {
   getQuarterRange,
   getWeekRange,
 } from '@/domain/dateRanges';
-import { formatDate } from '@/locales/format';
+import { formatDate, formatRange } from '@/locales/format';
 
 const RANGE_GETTERS = {
   anyTime: () => ({ fromDate: undefined, toDate: undefined }),
@@ -47,5 +47,5 @@ export function describeDateRange(t, range, today) {
   const to = range.toDate && formatDate(range.toDate);
   if (!to) return t('history.dates.since', { from });
   if (!from) return t('history.dates.until', { to });
-  return from === to ? from : t('history.dates.between', { from, to });
+  return from === to ? from : formatRange(from, to);
 }
