@@ -45,8 +45,12 @@ export function foldForSearch(text) {
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter]);
 }
 
+export function listSearchTerms(query) {
+  return foldForSearch(query).split(/\s+/).filter(Boolean);
+}
+
 /** Returns a predicate that accepts already folded text containing every word of `query`. */
 export function createSearchMatcher(query) {
-  const terms = foldForSearch(query).split(/\s+/).filter(Boolean);
+  const terms = listSearchTerms(query);
   return (foldedText) => terms.every((term) => foldedText.includes(term));
 }

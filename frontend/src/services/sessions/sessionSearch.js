@@ -1,7 +1,7 @@
 import { createLazyValue } from '../storage/createLazyValue';
 
 import { buildSearchText } from '@/domain/sessionSummary';
-import { createSearchMatcher } from '@/domain/text';
+import { foldForSearch, listSearchTerms } from '@/domain/text';
 
 /** An in-memory index of notes and client names, read from the records on first use. */
 export function createSessionSearch(records) {
@@ -21,12 +21,24 @@ export function createSessionSearch(records) {
     sessions.forEach((session) => textById.set(session.id, buildSearchText(session)));
   }
 
-  /** Resolves with a predicate over summaries. An empty `query` matches all, and loads nothing. */
-  async function createMatcher(query) {
+  /**
+   * Resolves with a predicate over summaries. An empty `query` matches all, and loads nothing.
+   * A session keeps the client's name as it was recorded, so `clientNameById` adds the current one.
+   */
+  async function createMatcher(query, clientNameById = {}) {
     if (!query) return () => true;
     await loading.get();
-    const isMatch = createSearchMatcher(query);
-    return ({ id }) => isMatch(textById.get(id) ?? '');
+    const terms = listSearchTerms(query);
+    const unmatchedTermsByClientId = new Map(
+      Object.entries(clientNameById).map(([clientId, name]) => {
+        const foldedName = foldForSearch(name);
+        return [clientId, terms.filter((term) => !foldedName.includes(term))];
+      }),
+    );
+    return ({ id, clientId }) => {
+      const text = textById.get(id) ?? '';
+      return (unmatchedTermsByClientId.get(clientId) ?? terms).every((term) => text.includes(term));
+    };
   }
 
   return { load: loading.get, updateSessions, createMatcher };

@@ -57,10 +57,11 @@ export function createSessionStore(storage) {
 
   /**
    * `{summaries, hasMore}`: at least the newest `minCount` matches of `filters` (as in
-   * `filterSummaries`) and `query`, which searches notes and client names.
+   * `filterSummaries`) and `query`, which searches notes, recorded client names and the current
+   * ones in `clientNameById`.
    */
-  async function getSummaryPage({ filters = {}, query, minCount = Infinity }) {
-    const isMatch = await search.createMatcher(query);
+  async function getSummaryPage({ filters = {}, query, clientNameById, minCount = Infinity }) {
+    const isMatch = await search.createMatcher(query, clientNameById);
     return readSummaryPage(await index.get(), { filters, isMatch, minCount });
   }
 

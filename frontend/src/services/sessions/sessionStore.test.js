@@ -217,6 +217,20 @@ describe('searching', () => {
     expect(getIds(await store.listSummaries({ query }))).toEqual(getIds(expectedSessions));
   });
 
+  it.each(['peggy', 'margaret', 'peggy medication'])(
+    'finds the session of a renamed client by "%s"',
+    async (query) => {
+      const { store } = await createStoreWith(oconnell);
+
+      const { summaries } = await store.getSummaryPage({
+        query,
+        clientNameById: { [CLIENT_ID]: 'Péggy Wilson' },
+      });
+
+      expect(getIds(summaries)).toEqual([oconnell.id]);
+    },
+  );
+
   it('finds notes amended after the index was loaded', async () => {
     const { store } = await createStoreWith(nguyen, oconnell);
     await store.loadSearchIndex();

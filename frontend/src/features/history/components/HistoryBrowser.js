@@ -16,16 +16,18 @@ import { SessionSearchBar } from '@/features/sessions/filters/SessionSearchBar';
 import { listFilterGroups } from '@/features/sessions/filters/filterGroups';
 import { useOwnSessionList } from '@/features/sessions/hooks/useOwnSessionList';
 
+// The filter sheet counts matches up to this many, so that it never reads a whole history for it.
+const MAX_COUNTED_MATCHES = 200;
+
 export function HistoryBrowser({ filters, setFilters }) {
   const { t } = useTranslation();
   const { sessionStore, syncEngine } = useAccount();
   const [searchText, setSearchText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The sheet shows how many sessions match.
   const { query, summaries, hasMore, loadMore, openSession } = useOwnSessionList({
     filters,
     searchText,
-    loadsAll: isSheetOpen,
+    minCount: isSheetOpen ? MAX_COUNTED_MATCHES : undefined,
   });
   const groups = listFilterGroups(t, useClients().data ?? []);
 

@@ -96,11 +96,13 @@ it('shows a session in its own local date and time', async () => {
 });
 
 describe('with a long history', () => {
-  const dailySessions = Array.from({ length: 40 }, (_, daysAgo) =>
-    buildFinalisedSession(
-      buildVisitFields(thanh, `${addDays('2027-02-10', -daysAgo)}T01:00:00.000Z`),
-    ),
-  );
+  const buildDailySessions = (dayCount) =>
+    Array.from({ length: dayCount }, (_, daysAgo) =>
+      buildFinalisedSession(
+        buildVisitFields(thanh, `${addDays('2027-02-10', -daysAgo)}T01:00:00.000Z`),
+      ),
+    );
+  const dailySessions = buildDailySessions(40);
   const getList = () => screen.UNSAFE_getByType(FlatList);
   const countListedSessions = () => getList().props.data.filter(({ id }) => id).length;
 
@@ -119,6 +121,15 @@ describe('with a long history', () => {
     await pressButton('Filters');
 
     expect(await screen.findByRole('button', { name: 'Show 40 sessions' })).toBeOnTheScreen();
+  });
+
+  it('stops counting in the filter sheet soon after 200 matches', async () => {
+    await renderHistory({ sessions: buildDailySessions(260) });
+
+    await pressButton('Filters');
+
+    await waitFor(() => expect(countListedSessions()).toBe(217));
+    expect(screen.getByRole('button', { name: 'Show sessions' })).toBeOnTheScreen();
   });
 });
 
@@ -139,6 +150,14 @@ it.each([
   await fillField('Search notes or names', searchText);
 
   await expectListedClients([expectedClient]);
+});
+
+it('finds the sessions of a renamed client by the new name', async () => {
+  await renderHistory({ clients: [{ ...thanh, name: 'Tina Tran' }, margaret] });
+
+  await fillField('Search notes or names', 'tina');
+
+  await expectListedClients([thanh]);
 });
 
 it.each([
