@@ -33,17 +33,17 @@ def test_score_band_matches_the_vector(case):
 
 @pytest.mark.parametrize(
     ("seconds", "expected_text"),
-    [(0, "0 min"), (150, "3 min"), (3590, "1 h"), (9000, "2 h 30 min")],
+    [(0, "0\xa0min"), (150, "3\xa0min"), (3590, "1\xa0h"), (9000, "2\xa0h\xa030\xa0min")],
 )
 def test_duration_is_rounded_to_minutes(seconds, expected_text):
     assert format_duration(timedelta(seconds=seconds)) == expected_text
 
 
-@pytest.mark.parametrize(("hour", "expected_time"), [("00", "12:05 am"), ("12", "12:05 pm")])
+@pytest.mark.parametrize(("hour", "expected_time"), [("00", "12:05\xa0am"), ("12", "12:05\xa0pm")])
 def test_time_uses_the_12_hour_clock(hour, expected_time):
     local_time = to_local_time(f"2027-01-04T{hour}:05:00.000Z", 0)
 
-    assert format_date_time(local_time) == f"Mon 4 Jan 2027, {expected_time}"
+    assert format_date_time(local_time) == f"Mon\xa04\xa0Jan\xa02027, {expected_time}"
 
 
 @pytest.mark.parametrize(

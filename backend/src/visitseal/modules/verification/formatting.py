@@ -9,13 +9,18 @@ from visitseal.modules.sessions.categories import MIN_FAIR_SCORE, MIN_STRONG_SCO
 from visitseal.modules.sessions.times import round_to_minutes
 
 
+def prevent_wrapping(text: str) -> str:
+    return text.replace(" ", "\N{NO-BREAK SPACE}")
+
+
 def format_date(local_time: datetime) -> str:
-    return f"{local_time:%a} {local_time.day} {local_time:%b %Y}"
+    return prevent_wrapping(f"{local_time:%a} {local_time.day} {local_time:%b %Y}")
 
 
 def format_date_time(local_time: datetime) -> str:
     clock = f"{local_time.hour % 12 or 12}:{local_time:%M}"
-    return f"{format_date(local_time)}, {clock} {'am' if local_time.hour < 12 else 'pm'}"
+    period = "am" if local_time.hour < 12 else "pm"
+    return f"{format_date(local_time)}, {prevent_wrapping(f'{clock} {period}')}"
 
 
 def format_utc_offset(local_time: datetime) -> str:
@@ -25,8 +30,8 @@ def format_utc_offset(local_time: datetime) -> str:
 def format_duration(duration: timedelta) -> str:
     hours, minutes = divmod(round_to_minutes(duration), 60)
     if hours == 0:
-        return f"{minutes} min"
-    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+        return prevent_wrapping(f"{minutes} min")
+    return prevent_wrapping(f"{hours} h {minutes} min" if minutes else f"{hours} h")
 
 
 def get_score_band(proof_score: int) -> str:

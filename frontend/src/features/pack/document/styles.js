@@ -56,6 +56,7 @@ h3 { margin-bottom: 6px; padding-bottom: 3px; border-bottom: 1px solid ${colors.
 .grid thead th { font-size: 10px; background: ${tones.neutral.fill}; border-bottom-color: ${colors.controlBorder}; }
 .log { font-size: 10.5px; }
 .log th, .log td { padding: 4px; }
+.log .time, .log .number { overflow-wrap: normal; }
 .log thead th { vertical-align: bottom; }
 .log thead { page-break-after: avoid; page-break-inside: avoid; }
 .log .log-heading { padding: 16px 0 6px; border: 0; }

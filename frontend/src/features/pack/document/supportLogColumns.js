@@ -61,8 +61,13 @@ const DURATION_COLUMN = {
 
 const VISIT_COLUMNS = [
   NUMBER_COLUMN,
-  { key: 'date', weight: 11, renderCell: ({ summary }) => formatDate(summary.localDate) },
-  { key: 'times', weight: 16, renderCell: describeTimes },
+  {
+    key: 'date',
+    weight: 11,
+    className: 'time',
+    renderCell: ({ summary }) => formatDate(summary.localDate),
+  },
+  { key: 'times', weight: 17, className: 'time', renderCell: describeTimes },
   { key: 'service', weight: 15, renderCell: ({ summary }) => summary.serviceType },
   { key: 'worker', weight: 13, renderCell: describeWorker },
   { key: 'signedBy', weight: 13, renderCell: describeSigner },
@@ -82,6 +87,7 @@ const CLAIM_COLUMNS = [
   {
     key: 'dateAndTimes',
     weight: 17,
+    className: 'time',
     renderCell: (entry) =>
       renderLines(formatDate(entry.summary.localDate, 'weekday'), describeTimes(entry)),
   },
