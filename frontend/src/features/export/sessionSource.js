@@ -36,9 +36,8 @@ function countIncluded(summaries) {
 /** @returns {SessionSource} The sessions that the account recorded, from this device's store. */
 export function createOwnSessionSource({ sessionStore, clientStore }) {
   async function listSummaries({ fromDate, toDate, clientIds, fundingType }) {
-    const summaries = await sessionStore.listSummaries({ fromDate, toDate });
-    const fundingTypes = fundingType ? [fundingType] : [];
-    return filterSummaries(summaries, { clientIds, fundingTypes });
+    const filters = { fromDate, toDate, clientIds, fundingTypes: fundingType ? [fundingType] : [] };
+    return (await sessionStore.getSummaryPage({ filters })).summaries;
   }
 
   async function countSessions(filter, otherFundingTypes) {
