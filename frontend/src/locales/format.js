@@ -105,6 +105,11 @@ export function formatTimer(elapsedMs) {
   return `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(totalSeconds % 60)}`;
 }
 
+/** "9f86d081 884c7d65 …": groups of eight, which are easier to compare and which wrap. */
+export function formatHash(hash) {
+  return hash.replace(/(.{8})(?!$)/g, '$1 ');
+}
+
 /** "10,000" */
 export function formatCount(count) {
   return count.toLocaleString('en-AU');

@@ -1,4 +1,4 @@
-import { formatDateTime } from './format';
+import { formatDateTime, formatHash } from './format';
 
 import { INCIDENT_DETAIL_FIELDS } from '@/domain/incidents';
 import { pickPresentFields } from '@/domain/objects';
@@ -19,7 +19,7 @@ export function listIncidentFields(t, record) {
     recordedBy: `${record.workerName}, ${formatInstant(record.recordedAt)}`,
     receivedAt: Date.parse(receivedAt) && formatInstant(receivedAt),
     flags: Array.isArray(flags) && flags.map((flag) => t(`incidents.flags.${flag}`)).join(' '),
-    contentHash: record.contentHash.replace(/(.{8})(?!$)/g, '$1 '),
+    contentHash: formatHash(record.contentHash),
   };
   return Object.entries(values)
     .filter(([, value]) => value)

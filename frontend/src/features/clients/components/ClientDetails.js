@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { LabelledValue } from '@/components/LabelledValue';
 import { formatDate } from '@/locales/format';
 
 function listDetails({ fundingType, fundingRef, dob, address, notes }) {
@@ -21,16 +20,9 @@ export function ClientDetails({ client }) {
   return (
     details.length > 0 && (
       <Card>
-        <Column gap="md">
-          {details.map(({ key, value }) => (
-            <Column key={key} accessible>
-              <Text variant="caption" color="secondaryText">
-                {t(`clients.page.details.${key}`)}
-              </Text>
-              <Text>{value}</Text>
-            </Column>
-          ))}
-        </Column>
+        {details.map(({ key, value }) => (
+          <LabelledValue key={key} label={t(`clients.page.details.${key}`)} value={value} />
+        ))}
       </Card>
     )
   );

@@ -11,7 +11,7 @@ export function ClientTotals({ clientId }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const totals = useClientTotals(clientId).data;
-  const noValue = t('clients.page.noScore');
+  const noValue = t('clients.page.noValue');
   const valuesByKey = {
     sessions: totals ? formatCount(totals.sessionCount) : noValue,
     time: totals ? formatDuration(totals.durationMs) : noValue,

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IncidentStatus } from './IncidentStatus';
 
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { LabelledValue } from '@/components/LabelledValue';
 import { listIncidentFields } from '@/locales/incidentText';
 
 /** One sealed record: an incident or an update. */
@@ -15,14 +14,12 @@ export function IncidentCard({ record }) {
     <Card title={t(record.parentId ? 'incidents.updateTitle' : 'incidents.recordTitle')}>
       <IncidentStatus record={record} />
       {listIncidentFields(t, record).map(({ name, label, value }) => (
-        <Column key={name} accessible>
-          <Text variant="small" color="secondaryText">
-            {label}
-          </Text>
-          <Text variant={name === 'contentHash' ? 'caption' : 'body'} selectable>
-            {value}
-          </Text>
-        </Column>
+        <LabelledValue
+          key={name}
+          label={label}
+          value={value}
+          variant={name === 'contentHash' ? 'caption' : 'body'}
+        />
       ))}
     </Card>
   );

@@ -22,7 +22,7 @@ const VALUE_FORMATTERS = {
     invoice && [invoice.fileName, describeInvoiceDetails(t, invoice)].filter(Boolean).join('\n'),
 };
 
-function LabelledValue({ labelKey, value, style }) {
+function AmendmentValue({ labelKey, value, style }) {
   const { t } = useTranslation();
 
   return (
@@ -53,19 +53,19 @@ function AmendmentEntry({ amendment, before, after, isFirstChange }) {
       </Column>
       {formatValue && (
         <Column gap="xs">
-          <LabelledValue
+          <AmendmentValue
             labelKey={isFirstChange ? 'original' : 'previous'}
             value={formatValue(before, t)}
             style={[styles.value, styles.oldValue]}
           />
-          <LabelledValue
+          <AmendmentValue
             labelKey="replacement"
             value={formatValue(after, t)}
             style={[styles.value, styles.newValue]}
           />
         </Column>
       )}
-      <LabelledValue labelKey="reason" value={reason} />
+      <AmendmentValue labelKey="reason" value={reason} />
     </Column>
   );
 }

@@ -6,11 +6,10 @@ import { BandWarning } from './BandWarning';
 import { ClaimAmount } from './ClaimAmount';
 
 import { Card } from '@/components/Card';
+import { LabelledValue } from '@/components/LabelledValue';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { getClaimLine } from '@/domain/claimLine';
 import { describeSupportItem, formatClaimType, formatDistance } from '@/locales/claimText';
 import { ROUTES } from '@/navigation/routes';
@@ -55,12 +54,7 @@ export function BillingCard({ session, isEditable }) {
     <Card>
       <SectionHeader title={t('claims.card.title')} action={isEditable && changeAction} />
       {listFields(session, line).map(([key, value]) => (
-        <Column key={key} accessible>
-          <Text variant="small" color="secondaryText">
-            {t(`claims.card.${key}`)}
-          </Text>
-          <Text selectable>{value}</Text>
-        </Column>
+        <LabelledValue key={key} label={t(`claims.card.${key}`)} value={value} />
       ))}
       <ClaimAmount line={line} />
       <BandWarning session={session} itemNumber={line.itemNumber} />

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { formatDateTime } from '@/locales/format';
+import { LabelledValue } from '@/components/LabelledValue';
+import { formatDateTime, formatHash } from '@/locales/format';
 
 function listFields(t, session) {
   const { client, worker, visitingWorkerName, attestation, endUtcOffsetMin } = session;
@@ -13,7 +12,7 @@ function listFields(t, session) {
     recordedBy: visitingWorkerName && worker.name,
     funding: funding.filter(Boolean).join(', '),
     received: attestation && formatDateTime(attestation.receivedAt, endUtcOffsetMin),
-    hash: session.contentHash.replace(/(.{8})(?!$)/g, '$1 '),
+    hash: formatHash(session.contentHash),
   }).filter(([, value]) => value);
 }
 
@@ -24,14 +23,12 @@ export function RecordCard({ session }) {
   return (
     <Card title={t('sessions.record.title')}>
       {listFields(t, session).map(([key, value]) => (
-        <Column key={key} accessible>
-          <Text variant="small" color="secondaryText">
-            {t(`sessions.record.${key}`)}
-          </Text>
-          <Text variant={key === 'hash' ? 'caption' : 'body'} selectable>
-            {value}
-          </Text>
-        </Column>
+        <LabelledValue
+          key={key}
+          label={t(`sessions.record.${key}`)}
+          value={value}
+          variant={key === 'hash' ? 'caption' : 'body'}
+        />
       ))}
     </Card>
   );
