@@ -80,10 +80,11 @@ def test_retention_starts_when_the_last_reference_is_removed(
 
 
 def test_file_that_an_uncommitted_upload_uses_is_kept(api, storage, account, path, advance_days):
+    session_id = UUID(account.save_session(build_active_session(account))["id"])
     advance_days(31)
 
     with api.app.state.database.begin() as db:
-        references.require_files(db, storage, UUID(account.id), {path.name})
+        references.add_references(db, storage, session_id, UUID(account.id), {path.name})
         delete_unreferenced_files()
 
     assert path.exists()

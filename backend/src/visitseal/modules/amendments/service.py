@@ -52,7 +52,7 @@ def add_amendment(
     if not is_replay:
         _check_new_amendment(keyring, session, amendment)
     storage_keys = rules.list_amendment_storage_keys([amendment])
-    file_references.require_files(db, storage, user.id, storage_keys)
+    file_references.add_references(db, storage, session_id, user.id, storage_keys)
     if is_replay:
         return sessions.get_document_text(db, session_id)
 
@@ -62,7 +62,6 @@ def add_amendment(
     check_amendment_plan(db, user, upload, provider_id)
     db.add(AmendmentRow(position=len(session["amendments"]), **upload.model_dump()))
     db.flush()
-    file_references.add_references(db, session_id, user.id, storage_keys)
     amended = rules.apply_amendments(session, [*session["amendments"], amendment])
     flags = [Flag.FORMER_MEMBER] if is_former_member(user, provider_id) else []
     values = {

@@ -54,7 +54,7 @@ def save_session(
         if upload.status is SessionStatus.FINALISED:
             upload_rules.check_replay(session, stored)
             # After a restore the row can be present and its files absent.
-            file_references.require_files(db, storage, user.id, storage_keys)
+            file_references.add_references(db, storage, session_id, user.id, storage_keys)
         return repository.get_document_text(db, session_id)
     if stored:
         upload_rules.check_device(upload, stored)
@@ -77,7 +77,6 @@ def save_session(
         "first_seen_at": first_seen_at,
         "has_clock_skew": has_clock_skew,
     }
-    file_references.require_files(db, storage, user.id, storage_keys)
 
     if upload.status is SessionStatus.FINALISED:
         flags = list_flags(
@@ -90,7 +89,7 @@ def save_session(
             keyring, session, first_seen_at=first_seen_at, received_at=received_at, flags=flags
         )
     document_text = _update_row(db, upload, stored, values) if stored else _insert_row(db, values)
-    file_references.add_references(db, session_id, user.id, storage_keys)
+    file_references.add_references(db, storage, session_id, user.id, storage_keys)
     notify_session_readers(db, session_id)
     return document_text
 
