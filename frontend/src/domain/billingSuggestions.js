@@ -1,13 +1,13 @@
+import { DEFAULT_CLAIM_TYPE } from './claimLine';
 import { findSupportItem, listTimeBands, suggestSupportItem } from './supportItems';
 
 // `summaries` are the account's sessions, newest first. Remembering from them, not from a separate
 // store, keeps the rates on a new device.
 
-function listPreviousClaims(session, summaries) {
-  // A cancellation can be charged at a reduced rate.
+function listPreviousClaims(session, claimType, summaries) {
   return summaries.filter(
-    ({ id, clientId, claimLine, noShowKind }) =>
-      claimLine && !noShowKind && clientId === session.clientId && id !== session.id,
+    ({ id, clientId, claimLine }) =>
+      claimLine?.claimType === claimType && clientId === session.clientId && id !== session.id,
   );
 }
 
@@ -19,11 +19,11 @@ function isSimilarVisit(summary, session) {
 }
 
 /**
- * The `unit` and `rateCents` last charged to the session's client for `itemNumber`. Without an item
- * number, the service type and band stand for the item. Either value can be absent.
+ * The `unit` and `rateCents` last charged to the session's client for `itemNumber` and `claimType`.
+ * Without an item number, the service type and band stand for the item. Either value can be absent.
  */
-export function suggestRate(session, itemNumber, summaries) {
-  const previous = listPreviousClaims(session, summaries).find(
+export function suggestRate(session, { itemNumber, claimType = DEFAULT_CLAIM_TYPE }, summaries) {
+  const previous = listPreviousClaims(session, claimType, summaries).find(
     (summary) =>
       summary.claimLine.rateCents !== undefined &&
       summary.claimLine.itemNumber === itemNumber &&
@@ -34,7 +34,7 @@ export function suggestRate(session, itemNumber, summaries) {
 }
 
 function suggestItemNumber(session, summaries) {
-  const previous = listPreviousClaims(session, summaries).find((summary) =>
+  const previous = listPreviousClaims(session, DEFAULT_CLAIM_TYPE, summaries).find((summary) =>
     isSimilarVisit(summary, session),
   );
   // Only a typed item is repeated: a listed one may have been a public holiday's.
@@ -48,6 +48,6 @@ function suggestItemNumber(session, summaries) {
 /** The billing details to offer for an ended session that has none. */
 export function suggestBilling(session, summaries) {
   const itemNumber = suggestItemNumber(session, summaries);
-  const { unit = 'hour', rateCents } = suggestRate(session, itemNumber, summaries);
+  const { unit = 'hour', rateCents } = suggestRate(session, { itemNumber }, summaries);
   return { itemNumber, unit, rateCents };
 }

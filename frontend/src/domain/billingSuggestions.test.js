@@ -1,4 +1,4 @@
-import { suggestBilling } from './billingSuggestions';
+import { suggestBilling, suggestRate } from './billingSuggestions';
 import { summariseSession } from './sessionSummary';
 
 import { BILLING, buildFinalisedNoShow, SELF_CARE } from '@test/claims';
@@ -21,9 +21,24 @@ it('repeats the latest rate of the client and item', () => {
 it.each([
   ['another client', buildClaim({}, { clientId: 'other' })],
   ['a public holiday', buildClaim({ itemNumber: '01_012_0107_1_1' })],
+  ['a travel claim', buildClaim({ claimType: 'travel' })],
+  ['a typed travel item', buildClaim({ claimType: 'travel', itemNumber: '01_799_0107_1_1' })],
   ['a cancellation', buildFinalisedNoShow({ ...SELF_CARE, billing: BILLING })],
 ])('repeats nothing from %s', (_, previous) => {
   expect(suggestAfter([previous])).toEqual({ itemNumber: BILLING.itemNumber, unit: 'hour' });
+});
+
+it('repeats the rate of the chosen claim type', () => {
+  const claims = [buildClaim(), buildClaim({ claimType: 'travel', rateCents: 3500 })];
+  const travel = { itemNumber: BILLING.itemNumber, claimType: 'travel' };
+
+  const suggestion = suggestRate(
+    buildEndedSession(SELF_CARE),
+    travel,
+    claims.map(summariseSession),
+  );
+
+  expect(suggestion.rateCents).toBe(3500);
 });
 
 it('repeats an item that was typed for a similar visit', () => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { fromBillingValues, parseItemNumber, toRateText } from '../billingFields';
+import { fromBillingValues, toRateText } from '../billingFields';
 
 import { SupportItemField } from './SupportItemField';
 
@@ -22,9 +22,10 @@ export function BillingFields({ form: { control, setValue }, session, history })
   const [isRateSuggested, setIsRateSuggested] = useState(!session.billing);
   const line = getClaimLine({ ...session, billing: fromBillingValues(values), isVoided: false });
 
-  // A suggested rate belongs to its item, so it never carries over to another.
-  function applyItemRate(text) {
-    const { unit, rateCents } = suggestRate(session, parseItemNumber(text), history);
+  // A suggested rate belongs to its item and claim type, so it never carries over to another.
+  function applySuggestedRate(changedValues) {
+    const billing = fromBillingValues({ ...values, ...changedValues });
+    const { unit, rateCents } = suggestRate(session, billing, history);
     if (unit) setValue('unit', unit);
     if (rateCents === undefined && !isRateSuggested) return;
     setValue('rate', toRateText(rateCents), { shouldValidate: true });
@@ -38,7 +39,7 @@ export function BillingFields({ form: { control, setValue }, session, history })
         name="itemNumber"
         component={SupportItemField}
         session={session}
-        onChanged={applyItemRate}
+        onChanged={(itemNumber) => applySuggestedRate({ itemNumber })}
       />
       <Column gap="xs">
         <FormField
@@ -72,6 +73,7 @@ export function BillingFields({ form: { control, setValue }, session, history })
           component={SelectField}
           label={t('claims.form.claimType')}
           options={CLAIM_TYPES.map((type) => ({ value: type, label: formatClaimType(type) }))}
+          onChanged={(claimType) => isRateSuggested && applySuggestedRate({ claimType })}
         />
       )}
     </Column>

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { BILLING, SELF_CARE } from '@test/claims';
 import { pickTime, readSession } from '@test/evidence';
@@ -46,6 +48,34 @@ describe('with a remembered rate', () => {
 
     expect(screen.getByLabelText('Support item number')).toHaveDisplayValue('01_012_0107_1_1');
     expect(screen.getByLabelText(RATE)).toHaveDisplayValue('');
+  });
+});
+
+describe('choosing the claim type Travel', () => {
+  const previousSessions = [BILLING, { ...BILLING, claimType: 'travel', rateCents: 3500 }].map(
+    (billing) => buildFinalisedSession({ ...SELF_CARE, billing }),
+  );
+
+  async function chooseTravel() {
+    if (Platform.OS === 'ios') await pressButton(/^Claim type/);
+    await fireEventAsync(screen.UNSAFE_getByType(Picker), 'valueChange', 'travel');
+  }
+
+  it('offers the remembered travel rate', async () => {
+    await openForm(buildEndedSession(SELF_CARE), previousSessions);
+
+    await chooseTravel();
+
+    expect(screen.getByLabelText(RATE)).toHaveDisplayValue('$35.00');
+  });
+
+  it('keeps a typed rate', async () => {
+    await openForm(buildEndedSession(SELF_CARE), previousSessions);
+    await fillField(RATE, '40');
+
+    await chooseTravel();
+
+    expect(screen.getByLabelText(RATE)).toHaveDisplayValue('40');
   });
 });
 
