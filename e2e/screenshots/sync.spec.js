@@ -58,3 +58,16 @@ test('restore', async ({ page, signInAs, captureScreen }) => {
   await page.getByRole('button', { name: /^Sync status/ }).click();
   await captureScreen('restore');
 });
+
+test('damaged session', async ({ page, stack, signInAs, captureScreen }) => {
+  const { user } = await signInAs({ plan: 'free', clients: CLIENTS, sessions: [{ daysAgo: 1 }] });
+  await stack.runSql(
+    `UPDATE sessions SET details = details || '{"photos": 1}', change_number = change_number + 100
+     WHERE worker_id = $1`,
+    [user.id],
+  );
+  await page.reload();
+  await page.getByRole('button', { name: '1 damaged' }).click();
+  await expect(page.getByText('1 session is damaged on the server')).toBeVisible();
+  await captureScreen('damaged');
+});

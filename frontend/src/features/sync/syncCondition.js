@@ -6,5 +6,6 @@ export function getSyncCondition(status, needsSignIn) {
   if (isSyncing) return 'syncing';
   if (errorCode) return 'interrupted';
   if (failedCount > 0) return 'failed';
-  return unsyncedCount > 0 || restore ? 'syncing' : 'synced';
+  if (unsyncedCount > 0 || restore) return 'syncing';
+  return status.damagedCount > 0 ? 'damaged' : 'synced';
 }

@@ -10,6 +10,7 @@ function queueIfSynced(record) {
 /**
  * The checkpoint is written after the records that it covers, so a kill repeats work and skips
  * none. `resendAfterId` is set while the device sends everything again after a change of epoch.
+ * `damagedIds` are the sessions whose latest copy from the server could not be stored.
  */
 export function createPull({ api, storage, profileStore, attestationKeys, ...dependencies }) {
   const { clientStore, sessionStore, clientSync, merger, onProgress } = dependencies;
@@ -26,7 +27,7 @@ export function createPull({ api, storage, profileStore, attestationKeys, ...dep
   async function startResend(epoch) {
     const clientIds = (await clientStore.listStoredClients()).map(({ id }) => id);
     await clientStore.mergeClients(clientIds, queueIfSynced);
-    await updateCheckpoint({ epoch, resendAfterId: '' });
+    await updateCheckpoint({ epoch, resendAfterId: '', damagedIds: [] });
   }
 
   /** Queues in batches, to keep the unsynced index small. Returns whether a resend is on. */
@@ -48,25 +49,33 @@ export function createPull({ api, storage, profileStore, attestationKeys, ...dep
   }
 
   async function savePage({ items, nextCursor, epoch, hasMore }) {
-    await merger.savePulled(items);
-    const { isRestored } = await readCheckpoint();
-    await updateCheckpoint({ cursor: nextCursor, epoch, isRestored: isRestored || !hasMore });
-    await reportRestoreProgress();
+    const pageDamagedIds = await merger.savePulled(items);
+    const { isRestored, damagedIds = [] } = await readCheckpoint();
+    const otherDamagedIds = damagedIds.filter((id) => !items.some((item) => item.id === id));
+    await updateCheckpoint({
+      cursor: nextCursor,
+      epoch,
+      isRestored: isRestored || !hasMore,
+      damagedIds: [...otherDamagedIds, ...pageDamagedIds],
+    });
+    await reportProgress();
   }
 
-  async function reportRestoreProgress() {
-    if ((await readCheckpoint()).isRestored) {
-      onProgress({ restore: null });
-      return;
-    }
+  async function getRestoreProgress() {
     const restoredCount = await sessionStore.getSessionCount();
     const totalCount = profileStore.getUser().sessionCount;
-    onProgress({ restore: restoredCount < totalCount ? { restoredCount, totalCount } : null });
+    return restoredCount < totalCount ? { restoredCount, totalCount } : null;
+  }
+
+  async function reportProgress() {
+    const { isRestored, damagedIds = [] } = await readCheckpoint();
+    const restore = isRestored ? null : await getRestoreProgress();
+    onProgress({ restore, damagedCount: damagedIds.length });
   }
 
   async function pullChanges() {
     await profileStore.saveServerUser(await api.getProfile());
-    await reportRestoreProgress();
+    await reportProgress();
     await attestationKeys.refreshKeys();
 
     // The epoch is checked between fetching the clients and storing them: the list of a restored
@@ -82,5 +91,5 @@ export function createPull({ api, storage, profileStore, attestationKeys, ...dep
     }
   }
 
-  return { pullChanges, queueNextResendBatch, reportRestoreProgress };
+  return { pullChanges, queueNextResendBatch, reportProgress };
 }

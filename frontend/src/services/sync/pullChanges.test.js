@@ -96,6 +96,35 @@ describe('a new device', () => {
   });
 });
 
+describe('a session that is too damaged on the server to store', () => {
+  const session = buildSyncedSession();
+
+  async function pullDamagedSession() {
+    const device = await createDevice();
+    storeSession(device.server.database, { ...session, startAt: 'corrupt' });
+    await device.syncEngine.syncNow();
+    return device;
+  }
+
+  it('is still counted after a restart', async () => {
+    const { services } = await pullDamagedSession();
+    const { syncEngine } = await openSignedInAccount(services);
+
+    await syncEngine.syncNow();
+
+    expect(syncEngine.getStatus().damagedCount).toBe(1);
+  });
+
+  it('is no longer counted once a readable copy arrives', async () => {
+    const { syncEngine, server } = await pullDamagedSession();
+    storeSession(server.database, session);
+
+    await syncEngine.syncNow();
+
+    expect(syncEngine.getStatus().damagedCount).toBe(0);
+  });
+});
+
 it('delivers a change that commits after a pull, whatever its timestamp', async () => {
   const { syncEngine, sessionStore, server } = await createDevice({
     sessions: [buildSyncedSession()],

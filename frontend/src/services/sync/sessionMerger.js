@@ -54,6 +54,7 @@ export function createSessionMerger({ services, sessionStore, attestationKeys, d
     );
   }
 
+  /** Resolves with the ids of the sessions that are too damaged to store. */
   async function savePulled(pulledSessions) {
     const remoteSessions = pulledSessions.filter(isIndexable);
     await fetchUnknownKeys(remoteSessions);
@@ -62,6 +63,7 @@ export function createSessionMerger({ services, sessionStore, attestationKeys, d
       const remote = remoteSessions[position];
       return mergePulled(await updateAttestation(local, remote), { remote, deviceId });
     });
+    return pulledSessions.map(({ id }) => id).filter((id) => !ids.includes(id));
   }
 
   return { saveEcho, savePulled };

@@ -72,7 +72,7 @@ export function createSyncPass(dependencies) {
   }
 
   async function runPass() {
-    await pull.reportRestoreProgress();
+    await pull.reportProgress();
     await requeueAfterAccountChange();
     let recordErrors = await pushChanges();
     const hasPulled = await pullIfDue();

@@ -13,14 +13,15 @@ function toIncidentItem(incident) {
 
 /**
  * The status is `{isOnline, isSyncing, errorCode?, nextRetryAt?, lastSyncedAt?, restore, items,
- * unsyncedCount, failedCount}`. `restore` is `{restoredCount, totalCount}` or `null`. An item is
+ * unsyncedCount, failedCount, damagedCount}`. `restore` is `{restoredCount, totalCount}` or `null`.
+ * `damagedCount` is the number of sessions whose server copy is unreadable. An item is
  * `{type: profile|client|session|incident, id, syncState, syncErrorCode?}`, with a session's
  * summary, or `clientName` and, for that type, the `incident`.
  */
 export function createSyncStatus({ profileStore, clientStore, sessionStore, incidentStore }) {
   const { subscribe, emit } = createEmitter();
   const runExclusive = createLock();
-  let progress = { isOnline: true, isSyncing: false, restore: null };
+  let progress = { isOnline: true, isSyncing: false, restore: null, damagedCount: 0 };
   let queuedItems = [];
   let status = buildStatus();
 

@@ -10,7 +10,8 @@ import { useSyncStatus } from '@/context/useSyncStatus';
 import { ROUTES } from '@/navigation/routes';
 
 function describeStatus(status) {
-  const { isOnline, isSyncing, errorCode, restore, unsyncedCount, failedCount } = status;
+  const { isOnline, isSyncing, errorCode, restore, unsyncedCount, failedCount, damagedCount } =
+    status;
   if (failedCount > 0) return { key: 'failed', count: failedCount, icon: CircleAlert };
   if (isOnline && isSyncing && (unsyncedCount > 0 || restore)) {
     return { key: 'syncing', icon: RefreshCw };
@@ -18,6 +19,7 @@ function describeStatus(status) {
   if (unsyncedCount > 0) return { key: 'waiting', count: unsyncedCount, icon: CloudOff };
   if (!isOnline) return { key: 'offline', icon: CloudOff };
   if (errorCode) return { key: 'stalled', icon: CloudOff };
+  if (damagedCount > 0) return { key: 'damaged', count: damagedCount, icon: CircleAlert };
   // An empty queue says nothing about the server's records until one pass has finished.
   if (!status.lastSyncedAt) return { key: 'syncing', icon: RefreshCw };
   return { key: 'synced', icon: CloudCheck };

@@ -17,6 +17,7 @@ const APPEARANCES = {
   syncing: { icon: RefreshCw, tone: 'info' },
   interrupted: { icon: CloudAlert, tone: 'warning' },
   failed: { icon: CircleAlert, tone: 'error' },
+  damaged: { icon: CircleAlert, tone: 'error' },
   synced: { icon: CloudCheck, tone: 'success' },
 };
 
@@ -36,6 +37,7 @@ function describeTiming(t, condition, { nextRetryAt, lastSyncedAt }) {
 export function SyncSummary({ condition, status, isAlone }) {
   const { t } = useTranslation();
   const Container = isAlone ? EmptyState : Banner;
+  const count = condition === 'damaged' ? status.damagedCount : status.failedCount;
   const sentences = [
     t(`sync.conditions.${condition}.message`, { context: status.errorCode }),
     describeTiming(t, condition, status),
@@ -44,7 +46,7 @@ export function SyncSummary({ condition, status, isAlone }) {
   return (
     <Container
       {...APPEARANCES[condition]}
-      title={t(`sync.conditions.${condition}.title`, { count: status.failedCount })}
+      title={t(`sync.conditions.${condition}.title`, { count })}
       message={sentences.filter(Boolean).join('\n')}
     />
   );

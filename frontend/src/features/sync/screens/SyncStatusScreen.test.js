@@ -4,6 +4,7 @@ import { ROUTES } from '@/navigation/routes';
 import { buildClient, buildFinalisedSession, buildUser } from '@test/factories';
 import { createSignedInServices, openSignedInAccount } from '@test/fakes/createSignedInServices';
 import { respondWithError } from '@test/fakes/fakeResponses';
+import { storeSession } from '@test/fakes/fakeSessionRoutes';
 import { pressButton, renderApp, renderSignedInApp } from '@test/renderApp';
 
 const route = { name: ROUTES.SYNC_STATUS };
@@ -69,6 +70,16 @@ it('gives the cause and the next attempt when the server fails', async () => {
   await renderAfterResponse(respondWithError(503, 'service_unavailable'));
 
   expect(await screen.findByText(/having trouble right now.*Trying again at/s)).toBeOnTheScreen();
+});
+
+it('leads from Home to a report of a session that is damaged on the server', async () => {
+  const services = await createSignedInServices();
+  storeSession(services.server.database, { ...buildFinalisedSession(), startAt: 'corrupt' });
+  await renderApp(services, { tab: ROUTES.HOME });
+
+  await pressButton('1 damaged');
+
+  expect(await screen.findByText('1 session is damaged on the server')).toBeOnTheScreen();
 });
 
 it('leads to sign-in when the token is refused', async () => {
