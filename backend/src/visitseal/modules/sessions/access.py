@@ -1,7 +1,7 @@
 import json
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select, true, union
+from sqlalchemy import ColumnElement, Select, exists, or_, select, true, union
 
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError, NotFoundError
@@ -14,6 +14,8 @@ from visitseal.modules.sessions.schemas import SessionStatus
 from visitseal.modules.shares.models import ShareRow
 from visitseal.modules.users.models import UserRow
 from visitseal.schemas import JsonObject
+
+IS_DISCARDED = SessionRow.status == SessionStatus.DISCARDED
 
 
 def build_read_condition(user: UserRow) -> ColumnElement[bool]:
@@ -38,15 +40,17 @@ def select_other_reader_ids(session_id: ColumnElement[UUID]) -> Select[tuple[UUI
     )
 
 
-def _build_reader_condition(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+def _build_grant_condition(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     administered_ids = select(ProviderRow.id).where(ProviderRow.admin_user_id == user_id)
-    is_granted = or_(
+    return or_(
         SessionRow.provider_id.in_(administered_ids),
         SessionRow.client_id.in_(select_shared_client_ids(user_id)),
     )
+
+
+def _build_reader_condition(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     # A tombstone is its worker's alone: nothing checks the `client_id` that it names.
-    is_discarded = SessionRow.status == SessionStatus.DISCARDED
-    return or_(SessionRow.worker_id == user_id, ~is_discarded & is_granted)
+    return or_(SessionRow.worker_id == user_id, ~IS_DISCARDED & _build_grant_condition(user_id))
 
 
 def get_readable_session(db: Transaction, user: UserRow, session_id: UUID) -> JsonObject:
@@ -58,4 +62,10 @@ def get_readable_session(db: Transaction, user: UserRow, session_id: UUID) -> Js
         return session
     if repository.find_sync_state(db, session_id) is None:
         raise NotFoundError(f"Session {session_id} does not exist.")
+    # A viewer or an admin who keeps their access must not be told that it has ended.
+    is_discarded = exists().where(
+        SessionRow.id == session_id, IS_DISCARDED, _build_grant_condition(user.id)
+    )
+    if db.scalar(select(is_discarded)):
+        raise ForbiddenError(f"Session {session_id} was discarded.", details={"isDiscarded": True})
     raise ForbiddenError(f"The caller may not read session {session_id}.")

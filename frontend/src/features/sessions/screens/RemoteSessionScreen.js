@@ -1,4 +1,3 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +6,11 @@ import { SessionSkeleton } from '../components/SessionSkeleton';
 import { useVerification } from '../hooks/useVerification';
 import { SessionIncidents } from '../incidents/SessionIncidents';
 import { AccessEndedScreen } from '../remote/AccessEndedScreen';
+import { DiscardedSessionScreen } from '../remote/DiscardedSessionScreen';
 import { OpenSessionBody } from '../remote/OpenSessionBody';
 import { StaleDataBanner } from '../remote/StaleDataBanner';
 import { useRemoteSession } from '../remote/useRemoteSessions';
 
-import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
@@ -66,33 +65,25 @@ function FinalisedSession({ query, scope }) {
 }
 
 /** The read-only Detail of a session that someone else recorded. Params: `sessionId`, `scope`. */
-export function RemoteSessionScreen({ navigation, route }) {
+export function RemoteSessionScreen({ route }) {
   const { t } = useTranslation();
   const { sessionId, scope } = route.params;
   const query = useRemoteSession(sessionId);
 
+  if (query.error?.details?.isDiscarded) return <DiscardedSessionScreen />;
   if (isForbidden(query.error)) return <AccessEndedScreen scope={scope} />;
   if (query.data && wasFinalised(query.data)) {
     return <FinalisedSession query={query} scope={scope} />;
   }
-
-  function renderSession(session) {
-    return isDiscarded(session) ? (
-      <EmptyState
-        icon={FileX}
-        title={t('shared.session.discarded.title')}
-        message={t('shared.session.discarded.message')}
-        action={{ label: t('common.done'), variant: 'secondary', onPress: navigation.goBack }}
-      />
-    ) : (
-      <OpenSessionBody session={session} notices={<Notices query={query} scope={scope} />} />
-    );
-  }
+  // An admin's own session arrives as a tombstone, where anyone else's is refused.
+  if (query.data && isDiscarded(query.data)) return <DiscardedSessionScreen />;
 
   return (
     <Screen title={t('sessions.detail.title')} onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={<SessionSkeleton />}>
-        {renderSession}
+        {(session) => (
+          <OpenSessionBody session={session} notices={<Notices query={query} scope={scope} />} />
+        )}
       </QueryContent>
     </Screen>
   );

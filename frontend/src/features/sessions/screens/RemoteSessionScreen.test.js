@@ -4,6 +4,7 @@ import { ROUTES } from '@/navigation/routes';
 import { omitSyncState } from '@/services/storage/syncState';
 import { buildEndedSession, buildPhoto, buildSession, computeSha256 } from '@test/factories';
 import { createJpegBytes } from '@test/fakes/createFakeServices';
+import { respondWithError } from '@test/fakes/fakeResponses';
 import { pressButton, renderSignedInApp } from '@test/renderApp';
 import {
   buildRemoteSession,
@@ -54,6 +55,16 @@ it.each([
   await screen.findByText(expectedText);
 
   expect(screen.queryByRole('button', { name: 'Export PDF' })).toBeNull();
+});
+
+it('says that an open session was discarded, not that sharing has ended', async () => {
+  const { server, sockets } = await renderDetail(omitSyncState(buildEndedSession()));
+  await screen.findByText('Not finalised yet');
+  server.stubRoute('GET /sessions/:id', respondWithError(403, 'forbidden', { isDiscarded: true }));
+
+  await act(async () => sockets.at(-1).emitMessage({ type: 'changed', topic: 'sessions' }));
+
+  expect(await screen.findByText('This session was discarded')).toBeOnTheScreen();
 });
 
 it("exports on the Free plan without adding to the account's own files", async () => {
