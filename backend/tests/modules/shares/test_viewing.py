@@ -1,5 +1,7 @@
+import pytest
+
 from tests.support.account import get_error
-from tests.support.claims import NO_SHOW
+from tests.support.claims import ENTERED_LATER, NO_SHOW
 from tests.support.factories import (
     build_active_session,
     build_amendment,
@@ -65,6 +67,7 @@ def test_shared_client_omits_birth_date_address_and_notes(owner, viewer):
             "sharedByName": "Priya Sharma",
             "sharedAt": share["createdAt"],
             "lastSessionDate": "2027-01-12",
+            "isLastSessionEnteredLater": False,
         }
     ]
 
@@ -77,6 +80,19 @@ def test_last_session_date_ignores_no_shows_and_voided_sessions(owner, viewer):
     share_client(owner, viewer)
 
     assert "lastSessionDate" not in list_shared_clients(viewer)[0]
+
+
+@pytest.mark.parametrize(
+    ("start_at", "expected"),
+    [("2027-01-11T21:00:00.000Z", False), ("2027-01-11T23:00:00.000Z", True)],
+)
+def test_entered_later_describes_the_session_that_started_last(owner, viewer, start_at, expected):
+    owner.save_session(build_finalised_session(owner, startAt="2027-01-11T22:00:00.000Z"))
+    owner.save_session(build_finalised_session(owner, startAt=start_at, enteredLater=ENTERED_LATER))
+
+    share_client(owner, viewer)
+
+    assert list_shared_clients(viewer)[0]["isLastSessionEnteredLater"] is expected
 
 
 def test_viewer_lists_clients_across_owners_and_providers(owner, team, viewer):
@@ -112,6 +128,22 @@ def test_viewer_cannot_read_a_discarded_session(owner, viewer):
     owner.save_session(edit_session(session, status="discarded"))
 
     assert get_error(viewer.get(f"/sessions/{session['id']}")) == (403, "forbidden")
+
+
+def test_viewer_is_told_that_a_session_was_discarded(owner, viewer):
+    share_client(owner, viewer)
+
+    session = owner.save_session(build_active_session(owner, status="discarded"))
+
+    assert viewer.get(f"/sessions/{session['id']}").json()["details"] == {"isDiscarded": True}
+
+
+def test_revoked_viewer_is_not_told_that_a_session_was_discarded(owner, viewer):
+    revoke_share(owner, share_client(owner, viewer))
+
+    session = owner.save_session(build_active_session(owner, status="discarded"))
+
+    assert "details" not in viewer.get(f"/sessions/{session['id']}").json()
 
 
 def test_viewer_keeps_reading_after_the_owners_plan_lapses(owner, viewer):

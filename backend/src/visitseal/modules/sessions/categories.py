@@ -57,6 +57,7 @@ STATUS_CONDITIONS: dict[ListedStatus, ColumnElement[bool]] = {
     ListedStatus.VOIDED: SessionRow.is_voided.is_(True),
 }
 IS_VISIT = ~_has_detail("noShow")
+IS_ENTERED_LATER = _has_detail("enteredLater")
 BAND_CONDITIONS: dict[ScoreBand, ColumnElement[bool]] = {
     ScoreBand.STRONG: IS_VISIT & (SessionRow.proof_score >= MIN_STRONG_SCORE),
     ScoreBand.FAIR: IS_VISIT & SessionRow.proof_score.between(MIN_FAIR_SCORE, MIN_STRONG_SCORE - 1),

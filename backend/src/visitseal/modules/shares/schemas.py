@@ -51,6 +51,7 @@ class SharedClient(ApiModel):
     provider_name: str | None = None
     shared_at: Instant
     last_session_date: date | None = Field(default=None, description="A local start date.")
+    is_last_session_entered_later: bool | None = None
 
 
 class SharedClientPage(Page[SharedClient]):

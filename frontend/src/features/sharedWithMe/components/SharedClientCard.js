@@ -2,22 +2,18 @@ import Archive from 'lucide-react-native/icons/archive';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { describeSharer } from '../sharedText';
+import { describeLastSession, describeSharer } from '../sharedText';
 
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatDate } from '@/locales/format';
 import { useTheme } from '@/theme';
 
 export function SharedClientCard({ client, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const lastSession = client.lastSessionDate
-    ? t('shared.lastSession', { date: formatDate(client.lastSessionDate) })
-    : t('sessions.noLastSession');
 
   return (
     <Card onPress={onPress}>
@@ -27,7 +23,7 @@ export function SharedClientCard({ client, onPress }) {
           <Column>
             <Text variant="labelLarge">{client.name}</Text>
             <Text variant="caption" color="secondaryText">
-              {[describeSharer(t, client), lastSession].join('\n')}
+              {[describeSharer(t, client), describeLastSession(t, client)].join('\n')}
             </Text>
           </Column>
           <Row gap="xs" isWrapping>

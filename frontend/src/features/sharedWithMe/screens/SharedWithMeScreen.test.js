@@ -54,6 +54,16 @@ it('says who shared each client', async () => {
   expect(cards[1]).toHaveTextContent(/Kirra Walker.*Shared by Ana Lee, Banksia/);
 });
 
+it.each([
+  [{}, /No visits yet$/],
+  [{ lastSessionDate: '2027-01-08', isLastSessionEnteredLater: false }, /Last session 8 Jan 2027$/],
+  [{ lastSessionDate: '2027-01-08', isLastSessionEnteredLater: true }, /2027 \(entered later\)$/],
+])('describes the last session of %j', async (fields, expectedText) => {
+  await renderViewer({ clients: [buildSharedClient(fields)] });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('searches a long list without accents', async () => {
   const names = ['Thanh Nguyễn', 'Kirra', 'Joan', 'Helen', 'Dimitri'];
   await renderViewer({ clients: names.map((name) => buildSharedClient({ id: name, name })) });
