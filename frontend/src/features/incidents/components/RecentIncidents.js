@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useIncidentList } from '../hooks/useIncidentList';
 
-import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { IncidentRow } from '@/features/sessions/incidents/IncidentRow';
+import { IncidentsErrorBanner } from '@/features/sessions/incidents/IncidentsErrorBanner';
 import { ROUTES } from '@/navigation/routes';
 
 const ROW_COUNT = 2;
@@ -17,10 +17,7 @@ export function RecentIncidents() {
   const navigation = useNavigation();
   const { data: records = [], isError, refetch } = useIncidentList('provider');
 
-  if (records.length === 0) {
-    const action = { label: t('common.retry'), onPress: refetch };
-    return isError && <Banner tone="warning" message={t('incidents.loadFailed')} action={action} />;
-  }
+  if (records.length === 0) return isError && <IncidentsErrorBanner onRetry={refetch} />;
   return (
     <>
       <SectionHeader

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeadlineBanner } from '../components/DeadlineBanner';
 import { IncidentCard } from '../components/IncidentCard';
+import { IncidentSkeleton } from '../components/IncidentSkeleton';
 import { NoReportBanner } from '../components/NoReportBanner';
 
 import { Button } from '@/components/Button';
@@ -15,6 +16,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getLatestRecord } from '@/domain/incidents';
 import { useSessionIncidents } from '@/features/sessions/incidents/useSessionIncidents';
+import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { formatDateTime } from '@/locales/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -60,13 +62,19 @@ export function IncidentScreen({ navigation, route }) {
       onPress={() => navigation.navigate(ROUTES.UPDATE_INCIDENT, { group })}
     />
   );
-  const absentState = (
-    <EmptyState
-      icon={FileX}
-      title={t('incidents.absent.title')}
-      message={t('incidents.absent.message')}
-    />
-  );
+
+  function renderContent() {
+    if (group) return <IncidentGroup group={group} />;
+    // The cached incidents can predate `recordId`.
+    if (query.isFetching) return <IncidentSkeleton />;
+    return (
+      <EmptyState
+        icon={FileX}
+        title={t('incidents.absent.title')}
+        message={t('incidents.absent.message')}
+      />
+    );
+  }
 
   function refreshScreen() {
     return Promise.all([
@@ -76,9 +84,10 @@ export function IncidentScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={t('incidents.title')} footer={footer || undefined} onRefresh={refreshScreen}>
-      <QueryContent query={query}>
-        {() => (group ? <IncidentGroup group={group} /> : !query.isFetching && absentState)}
+    <Screen title={t('incidents.title')} footer={footer} onRefresh={refreshScreen}>
+      {scope === 'provider' && <StaleDataBanner query={query} />}
+      <QueryContent query={query} skeleton={<IncidentSkeleton />}>
+        {renderContent}
       </QueryContent>
     </Screen>
   );

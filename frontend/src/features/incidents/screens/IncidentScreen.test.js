@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { attestSession, buildEndedSession, buildFinalisedSession } from '@test/factories';
@@ -6,7 +6,7 @@ import { createSignedInServices } from '@test/fakes/createSignedInServices';
 import { attestIncident, buildIncident, INCIDENT_DESCRIPTION } from '@test/incidents';
 import { fillField, pressButton, pressByRole, renderApp, renderSignedInApp } from '@test/renderApp';
 import { renderSession } from '@test/renderSession';
-import { buildAdmin } from '@test/teams';
+import { buildAdmin, PROVIDER } from '@test/teams';
 
 const session = attestSession(buildFinalisedSession());
 const incident = attestIncident(buildIncident(session));
@@ -39,29 +39,54 @@ it('reports an incident that was altered on the phone', async () => {
   ).toBeVisible();
 });
 
-it('sends an incident again that the server has lost', async () => {
-  const { server } = await renderSession(session, { incidents: [incident], isOnline: true });
-  await screen.findByText(/Unchanged since it was finalised/);
-  server.database.incidents.clear();
-  await pressButton(/^Other incident/);
+describe('an incident that the server has lost', () => {
+  async function openLostIncident(storedSession) {
+    const services = await renderSession(storedSession, { incidents: [incident], isOnline: true });
+    await screen.findByText(/Unchanged since it was finalised/);
+    services.server.database.incidents.clear();
+    await pressButton(/^Other incident/);
+    return services;
+  }
 
-  await pressButton('Send it again');
+  it('is sent again on request', async () => {
+    const { server } = await openLostIncident(session);
 
-  expect(await screen.findByText('Unchanged since it was saved')).toBeOnTheScreen();
-  expect(server.database.incidents.has(incident.id)).toBe(true);
+    await pressButton('Send it again');
+
+    expect(await screen.findByText('Unchanged since it was saved')).toBeOnTheScreen();
+    expect(server.database.incidents.has(incident.id)).toBe(true);
+  });
+
+  it("is explained, and not offered for sending, when it was a former team's", async () => {
+    await openLostIncident({ ...session, providerId: PROVIDER.id });
+
+    expect(await screen.findByText('Your former team may have been deleted')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send it again' })).toBeNull();
+  });
 });
 
-it('appends an update, which changes the deadline and keeps the original', async () => {
-  await openIncident(incident);
-  await pressButton('Add an update');
-  await fillField('What happened', 'The GP found a fracture.');
-  await pressByRole('radio', 'Harm that needs treatment');
+describe('an update', () => {
+  async function addUpdate() {
+    await openIncident(incident);
+    await pressButton('Add an update');
+    await fillField('What happened', 'The GP found a fracture.');
+    await pressByRole('radio', 'Harm that needs treatment');
+    await pressButton('Save update');
+    await screen.findByRole('heading', { name: 'Update' });
+  }
 
-  await pressButton('Save update');
+  it('is shown with the original', async () => {
+    await addUpdate();
 
-  expect(await screen.findByText('The GP found a fracture.')).toBeOnTheScreen();
-  expect(screen.getByText(INCIDENT_DESCRIPTION)).toBeOnTheScreen();
-  expect(screen.getByText(/^May need reporting within 24 hours/)).toBeOnTheScreen();
+    expect(screen.getByText('The GP found a fracture.')).toBeOnTheScreen();
+    expect(screen.getByText(INCIDENT_DESCRIPTION)).toBeOnTheScreen();
+  });
+
+  it('decides the deadline', async () => {
+    await addUpdate();
+
+    expect(screen.getByText(/^May need reporting within 24 hours/)).toBeOnTheScreen();
+  });
 });
 
 it('refuses to discard a session that has an incident', async () => {
@@ -89,6 +114,16 @@ it("shows the admin a worker's incident, read-only", async () => {
 
   expect(await screen.findByText('Unchanged since it was saved')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add an update' })).toBeNull();
+});
+
+it('tells an admin who goes offline that updates may be missing', async () => {
+  const { network } = await renderRemoteSession('provider');
+  await pressButton(/^Other incident/);
+  await screen.findByText('Unchanged since it was saved');
+
+  await act(async () => network.setOnline(false));
+
+  expect(await screen.findByText('This may be out of date')).toBeOnTheScreen();
 });
 
 it('asks for no incidents on behalf of a viewer', async () => {

@@ -11,9 +11,11 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { QueryContent } from '@/components/QueryContent';
 import { RowGroup } from '@/components/RowGroup';
 import { listContentStyle, Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { IncidentRow } from '@/features/sessions/incidents/IncidentRow';
+import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 
 /** Every incident of `scope` (`own` or `provider`), those of discarded sessions included. */
 export function IncidentsScreen({ route }) {
@@ -32,7 +34,7 @@ export function IncidentsScreen({ route }) {
   );
   const header = records.length > 0 && (
     <Column gap="md">
-      {query.isRefetchError && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      {scope === 'provider' && <StaleDataBanner query={query} />}
       <NoReportBanner />
     </Column>
   );
@@ -58,7 +60,11 @@ export function IncidentsScreen({ route }) {
           </RowGroup>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+        ListEmptyComponent={
+          <QueryContent query={query} skeleton={<RowsSkeleton rowCounts={[1, 1, 1]} />}>
+            {() => emptyState}
+          </QueryContent>
+        }
         ListFooterComponent={footer}
         contentContainerStyle={listContentStyle}
         refreshControl={refreshControl}

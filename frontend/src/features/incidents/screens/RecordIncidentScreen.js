@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { ClassificationFields } from '../components/ClassificationFields';
 import { IncidentFooter } from '../components/IncidentFooter';
 import { NoReportBanner } from '../components/NoReportBanner';
 import { useIncidentForm } from '../hooks/useIncidentForm';
+import { useIncidentSession } from '../hooks/useIncidentSession';
 import { buildIncidentSchema, buildIncidentValues, getOccurredTime } from '../incidentForm';
 
 import { Card } from '@/components/Card';
@@ -71,14 +71,7 @@ function IncidentForm({ session, openedAtMs }) {
 /** Params: `sessionId`. The session is read once, so a discard on another phone loses no answer. */
 export function RecordIncidentScreen({ route }) {
   const { t } = useTranslation();
-  const { sessionStore } = useAccount();
-  const { sessionId } = route.params;
-  const query = useQuery({
-    queryKey: ['incidentSession', sessionId],
-    queryFn: () => sessionStore.getSession(sessionId),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const query = useIncidentSession(route.params.sessionId);
 
   if (query.data) return <IncidentForm session={query.data} openedAtMs={query.dataUpdatedAt} />;
   return (

@@ -7,18 +7,14 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 
-/** Offers to upload a synced session again, for a server that has lost some or all of it. */
-export function ResendBanner({ session, verification, onResent }) {
+/** Offers to upload a synced record again, for a server that has lost some or all of it. */
+export function RecordResendBanner({ providerId, verification, onResend, onResent }) {
   const { t } = useTranslation();
   const { user } = useAuth();
-  const { syncEngine } = useAccount();
-  const resend = useMutation({
-    mutationFn: () => syncEngine.retrySession(session.id),
-    onSuccess: onResent,
-  });
+  const resend = useMutation({ mutationFn: onResend, onSuccess: onResent });
 
-  // The likely cause is the provider's purge, after which the server refuses the session for good.
-  const isFormerProvider = session.providerId && session.providerId !== user.providerId;
+  // The likely cause is the provider's purge, after which the server refuses the record for good.
+  const isFormerProvider = providerId && providerId !== user.providerId;
   if (isFormerProvider && verification.problems.includes('record_lost')) {
     return (
       <Banner
@@ -38,5 +34,18 @@ export function ResendBanner({ session, verification, onResent }) {
       />
       {resend.error && <ErrorBanner error={resend.error} />}
     </>
+  );
+}
+
+export function ResendBanner({ session, verification, onResent }) {
+  const { syncEngine } = useAccount();
+
+  return (
+    <RecordResendBanner
+      providerId={session.providerId}
+      verification={verification}
+      onResend={() => syncEngine.retrySession(session.id)}
+      onResent={onResent}
+    />
   );
 }
