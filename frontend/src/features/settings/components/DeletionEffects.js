@@ -6,8 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { FactRows } from './FactRows';
-
+import { FactRows } from '@/components/FactRows';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useAuth } from '@/context/AuthContext';
 import { isProviderAdmin } from '@/domain/providers';

@@ -22,12 +22,15 @@ async function confirmDeletion() {
 }
 
 describe('the confirmation', () => {
-  it('names the 30 days, the duty to keep records, what stays and the subscription', async () => {
+  it.each([
+    ['the 30 days', /Gone for good within 30 days/],
+    ['the duty to keep records', /up to 7 years/],
+    ['what a team keeps', /recorded for a team/],
+    ['the subscription', /App Store/],
+  ])('names %s', async (_, expectedText) => {
     await renderDeleteAccount();
 
-    [/Gone for good within 30 days/, /up to 7 years/, /recorded for a team/, /App Store/].forEach(
-      (text) => expect(screen.getByText(text)).toBeOnTheScreen(),
-    );
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('offers the archive', async () => {
@@ -77,11 +80,18 @@ describe('the confirmation', () => {
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled();
   });
 
-  it('gives the date of the purge, then returns to sign-in', async () => {
+  it('gives the date of the purge', async () => {
     await renderDeleteAccount();
 
     await confirmDeletion();
-    await screen.findByText(/will be deleted on 2\d Jan 2027/);
+
+    expect(await screen.findByText(/will be deleted on 2\d Jan 2027/)).toBeOnTheScreen();
+  });
+
+  it('ends at sign-in', async () => {
+    await renderDeleteAccount();
+    await confirmDeletion();
+
     await pressButton('Done');
 
     expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen();

@@ -4,9 +4,8 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { FactRows } from '../components/FactRows';
-
 import { Banner } from '@/components/Banner';
+import { FactRows } from '@/components/FactRows';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/context/AuthContext';

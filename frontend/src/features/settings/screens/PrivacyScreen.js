@@ -7,8 +7,7 @@ import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { FactRows } from '../components/FactRows';
-
+import { FactRows } from '@/components/FactRows';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTeamNavigation } from '../hooks/useTeamNavigation';
 import { getWorkerName } from '../teamText';
+import { hasVisits } from '../weekCounts';
 
 import { ComplianceOverview } from './ComplianceOverview';
 import { LowScoreSection } from './LowScoreSection';
@@ -55,9 +56,7 @@ export function DashboardContent({ dashboard, week, invitationCount }) {
           onOpenAll={() => openSessions('low_score')}
         />
       )}
-      {totals.sessionCount + totals.activeCount > 0 && (
-        <ComplianceOverview counts={totals} onOpen={openSessions} />
-      )}
+      {hasVisits(totals) && <ComplianceOverview counts={totals} onOpen={openSessions} />}
       <Button
         label={t('team.dashboard.export')}
         icon={FileDown}

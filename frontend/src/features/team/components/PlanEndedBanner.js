@@ -14,7 +14,7 @@ export function PlanEndedBanner() {
         tone="warning"
         title={t('team.planEnded.title')}
         message={t('team.planEnded.message')}
-        action={{ label: t('team.seePlans'), onPress: openPlans }}
+        action={{ label: t('plans.seePlans'), onPress: openPlans }}
       />
     )
   );

@@ -3,6 +3,8 @@ import History from 'lucide-react-native/icons/history';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
+import { hasVisits } from '../weekCounts';
+
 import { BandBar, BandLegend } from './BandBar';
 import { ComplianceOverview } from './ComplianceOverview';
 
@@ -12,11 +14,30 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { formatDuration } from '@/locales/format';
 
+/** `onOpenSessions` is absent when the week has no session at all. */
+function EmptyWeek({ onOpenSessions }) {
+  const { t } = useTranslation();
+  const textKey = `team.worker.${onOpenSessions ? 'undelivered' : 'empty'}`;
+  const label = t('team.dashboard.seeAllSessions');
+
+  return (
+    <EmptyState
+      icon={CalendarX}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+      action={onOpenSessions && { label, variant: 'secondary', onPress: onOpenSessions }}
+    />
+  );
+}
+
 /** One worker's `counts` for a week. `onOpenSessions` receives a compliance check, if any. */
 export function WorkerWeek({ counts, onOpenSessions }) {
   const { t } = useTranslation();
   const { sessionCount, activeCount, excludedCount, weakCount, durationMs } = counts;
 
+  if (!hasVisits(counts)) {
+    return <EmptyWeek onOpenSessions={excludedCount > 0 ? onOpenSessions : undefined} />;
+  }
   return (
     <>
       <Card title={t('team.worker.timeRecorded', { duration: formatDuration(durationMs) })}>
@@ -46,17 +67,5 @@ export function WorkerWeek({ counts, onOpenSessions }) {
       </RowGroup>
       <ComplianceOverview counts={counts} onOpen={onOpenSessions} />
     </>
-  );
-}
-
-export function EmptyWorkerWeek() {
-  const { t } = useTranslation();
-
-  return (
-    <EmptyState
-      icon={CalendarX}
-      title={t('team.worker.empty.title')}
-      message={t('team.worker.empty.message')}
-    />
   );
 }

@@ -59,7 +59,7 @@ export function ProviderFormScreen() {
   return (
     <Screen
       title={t('team.form.createTitle')}
-      footer={<Button label={t('team.seePlans')} onPress={openPlans} />}
+      footer={<Button label={t('plans.seePlans')} onPress={openPlans} />}
     >
       <Banner
         tone="brand"

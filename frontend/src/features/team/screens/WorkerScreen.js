@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 import { removeWorker } from '../api/teamApi';
 import { WeekPicker } from '../components/WeekPicker';
 import { WeekStats } from '../components/WeekStats';
-import { EmptyWorkerWeek, WorkerWeek } from '../components/WorkerWeek';
+import { WorkerWeek } from '../components/WorkerWeek';
 import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
 import { useTeamNavigation } from '../hooks/useTeamNavigation';
 import { useDashboard, useProvider } from '../hooks/useTeamQueries';
 import { useWeek } from '../hooks/useWeek';
+import { hasVisits } from '../weekCounts';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -34,12 +35,11 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
   const isRemovable = useProvider().data?.workers.some(({ id }) => id === worker.id);
   const counts =
     query.data && (query.data.workers.find(({ id }) => id === worker.id) ?? NO_SESSIONS);
-  const hasSessions = counts && counts.sessionCount + counts.activeCount + counts.excludedCount > 0;
 
   const header = (
     <GradientHeader
       topBar={<StackHeader title={worker.name} color="onHeader" />}
-      isOverlapped={counts ? hasSessions : !query.isError}
+      isOverlapped={counts ? hasVisits(counts) : !query.isError}
       style={styles.header}
     >
       <WeekPicker week={week} style={styles.weekPicker} />
@@ -57,13 +57,7 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
     <Screen hero={header} footer={footer} onRefresh={query.refetch}>
       <StaleDataBanner query={query} />
       <QueryContent query={query} skeleton={<RowsSkeleton rowCounts={[1, 5]} />}>
-        {() =>
-          hasSessions ? (
-            <WorkerWeek counts={counts} onOpenSessions={openSessions} />
-          ) : (
-            <EmptyWorkerWeek />
-          )
-        }
+        {() => <WorkerWeek counts={counts} onOpenSessions={openSessions} />}
       </QueryContent>
       {isRemovable && (
         <Button

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
-import { RowGroup } from '@/components/RowGroup';
+import { ListRow } from './ListRow';
+import { RowGroup } from './RowGroup';
 
 /** A row for each key of `icons`, worded by `TEXT_KEY.KEY.title` and `.message` with `values`. */
 export function FactRows({ textKey, icons, tone, values }) {
