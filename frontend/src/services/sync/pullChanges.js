@@ -70,7 +70,7 @@ export function createPull({ api, storage, profileStore, attestationKeys, ...dep
   async function reportProgress() {
     const { isRestored, damagedIds = [] } = await readCheckpoint();
     const restore = isRestored ? null : await getRestoreProgress();
-    onProgress({ restore, damagedCount: damagedIds.length });
+    onProgress({ isRestored, restore, damagedCount: damagedIds.length });
   }
 
   async function pullChanges() {

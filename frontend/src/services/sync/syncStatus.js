@@ -13,7 +13,8 @@ function toIncidentItem(incident) {
 
 /**
  * The status is `{isOnline, isSyncing, errorCode?, nextRetryAt?, lastSyncedAt?, restore, items,
- * unsyncedCount, failedCount, damagedCount}`. `restore` is `{restoredCount, totalCount}` or `null`.
+ * unsyncedCount, failedCount, damagedCount, isAwaitingFirstPull}`. While `isAwaitingFirstPull`, an
+ * empty store does not mean an empty account. `restore` is `{restoredCount, totalCount}` or `null`.
  * `damagedCount` is the number of sessions whose server copy is unreadable. An item is
  * `{type: profile|client|session|incident, id, syncState, syncErrorCode?}`, with a session's
  * summary, or `clientName` and, for that type, the `incident`.
@@ -32,12 +33,19 @@ export function createSyncStatus({ profileStore, clientStore, sessionStore, inci
   }
 
   function buildStatus() {
-    const { uploadingSessionId, profileErrorCode, ...publicProgress } = progress;
+    const { uploadingSessionId, profileErrorCode, isRestored, ...publicProgress } = progress;
     const items = [...listProfileItems(profileErrorCode), ...queuedItems].map((item) =>
       item.id === uploadingSessionId ? { ...item, syncState: 'syncing' } : item,
     );
     const failedCount = items.filter(({ syncState }) => syncState === 'failed').length;
-    return { ...publicProgress, items, unsyncedCount: items.length, failedCount };
+    const isAwaitingFirstPull = !isRestored && progress.isOnline && !progress.errorCode;
+    return {
+      ...publicProgress,
+      items,
+      unsyncedCount: items.length,
+      failedCount,
+      isAwaitingFirstPull,
+    };
   }
 
   function updateProgress(changes) {

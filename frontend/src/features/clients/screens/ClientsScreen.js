@@ -12,12 +12,14 @@ import { SearchListSkeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
 import { useClients } from '@/context/useClients';
+import { useSyncStatus } from '@/context/useSyncStatus';
 import { ROUTES } from '@/navigation/routes';
 
 export function ClientsScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useAuth();
   const clientsQuery = useClients();
+  const { isAwaitingFirstPull } = useSyncStatus();
 
   const addAction = {
     label: t('clients.add'),
@@ -27,6 +29,11 @@ export function ClientsScreen({ navigation }) {
   // An empty list has its own Add button, and a recipient has a single client.
   const hasHeaderAction =
     user.role !== 'recipient' && clientsQuery.data?.some((client) => !client.archived);
+  const skeleton = (
+    <Column style={listContentStyle}>
+      <SearchListSkeleton hasBadges={false} />
+    </Column>
+  );
 
   return (
     <Screen
@@ -34,28 +41,25 @@ export function ClientsScreen({ navigation }) {
       headerAction={hasHeaderAction && <IconButton {...addAction} color="primary" isOutlined />}
       isScrollable={false}
     >
-      <QueryContent
-        query={clientsQuery}
-        skeleton={
-          <Column style={listContentStyle}>
-            <SearchListSkeleton hasBadges={false} />
-          </Column>
+      <QueryContent query={clientsQuery} skeleton={skeleton}>
+        {(clients) =>
+          clients.length === 0 && isAwaitingFirstPull ? (
+            skeleton
+          ) : (
+            <ClientList
+              clients={clients}
+              emptyState={
+                <EmptyState
+                  icon={Users}
+                  title={t('clients.empty.title')}
+                  message={t('clients.empty.message')}
+                  action={addAction}
+                />
+              }
+              onOpenClient={(clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
+            />
+          )
         }
-      >
-        {(clients) => (
-          <ClientList
-            clients={clients}
-            emptyState={
-              <EmptyState
-                icon={Users}
-                title={t('clients.empty.title')}
-                message={t('clients.empty.message')}
-                action={addAction}
-              />
-            }
-            onOpenClient={(clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
-          />
-        )}
       </QueryContent>
     </Screen>
   );

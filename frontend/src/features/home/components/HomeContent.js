@@ -11,6 +11,7 @@ import { TodaySection } from './TodaySection';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useSyncStatus } from '@/context/useSyncStatus';
 import { useOpenStartSession } from '@/features/plans';
 import { getSessionRoute } from '@/features/sessions/sessionRoutes';
 import { ROUTES } from '@/navigation/routes';
@@ -19,6 +20,7 @@ export function HomeContent({ home, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openStartSession = useOpenStartSession();
+  const { restore } = useSyncStatus();
   const hasActiveSession = home.activeSummaries.length > 0;
 
   function openSession(summary) {
@@ -29,7 +31,7 @@ export function HomeContent({ home, today }) {
     return (
       <EmptyState
         icon={ClipboardList}
-        title={t('home.empty')}
+        title={t(restore ? 'home.emptyDuringRestore' : 'home.empty')}
         action={{
           label: t('sessions.addClient'),
           icon: Plus,

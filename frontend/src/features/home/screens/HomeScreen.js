@@ -11,7 +11,6 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import { useAuth } from '@/context/AuthContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
@@ -51,21 +50,17 @@ export function HomeScreen({ navigation }) {
         <Banner
           tone="warning"
           icon={LogIn}
-          title={t('home.signIn.title')}
-          message={t('home.signIn.message')}
+          title={t('sync.conditions.signedOut.title')}
+          message={t('sync.conditions.signedOut.message')}
           action={{
-            label: t('home.signIn.action'),
+            label: t('sync.signIn'),
             onPress: () => navigation.navigate(ROUTES.SIGN_IN),
           }}
         />
       )}
       <InvitationCards />
       <TeamSetupCard />
-      <QueryContent query={query}>
-        {() =>
-          isRestoring && home.isEmpty ? <Skeleton /> : <HomeContent home={home} today={today} />
-        }
-      </QueryContent>
+      <QueryContent query={query}>{() => <HomeContent home={home} today={today} />}</QueryContent>
       <SharedWithMeRow />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { ROUTES } from '@/navigation/routes';
 import { omitSyncState } from '@/services/storage/syncState';
 import {
   attestSession,
@@ -10,10 +11,10 @@ import {
   buildSession,
   buildUser,
 } from '@test/factories';
-import { createSignedInServices } from '@test/fakes/createSignedInServices';
+import { createSignedInServices, openSignedInAccount } from '@test/fakes/createSignedInServices';
 import { storeSession } from '@test/fakes/fakeSessionRoutes';
 import { pressButton, renderApp, renderSignedInApp } from '@test/renderApp';
-import { resumeAppAt } from '@test/renderSession';
+import { advanceTime, resumeAppAt } from '@test/renderSession';
 
 // Local noon, so that the factories' sessions of 12 January are today's in every time zone.
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 12) }));
@@ -119,6 +120,38 @@ it('shows Syncing until the first pull has finished', async () => {
   await screen.findByRole('button', { name: 'Add Client' });
 
   expect(screen.getByText('Syncing')).toBeOnTheScreen();
+});
+
+describe('on a new device', () => {
+  async function createNewDeviceServices(options) {
+    const services = await createSignedInServices(options);
+    await (await openSignedInAccount(services)).storage.remove('syncCheckpoint');
+    return services;
+  }
+
+  it.each([ROUTES.HOME, ROUTES.CLIENTS])(
+    'does not present the account as empty on %s before the first pull',
+    async (tab) => {
+      const services = await createNewDeviceServices();
+      services.server.stubRoute('GET /clients', () => new Promise(() => {}));
+
+      await renderApp(services, { tab });
+      await advanceTime(1000);
+
+      expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: 'Add Client' })).toBeNull();
+    },
+  );
+
+  it.each([
+    ['finds no clients', {}],
+    ['cannot reach the server', { isOnline: false }],
+    ['pauses a restore', { isOnline: false, user: buildUser({ sessionCount: 40 }) }],
+  ])('offers Add Client when the first pull %s', async (_, options) => {
+    await renderApp(await createNewDeviceServices(options));
+
+    expect(await screen.findByRole('button', { name: 'Add Client' })).toBeOnTheScreen();
+  });
 });
 
 it("fetches another device's changes on pull to refresh", async () => {
