@@ -37,6 +37,22 @@ export function parseTypedTimes({ date, startTime, endTime }) {
   return { startAt, startUtcOffsetMin, endAt, endUtcOffsetMin };
 }
 
+/** As `parseTypedTimes`, for a visit that has ended by `nowMs`. */
+export function parsePastVisitTimes(details, nowMs) {
+  const times = parseTypedTimes(details);
+  if (Date.parse(times.endAt) > nowMs) throw new DomainError('visit_not_finished');
+  return times;
+}
+
+/** As `parseTypedTimes`, for a booking that can be recorded as `details.kind` at `nowMs`. */
+export function parseBookedTimes(details, nowMs) {
+  const times = parseTypedTimes(details);
+  const noticeMs = Date.parse(times.startAt) - nowMs;
+  if (details.kind === 'no_show' && noticeMs > 0) throw new DomainError('booking_not_started');
+  if (noticeMs > MAX_NOTICE_MS) throw new DomainError('notice_too_long');
+  return times;
+}
+
 /** Far from the booked times, a fix would show only where the worker lives or went next. */
 export function canBeAtDoor({ startAt, endAt }, nowMs) {
   return nowMs >= Date.parse(startAt) - HOUR_MS && nowMs <= Date.parse(endAt) + HOUR_MS;
@@ -49,8 +65,7 @@ function buildEndedSession(context, fields) {
 /** As `buildActiveSession`; `details` also holds the typed times and a `reason`. */
 export function buildPastVisit(context) {
   const { details, nowMs } = context;
-  const times = parseTypedTimes(details);
-  if (Date.parse(times.endAt) > nowMs) throw new DomainError('visit_not_finished');
+  const times = parsePastVisitTimes(details, nowMs);
   const reason = parseRequiredText(details.reason, MAX_LENGTH.reason, 'reason_required');
   return buildEndedSession(context, {
     ...times,
@@ -62,10 +77,7 @@ export function buildPastVisit(context) {
 export function buildNoShow(context) {
   const { details, nowMs } = context;
   const { kind, reason, notes } = details;
-  const times = parseTypedTimes(details);
-  const noticeMs = Date.parse(times.startAt) - nowMs;
-  if (kind === 'no_show' && noticeMs > 0) throw new DomainError('booking_not_started');
-  if (noticeMs > MAX_NOTICE_MS) throw new DomainError('notice_too_long');
+  const times = parseBookedTimes(details, nowMs);
   const isAtDoor = details.isAtDoor && canBeAtDoor(times, nowMs);
   return buildEndedSession(context, {
     ...times,

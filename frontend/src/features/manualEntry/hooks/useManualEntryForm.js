@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { timeFieldSchemas } from '../typedTimes';
+import { buildTimeFieldSchemas } from '../typedTimes';
 
 import { useSaveForm } from '@/components/useSaveForm';
 import { useAuth } from '@/context/AuthContext';
@@ -15,9 +15,16 @@ import {
 
 /**
  * A form of the client, service and typed times, plus the fields of `fieldSchemas` and `fieldValues`.
+ * `parseTimes` validates the times.
  * `createSession(details)` stores the ended session, whose Review then replaces the form.
  */
-export function useManualEntryForm({ initialClient, fieldSchemas, fieldValues, createSession }) {
+export function useManualEntryForm({
+  initialClient,
+  parseTimes,
+  fieldSchemas,
+  fieldValues,
+  createSession,
+}) {
   const navigation = useNavigation();
   const { role, sector } = useAuth().user;
   const [defaultValues] = useState(() => ({
@@ -28,7 +35,7 @@ export function useManualEntryForm({ initialClient, fieldSchemas, fieldValues, c
     ...fieldValues,
   }));
   const schema = createStartSessionSchema(role === 'recipient').shape({
-    ...timeFieldSchemas,
+    ...buildTimeFieldSchemas(parseTimes),
     ...fieldSchemas,
   });
 

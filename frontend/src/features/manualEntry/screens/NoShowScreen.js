@@ -17,7 +17,12 @@ import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { MAX_LENGTH } from '@/domain/limits';
-import { canBeAtDoor, NO_SHOW_KINDS, NO_SHOW_REASONS } from '@/domain/manualEntry';
+import {
+  canBeAtDoor,
+  NO_SHOW_KINDS,
+  NO_SHOW_REASONS,
+  parseBookedTimes,
+} from '@/domain/manualEntry';
 import { buildTextSchema } from '@/domain/textSchema';
 import { MINUTE_MS } from '@/domain/time';
 import { ClientsLoader } from '@/features/sessions/components/ClientsLoader';
@@ -41,12 +46,18 @@ function NoShowForm({ clients, initialClient }) {
   const nowMs = useNow(MINUTE_MS);
   const form = useManualEntryForm({
     initialClient,
+    parseTimes: parseBookedTimes,
     fieldSchemas,
     fieldValues: { kind: 'no_show', isAtDoor: true, reason: '', notes: '' },
     createSession: recorder.recordNoShow,
   });
   const { control } = form;
   const { times } = previewTypedTimes(useWatch({ control }));
+
+  function applyKind(kind) {
+    form.setValue('isAtDoor', kind === 'no_show');
+    form.trigger('times');
+  }
 
   return (
     <Screen
@@ -64,11 +75,11 @@ function NoShowForm({ clients, initialClient }) {
           description: t(`claims.noShow.kindDescriptions.${kind}`),
           icon: KIND_ICONS[kind],
         }))}
-        onChanged={(kind) => form.setValue('isAtDoor', kind === 'no_show')}
+        onChanged={applyKind}
       />
       <VisitFields form={form} clients={clients} heading={t('claims.noShow.visitHeading')}>
         <Card title={t('claims.noShow.timesTitle')}>
-          <TypedTimeFields control={control} />
+          <TypedTimeFields form={form} />
           {times && canBeAtDoor(times, nowMs) && (
             <FormField
               control={control}

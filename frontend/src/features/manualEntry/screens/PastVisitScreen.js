@@ -10,6 +10,7 @@ import { FormField } from '@/components/FormField';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
+import { parsePastVisitTimes } from '@/domain/manualEntry';
 import { ClientsLoader } from '@/features/sessions/components/ClientsLoader';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
 import { VisitFields } from '@/features/sessions/components/VisitFields';
@@ -21,6 +22,7 @@ function PastVisitForm({ clients, initialClient }) {
   const today = useToday();
   const form = useManualEntryForm({
     initialClient,
+    parseTimes: parsePastVisitTimes,
     fieldSchemas: { reason: reasonSchema },
     fieldValues: { reason: '' },
     createSession: recorder.addPastVisit,
@@ -34,7 +36,7 @@ function PastVisitForm({ clients, initialClient }) {
       <Banner message={t('claims.pastVisit.notice')} />
       <VisitFields form={form} clients={clients}>
         <Card title={t('claims.pastVisit.timesTitle')}>
-          <TypedTimeFields control={form.control} maximumDate={endOfDay(parseISO(today))} />
+          <TypedTimeFields form={form} maximumDate={endOfDay(parseISO(today))} />
         </Card>
         <Card title={t('claims.pastVisit.reasonTitle')}>
           <FormField
@@ -53,7 +55,7 @@ export function PastVisitScreen({ route }) {
   const { t } = useTranslation();
 
   return (
-    <ClientsLoader title={t('claims.pastVisit.title')} clientId={route.params?.clientId}>
+    <ClientsLoader title={t('claims.pastVisit.title')} clientId={route.params.clientId}>
       {(formProps) => <PastVisitForm {...formProps} />}
     </ClientsLoader>
   );
