@@ -21,25 +21,26 @@ export function PreviousNotesCard({ session }) {
   const visit = usePreviousVisit(session);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
+  if (!visit?.notes.trim()) return null;
+
+  const details = [formatSessionDate(visit), visit.serviceType].join(', ');
   return (
-    Boolean(visit?.notes.trim()) && (
-      <RowGroup>
-        <ListRow
-          icon={History}
-          tone="info"
-          title={t('sessions.notes.previous')}
-          subtitle={[formatSessionDate(visit), visit.serviceType].join(', ')}
-          trailing={<Chevron size={20} color={colors.secondaryText} />}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-        {isExpanded && (
-          <Text selectable style={styles.notes}>
-            {visit.notes}
-          </Text>
-        )}
-      </RowGroup>
-    )
+    <RowGroup>
+      <ListRow
+        icon={History}
+        tone="info"
+        title={t('sessions.notes.previous')}
+        subtitle={visit.enteredLater ? `${details}\n${t('claims.pastVisit.label')}` : details}
+        trailing={<Chevron size={20} color={colors.secondaryText} />}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Text selectable style={styles.notes}>
+          {visit.notes}
+        </Text>
+      )}
+    </RowGroup>
   );
 }
 

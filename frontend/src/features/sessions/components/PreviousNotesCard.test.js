@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildFinalisedPastVisit } from '@test/claims';
 import {
   appendAmendment,
   buildEndedSession,
@@ -36,4 +37,10 @@ it.each([
   await pressButton(/^Your notes from last time/);
 
   expect(screen.getByText(NOTES)).toBeOnTheScreen();
+});
+
+it('says when the last visit was entered later', async () => {
+  await renderLiveSession([buildFinalisedPastVisit({ ...buildTimes(5), notes: NOTES })]);
+
+  expect(await screen.findByText(/5 Jan 2027, Personal care Entered later$/)).toBeOnTheScreen();
 });
