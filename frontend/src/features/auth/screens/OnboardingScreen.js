@@ -4,13 +4,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ErrorBanner } from '@/components/ErrorBanner';
 import { FormField } from '@/components/FormField';
 import { GradientHeader } from '@/components/GradientHeader';
 import { RoleField } from '@/components/RoleField';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SectorField } from '@/components/SectorField';
@@ -39,7 +38,12 @@ export function OnboardingScreen() {
     defaultValues: { name: '', sector: '', role: invitation ? 'worker' : '', supportedName: '' },
   });
   const role = useWatch({ control, name: 'role' });
-  const hasErrors = Object.keys(formState.errors).length > 0;
+  const form = {
+    formState,
+    error: onboarding.error,
+    isSaving: onboarding.isPending,
+    submitForm: handleSubmit((values) => onboarding.mutate(values)),
+  };
 
   const hero = (
     <GradientHeader isOverlapped>
@@ -56,21 +60,11 @@ export function OnboardingScreen() {
     </GradientHeader>
   );
 
-  // On a small screen, the field with the error may be scrolled out of view.
-  const footer = (
-    <>
-      {hasErrors && <Banner tone="error" message={t('auth.onboarding.incomplete')} />}
-      {onboarding.error && <ErrorBanner error={onboarding.error} />}
-      <Button
-        label={t('auth.onboarding.submit')}
-        isLoading={onboarding.isPending}
-        onPress={handleSubmit((values) => onboarding.mutate(values))}
-      />
-    </>
-  );
-
   return (
-    <Screen hero={hero} footer={footer}>
+    <Screen
+      hero={hero}
+      footer={<SaveFooter form={form} isLongForm label={t('auth.onboarding.submit')} />}
+    >
       <Card>
         <FormField
           control={control}

@@ -87,7 +87,7 @@ describe('entering the code', () => {
     await fillField('Code', '123');
     await pressButton('Sign in');
 
-    expect(await screen.findByText('Enter all 6 digits')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter all 6 digits.')).toBeOnTheScreen();
   });
 
   it('requests another code on Resend', async () => {
