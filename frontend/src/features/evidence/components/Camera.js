@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCameraPermission } from '../hooks/useCamera';
+import { useCameraPermission } from '../hooks/useCameraPermission';
 
 import { CameraCapture } from './CameraCapture';
 

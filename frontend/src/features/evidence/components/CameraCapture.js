@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePhotoCapture } from '../hooks/useCamera';
+import { usePhotoCapture } from '../hooks/usePhotoCapture';
 
 import { ShutterButton } from './ShutterButton';
 
