@@ -81,6 +81,22 @@ export function RowsSkeleton({ rowCounts, children }) {
   );
 }
 
+/** Stands in for a card of `fieldCount` fields, below any `children`. */
+export function FormSkeleton({ fieldCount, children }) {
+  return (
+    <SkeletonFrame>
+      {children}
+      <Card>
+        <Column gap="xl">
+          {renderCopies(fieldCount, (index) => (
+            <Placeholder key={index} height={56} corner="control" />
+          ))}
+        </Column>
+      </Card>
+    </SkeletonFrame>
+  );
+}
+
 /** Stands in for a search field above a list of cards. */
 export function SearchListSkeleton({ hasBadges }) {
   return (

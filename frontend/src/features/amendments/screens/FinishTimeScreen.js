@@ -11,6 +11,7 @@ import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { useSaveForm } from '@/components/useSaveForm';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
@@ -80,14 +81,14 @@ function FinishTimeForm({ session, finish }) {
   );
 }
 
-function FinishTime({ session }) {
+function FinishTimeLoader({ session }) {
   const { t } = useTranslation();
   const finish = useFinishCorrection(session);
 
-  if (finish.query.isSuccess) return <FinishTimeForm session={session} finish={finish} />;
+  if (finish.query.data !== undefined) return <FinishTimeForm session={session} finish={finish} />;
   return (
     <Screen title={t('amendments.finish.title')}>
-      <QueryContent query={finish.query}>{() => null}</QueryContent>
+      <QueryContent query={finish.query} skeleton={<FormSkeleton fieldCount={2} />} />
     </Screen>
   );
 }
@@ -101,7 +102,7 @@ export function FinishTimeScreen({ route }) {
       status="ended"
       title={t('amendments.finish.title')}
     >
-      {(session) => <FinishTime session={session} />}
+      {(session) => <FinishTimeLoader session={session} />}
     </SessionLoader>
   );
 }

@@ -12,6 +12,7 @@ import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton, Placeholder } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { applyAmendments } from '@/domain/amendments';
@@ -63,6 +64,16 @@ function BillingForm({ session, history }) {
   );
 }
 
+function BillingSkeleton() {
+  return (
+    <FormSkeleton fieldCount={4}>
+      <Placeholder width="55%" height={18} />
+      <Placeholder width="35%" />
+      <Placeholder width="70%" />
+    </FormSkeleton>
+  );
+}
+
 function BillingLoader({ session }) {
   const { t } = useTranslation();
   const finish = useFinishCorrection(session);
@@ -74,7 +85,7 @@ function BillingLoader({ session }) {
   }
   return (
     <Screen title={t('claims.form.title')}>
-      <QueryContent query={query} />
+      <QueryContent query={query} skeleton={<BillingSkeleton />} />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { listContentStyle, Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useToast } from '@/components/ToastProvider';
 import { useScrollToFocusedField } from '@/components/useScrollToFocusedField';
@@ -68,7 +69,7 @@ export function LinkInvoiceScreen({ route }) {
     </Column>
   );
   const listFooter = (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<Skeleton cardCount={2} hasBadges={false} />}>
       {() =>
         showOlderSessions && (
           <Button label={t('evidence.link.showOlder')} variant="text" onPress={showOlderSessions} />
@@ -81,7 +82,8 @@ export function LinkInvoiceScreen({ route }) {
       form={form}
       label={t('evidence.link.save', { count: selectedIds.length })}
       icon={Link}
-      isDisabled={selectedIds.length === 0 || form.pick.isPending}
+      // A link cannot be removed, so its sessions must be on screen first.
+      isDisabled={!query.data || selectedIds.length === 0 || form.pick.isPending}
     />
   );
 

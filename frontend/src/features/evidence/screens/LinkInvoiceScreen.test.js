@@ -99,6 +99,20 @@ it('cannot be saved with no session chosen', async () => {
   expect(screen.getByRole('button', { name: 'Choose a session' })).toBeDisabled();
 });
 
+it('cannot be saved while its sessions cannot be read', async () => {
+  const session = buildPastSession(1);
+  const { keyValueStore } = await renderSession(session, {
+    sessions: [session, buildPastSession(60, { syncState: 'synced' })],
+  });
+  await screen.findByText('Verified');
+  jest.spyOn(keyValueStore, 'multiGet').mockRejectedValue(new Error('Read failed.'));
+
+  await pressButton(/^Link an invoice/);
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('button', { name: 'Link to 1 session' })).toBeDisabled();
+});
+
 it("opens from Home with one client's sessions chosen", async () => {
   const otherSession = buildPastSession(1, { clientId: OTHER_CLIENT_ID });
   const invoicedSession = buildPastSession(9, { invoice: buildInvoice() });

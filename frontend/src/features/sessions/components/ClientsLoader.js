@@ -8,6 +8,7 @@ import { useClientsByRecency } from '../hooks/useClientsByRecency';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { Placeholder, RowsSkeleton } from '@/components/Skeleton';
 import { useAuth } from '@/context/AuthContext';
 import { ROUTES } from '@/navigation/routes';
 
@@ -28,9 +29,14 @@ export function ClientsLoader({ title, clientId, children }) {
     return children({ clients: query.data, initialClient });
   }
 
+  const skeleton = (
+    <RowsSkeleton rowCounts={[3, 2]}>
+      <Placeholder width="30%" height={18} />
+    </RowsSkeleton>
+  );
   return (
     <Screen title={title}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={skeleton}>
         {() => (
           <EmptyState
             icon={Users}
