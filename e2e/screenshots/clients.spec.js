@@ -24,12 +24,27 @@ test('first client', async ({ page, signInAs, captureScreen }) => {
   await captureScreen('form-unsaved');
 });
 
+test('offline', async ({ page, device, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free' });
+  await openTab(page, 'Clients');
+  await device.updateSettings({ network: 'offline' });
+  await getButton(page, 'Add Client').click();
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Arthur Bell');
+  await getButton(page, 'Save Client').click();
+  await getButton(page, /^Arthur Bell.*Not synced/).waitFor();
+  await captureScreen('list-offline');
+});
+
 test('client list', async ({ page, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free', clients: CLIENTS });
   await page.getByRole('tab', { name: 'Clients' }).click();
   await expect(page.getByRole('radio', { name: 'Archived' })).toBeVisible();
   await captureScreen('list');
 
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen('list-archived');
+
+  await page.getByRole('radio', { name: 'Current' }).click();
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen('no-results');
 

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { captureLoadStates, holdRequests } from '../support/interception';
-import { getButton, getShownText, recordVisit } from '../support/visits';
+import { captureLoadStates, failRequests, holdRequests } from '../support/interception';
+import { getButton, getShownText, openTab, recordVisit } from '../support/visits';
 
 import { DAY_MS, toInstant } from '@/domain/time';
 
@@ -10,10 +10,6 @@ const CLIENTS = [
   { name: 'Maria Guadalupe Papadopoulos-Wickramasinghe de la Cruz Smith', fundingType: 'private' },
 ];
 const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 50 };
-
-async function openExport(page) {
-  await page.getByRole('tab', { name: 'Export' }).click();
-}
 
 function buildArchiveJob(id, status, fields) {
   const createdAt = toInstant(Date.now() - id * DAY_MS);
@@ -25,7 +21,7 @@ function buildArchiveJob(id, status, fields) {
 
 test('nothing to export', async ({ page, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free' });
-  await openExport(page);
+  await openTab(page, 'Export');
   await expect(getShownText(page, 'Nothing to export yet')).toBeVisible();
   await captureScreen('empty');
 });
@@ -38,7 +34,7 @@ test('pack', async ({ page, device, signInAs, captureScreen }) => {
     { ...TODAY, status: 'ended' },
   ];
   await signInAs({ sector: 'ndis', clients: CLIENTS, sessions });
-  await openExport(page);
+  await openTab(page, 'Export');
   await expect(getShownText(page, '3 sessions included')).toBeVisible();
   await captureScreen('choices');
 
@@ -63,6 +59,15 @@ test('pack', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('offline');
 });
 
+test('failed pack', async ({ page, stack, signInAs, captureScreen }) => {
+  await signInAs({ clients: [CLIENTS[1]], sessions: [TODAY] });
+  await openTab(page, 'Export');
+  await failRequests(page, `${stack.devToolsUrl}/pdf`);
+  await getButton(page, 'Export PDF').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen('pack-failed');
+});
+
 test("from a client's page", async ({ page, signInAs, captureScreen }) => {
   await signInAs({ clients: [CLIENTS[1], CLIENTS[2]], sessions: [TODAY] });
   await page.getByRole('tab', { name: 'Clients' }).click();
@@ -76,7 +81,7 @@ test("from a client's page", async ({ page, signInAs, captureScreen }) => {
 
   await captureLoadStates({ page, captureScreen }, 'choices', {
     keyPart: 'index/day/',
-    open: () => openExport(page),
+    open: () => openTab(page, 'Export'),
   });
 });
 
@@ -86,7 +91,7 @@ test('unsynced session', async ({ page, device, signInAs, captureScreen }) => {
   await device.updateSettings({ network: 'offline' });
   await recordVisit(page);
   await getButton(page, 'Back').click();
-  await openExport(page);
+  await openTab(page, 'Export');
   await device.captureSharedFile(() => getButton(page, 'Export PDF').click());
   await expect(getShownText(page, 'Pack of 2 sessions created.')).toBeVisible();
   await captureScreen('created');
@@ -102,7 +107,7 @@ test('archive', async ({ page, signInAs, captureScreen }) => {
     route.fulfill({ json: { items: [job, ...earlierJobs] } }),
   );
   await signInAs({ clients: [CLIENTS[1]], sessions: [TODAY] });
-  await openExport(page);
+  await openTab(page, 'Export');
   await getButton(page, /^Show progress/).click();
   await expect(getShownText(page, 'Preparing your archive')).toBeVisible();
   await captureScreen('archive-progress');
@@ -113,7 +118,7 @@ test('archive', async ({ page, signInAs, captureScreen }) => {
 
   job = buildArchiveJob(1, 'ready');
   await page.getByRole('tab', { name: 'Home' }).click();
-  await openExport(page);
+  await openTab(page, 'Export');
   await expect(getShownText(page, 'Your archive is ready')).toBeVisible();
   await captureScreen('archive-ready');
 

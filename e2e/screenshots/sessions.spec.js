@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { captureLoadStates } from '../support/interception';
+import { captureLoadStates, failRequests } from '../support/interception';
+import { CLIENT, getButton, openFinalisedSession } from '../support/visits';
 
 const NOTES =
   'Assisted with shower and dressing. Steady with the walking frame today. Breakfast eaten in full.';
@@ -162,4 +163,35 @@ test('session detail', async ({ page, stack, signInAs, captureScreen }) => {
     keyPart: `/session/${sessions[0].id}`,
     open: openDetail,
   });
+});
+
+test('session detail problems', async ({ page, device, stack, signInAs, captureScreen }) => {
+  const { sessions } = await signInAs({ clients: [CLIENT], sessions: [{ daysAgo: 0 }] });
+  const { id } = sessions[0];
+
+  async function captureDetail(name, expectedText) {
+    await page.reload();
+    await openFinalisedSession(page);
+    await expectText(page, expectedText);
+    await captureScreen(name);
+  }
+
+  async function updateRecord(changes) {
+    const key = (await device.callStore('getAllKeys')).find((name) =>
+      name.endsWith(`/session/${id}`),
+    );
+    const record = JSON.parse(await device.callStore('getItem', key));
+    await device.callStore('setItem', key, JSON.stringify({ ...record, ...changes }));
+  }
+
+  await getButton(page, /Finalised/).waitFor();
+  await failRequests(page, `${stack.apiUrl}/sessions/${id}`, { status: 404, code: 'not_found' });
+  await captureDetail('detail-lost-by-server', 'Send it again');
+  await page.unrouteAll();
+
+  await updateRecord({ formatVersion: 99, prevHash: '0'.repeat(64) });
+  await captureDetail('detail-newer-format', 'The session before this one is missing');
+
+  await updateRecord({ formatVersion: 1, photos: null });
+  await captureDetail('detail-unreadable', /can't be shown/);
 });

@@ -28,6 +28,11 @@ const SESSIONS = {
     amendments: [{ field: 'void', newValue: 'true' }],
   },
 };
+// Every check first counts against its rate limit, which now fails as during a database restart.
+const SIMULATE_DATABASE_OUTAGE = `
+  CREATE FUNCTION refuse_query() RETURNS trigger LANGUAGE plpgsql
+    AS 'BEGIN RAISE cannot_connect_now; END';
+  CREATE TRIGGER outage BEFORE INSERT ON rate_limits EXECUTE FUNCTION refuse_query()`;
 
 test('verification page', async ({ page, stack, createAccount, captureScreen }) => {
   const { sessions } = await createAccount({
@@ -58,4 +63,8 @@ test('verification page', async ({ page, stack, createAccount, captureScreen }) 
   await stack.runSql('UPDATE rate_limits SET request_count = 1000000');
   await capturePage('rate-limited', 'Too many checks', sessions[0]);
   await stack.runSql('DELETE FROM rate_limits');
+
+  await stack.runSql(SIMULATE_DATABASE_OUTAGE);
+  await capturePage('unavailable', 'Try again shortly', sessions[0]);
+  await stack.runSql('DROP FUNCTION refuse_query CASCADE');
 });
