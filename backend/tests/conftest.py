@@ -1,8 +1,8 @@
-"""One database serves the whole run; tests commit for real and stay apart by using new accounts."""
+"""One database serves the whole run; tests commit for real and are isolated by new accounts."""
 
 import secrets
 from contextlib import ExitStack
-from datetime import UTC, datetime
+from copy import copy
 
 import psycopg
 import pytest
@@ -12,18 +12,16 @@ from fastapi.testclient import TestClient
 from tests.support.account import Account
 from tests.support.database import create_temporary_database
 from tests.support.factories import create_email
-from tests.support.mailbox import Mailbox, find_free_port
+from tests.support.mailbox import Mailbox
+from tests.support.plans import grant_plan
+from tests.support.ports import find_free_port
 from visitseal.app import create_app
 from visitseal.database import begin_standalone_transaction
 from visitseal.migrations import upgrade_database
 from visitseal.modules.attestations.keyring import generate_private_key
 from visitseal.modules.auth.service import issue_token
-from visitseal.modules.plans.rules import Plan
-from visitseal.modules.plans.service import grant_plan
-from visitseal.modules.users.repository import create_user
+from visitseal.modules.users.repository import create_user, find_user_by_email
 from visitseal.settings import Settings
-
-GRANT_ENDS_AT = datetime(2099, 1, 1, tzinfo=UTC)
 
 
 @pytest.fixture(scope="session")
@@ -39,6 +37,12 @@ def sql(database_url):
     """Direct write access to the database, as an operator or an intruder would have."""
     with psycopg.connect(database_url, autocommit=True) as connection:
         yield connection
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(sql):
+    """Every test client has the same IP address."""
+    sql.execute("DELETE FROM rate_limits")
 
 
 @pytest.fixture(scope="session")
@@ -98,9 +102,10 @@ def create_account(api):
     def create(plan="free"):
         with api.app.state.database.begin() as db:
             user = create_user(db, create_email())
-            grant_plan(db, user.email, Plan(plan), GRANT_ENDS_AT)
             token = issue_token(db, api.app.state.settings, user)
-        return Account(api, str(user.id), user.email, token)
+        account = Account(api, str(user.id), user.email, token)
+        grant_plan(account, plan)
+        return account
 
     return create
 
@@ -108,6 +113,16 @@ def create_account(api):
 @pytest.fixture
 def account(create_account):
     return create_account(plan="pro")
+
+
+@pytest.fixture
+def second_device(api, account):
+    """`account`, signed in with another token."""
+    device = copy(account)
+    with api.app.state.database.begin() as db:
+        user = find_user_by_email(db, account.email)
+        device.token = issue_token(db, api.app.state.settings, user)
+    return device
 
 
 @pytest.fixture

@@ -1,27 +1,22 @@
 import pytest
-from typer.testing import CliRunner
 
-from visitseal.cli import app as cli
+from tests.support.processes import run_cli_without_settings
 from visitseal.modules.attestations.keyring import Keyring
-from visitseal.settings import Settings
-
-
-def run_without_settings(*arguments):
-    environment = {name.upper(): None for name in Settings.model_fields}
-    return CliRunner().invoke(cli, [str(argument) for argument in arguments], env=environment)
 
 
 @pytest.mark.parametrize(("suffix", "expected_exit_code"), [("", 0), (" ", 1)])
 def test_openapi_check_detects_drift(tmp_path, suffix, expected_exit_code):
     path = tmp_path / "openapi.json"
-    run_without_settings("write-openapi", path)
+    run_cli_without_settings("write-openapi", path)
     path.write_text(path.read_text() + suffix)
 
-    assert run_without_settings("write-openapi", "--check", path).exit_code == expected_exit_code
+    assert (
+        run_cli_without_settings("write-openapi", "--check", path).exit_code == expected_exit_code
+    )
 
 
 def test_generated_signing_key_is_printed_with_its_public_key():
-    result = run_without_settings("generate-signing-key")
+    result = run_cli_without_settings("generate-signing-key")
 
     private_key = result.stdout.strip().removeprefix("ATTESTATION_SIGNING_KEY=")
     [public_key] = Keyring(private_key).public_keys.values()

@@ -17,7 +17,9 @@ def test_oversized_body_is_refused(api, build_body):
 
 
 @pytest.mark.parametrize(
-    "body", [b"{", b"\xff\xfe", b"[]", b"[" * 100_000], ids=["cut", "binary", "list", "nested"]
+    "body",
+    [b"{", b"\xff\xfe", b"[]", b"[" * 100_000],
+    ids=["truncated", "binary", "list", "nested"],
 )
 def test_malformed_body_is_refused(api, body):
     response = api.post("/auth/verify", content=body, headers=JSON_HEADERS)

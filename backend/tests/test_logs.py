@@ -1,7 +1,5 @@
 """Runs the production commands, and reads everything that they print."""
 
-import subprocess
-import sys
 from contextlib import contextmanager
 
 import httpx2
@@ -10,11 +8,11 @@ import pytest
 from tests.support.account import Account
 from tests.support.archives import get_export, queue_archive
 from tests.support.concurrency import wait_until
-from tests.support.factories import build_active_session, build_finalised_session
-from tests.support.mailbox import find_free_port
+from tests.support.factories import build_active_session, build_finalised_session, edit_session
+from tests.support.ports import find_free_port
+from tests.support.processes import START_TIMEOUT_SECONDS, WORKER_ARGUMENTS, run_module
 
 NOTES = "Refused her insulin today"
-TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -22,18 +20,8 @@ def log_path(tmp_path):
     return tmp_path / "server.log"
 
 
-@contextmanager
-def run_module(log_path, *arguments):
-    command = [sys.executable, "-m", *arguments]
-    with log_path.open("w") as log, subprocess.Popen(command, stdout=log, stderr=log) as process:
-        try:
-            yield
-        finally:
-            process.kill()
-
-
 def wait_for_log(log_path, expected_text: str) -> str:
-    wait_until(lambda: expected_text in log_path.read_text(), TIMEOUT_SECONDS)
+    wait_until(lambda: expected_text in log_path.read_text(), START_TIMEOUT_SECONDS)
     return log_path.read_text()
 
 
@@ -61,10 +49,9 @@ def live_account(account, log_path):
 
 def test_database_error_is_logged_without_the_row(live_account, sql, log_path):
     active = live_account.save_session(build_active_session(live_account))
-    edited = {**active, "revision": active["revision"] + 1, "notes": NOTES}
 
     with reject_rows(sql, "sessions", "notes LIKE 'Refused%'"):
-        live_account.send("PUT", f"/sessions/{edited['id']}", json=edited)
+        live_account.put_session(edit_session(active, notes=NOTES))
 
     log = wait_for_log(log_path, "psycopg.errors.CheckViolation")
     assert "in update_session" in log
@@ -88,7 +75,7 @@ def test_failed_task_is_logged_without_the_row(api, account, sql, log_path):
 
     with (
         reject_rows(sql, "export_jobs", "status = 'ready'"),
-        run_module(log_path, "celery", "-A", "visitseal.worker", "worker", "--pool", "solo"),
+        run_module(log_path, *WORKER_ARGUMENTS),
     ):
         log = wait_for_log(log_path, "psycopg.errors.CheckViolation")
 

@@ -1,10 +1,9 @@
 from alembic import command
 from sqlalchemy import inspect
-from typer.testing import CliRunner
 
 from tests.support.database import create_temporary_database
 from tests.support.factories import build_finalised_session
-from visitseal.cli import app as cli
+from tests.support.processes import run_cli
 from visitseal.database import Base, begin_standalone_transaction
 from visitseal.migrations import build_alembic_config
 
@@ -33,7 +32,7 @@ def test_session_stored_before_revision_0009_is_returned_unchanged(database_url,
 
 def test_migrate_command_creates_every_table():
     with create_temporary_database() as url:
-        CliRunner().invoke(cli, ["migrate"], env={"DATABASE_URL": url}, catch_exceptions=False)
+        run_cli("migrate", env={"DATABASE_URL": url})
 
         with begin_standalone_transaction(url) as db:
             assert set(inspect(db.connection()).get_table_names()) >= set(Base.metadata.tables)

@@ -1,12 +1,13 @@
 """Who may call each route. A new route needs a `Rule` here, or `test_matrix.py` fails."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
 from tests.access.scenario import ACCOUNT_NAMES, Scenario
 from tests.support.archives import build_archive
-from tests.support.factories import build_amendment, build_client, create_email
+from tests.support.factories import build_amendment, build_client, create_email, create_id
 
 SIGNED_IN = set(ACCOUNT_NAMES)
 EVERYONE = SIGNED_IN | {"anonymous"}
@@ -30,8 +31,13 @@ class Rule:
     allowed_if_private: set[str] | None = None
     # Request options, such as `json` or `params`. It runs once, and may prepare the scenario.
     build_options: Callable[[Scenario], dict[str, Any]] = lambda _scenario: {}
-    # Error codes that concern the request's content, and so show that the caller was let in
+    # Error codes that concern the request's content, and so show that the caller was authorised
     admitted_codes: tuple[str, ...] = ()
+
+
+def fill_path_parameters(route: str) -> str:
+    """Replace each path parameter of `route` with an unknown id."""
+    return re.sub(r"{\w+}", create_id(), route)
 
 
 def use_body(**body):

@@ -1,5 +1,6 @@
 """One session, and a caller for every relationship that someone can have to it."""
 
+from tests.support.account import read_json
 from tests.support.factories import (
     build_finalised_session,
     build_image,
@@ -8,14 +9,7 @@ from tests.support.factories import (
     hash_bytes,
 )
 from tests.support.incidents import save_incident
-from tests.support.teams import (
-    Team,
-    add_client,
-    invite_viewer,
-    read_json,
-    revoke_share,
-    share_client,
-)
+from tests.support.teams import Team, add_client, invite_viewer, revoke_share, share_client
 
 # `recorder` recorded the session, and `colleague` works for the same provider.
 ACCOUNT_NAMES = (

@@ -11,8 +11,10 @@ from tests.access.matrix import (
     RECORDER,
     RULES,
     WEBSOCKET_ROUTES,
+    fill_path_parameters,
 )
 from tests.access.scenario import CLIENT_NOTES, OTHER_CLIENT_NAME, SESSION_NOTES, Scenario
+from tests.support.account import get_error
 from tests.support.factories import build_amendment
 from tests.support.incidents import INCIDENT_DESCRIPTION, save_incident
 from tests.support.notifications import collect_topics, connect_websocket
@@ -24,6 +26,7 @@ CASES = [
     for is_private, allowed in ((False, rule.allowed), (True, rule.allowed_if_private))
     if allowed is not None
 ]
+PROTECTED_ROUTES = sorted({rule.route for rule in RULES if "anonymous" not in rule.allowed})
 
 
 def list_secrets(is_private: bool) -> dict[str, set[str]]:
@@ -54,6 +57,13 @@ def test_matrix_covers_every_route():
     }
 
     assert routes == {rule.route for rule in RULES} | WEBSOCKET_ROUTES
+
+
+@pytest.mark.parametrize("route", PROTECTED_ROUTES)
+def test_route_requires_a_token(api, route):
+    method, path = fill_path_parameters(route).split()
+
+    assert get_error(api.request(method, path)) == (401, "invalid_token")
 
 
 @pytest.mark.parametrize(("rule", "is_private", "allowed"), CASES)

@@ -11,7 +11,7 @@ LIMITS = (
 
 
 @pytest.fixture(autouse=True)
-def lift_limits(monkeypatch):
+def raise_limits(monkeypatch):
     """Past a limit, every later request would be refused before its values were stored."""
     for name in LIMITS:
         monkeypatch.setattr(f"visitseal.modules.{name}", 1_000_000)

@@ -30,27 +30,27 @@ def list_routes(*input_kinds: str) -> list[str]:
     ]
 
 
-def _seal_session(_scenario, body):
+def _hash_session(_scenario, body):
     session = SessionUpload.model_validate(body).dump_json_object()
     return {**body, **rehash_session({**session, "proofScore": calculate_proof_score(session)})}
 
 
-def _seal_amendment(scenario, body):
+def _hash_amendment(scenario, body):
     amendment = Amendment.model_validate(body).dump_json_object()
     del amendment["hash"]
     return build_amendment(scenario.session, **amendment)
 
 
-def _seal_incident(_scenario, body):
+def _hash_incident(_scenario, body):
     incident = IncidentUpload.model_validate(body).dump_json_object()
     return {**incident, "contentHash": compute_incident_hash(incident)}
 
 
 # For each route that creates a record: its id's path parameter, and how to compute its hashes
 RECORD_ROUTES = {
-    SESSION_ROUTE: ("session_id", _seal_session),
-    "PUT /sessions/{session_id}/amendments/{amendment_id}": ("amendment_id", _seal_amendment),
-    "PUT /incidents/{incident_id}": ("incident_id", _seal_incident),
+    SESSION_ROUTE: ("session_id", _hash_session),
+    "PUT /sessions/{session_id}/amendments/{amendment_id}": ("amendment_id", _hash_amendment),
+    "PUT /incidents/{incident_id}": ("incident_id", _hash_incident),
     "PUT /exports/{export_id}": ("export_id", lambda _scenario, body: body),
 }
 
@@ -75,11 +75,11 @@ class Target:
         """A new record gets a new id and, if it is valid, the hashes of its content."""
         ids = self.scenario.ids
         if self.route in RECORD_ROUTES:
-            id_name, seal = RECORD_ROUTES[self.route]
+            id_name, add_hashes = RECORD_ROUTES[self.route]
             ids = {**ids, id_name: create_id()}
             body = {**body, "id": ids[id_name]}
             with suppress(ValueError):
-                body = seal(self.scenario, body)
+                body = add_hashes(self.scenario, body)
         headers = {"Content-Type": "application/json"}
         return self.send(self.path.format(**ids), json.dumps(body), headers)
 
@@ -91,5 +91,5 @@ class Target:
         for session in recorder.pull_changes()["items"]:
             assert recorder.get_problems(session) == []
             recorder.get(f"/verify/{session['id']}/{session['contentHash']}")
-        recorder.send("POST", "/sessions/totals", json={}).raise_for_status()
+        recorder.post("/sessions/totals").raise_for_status()
         export_entries(self.scenario.team.admin, scope="provider", includesIncidents=True)

@@ -1,15 +1,14 @@
 """Values and bodies that a generator seldom produces. An unhandled exception fails the test."""
 
 import json
-import re
 import time
 from copy import deepcopy
 
 import pytest
 
+from tests.access.matrix import fill_path_parameters
 from tests.fuzz.target import OPENAPI, Target, list_routes
-from tests.support.complete_session import get_value, list_paths
-from tests.support.factories import create_id
+from tests.support.json_values import get_value, list_paths
 from visitseal.body_limit import MAX_BODY_BYTES
 
 JSON_ROUTES = [route for route in list_routes("requestBody") if "/files/" not in route]
@@ -61,7 +60,7 @@ def test_extreme_value_in_any_field_gets_no_500(api, create_account, route):
 
 @pytest.mark.parametrize("route", JSON_ROUTES)
 def test_oversized_or_deeply_nested_body_is_refused_quickly(account, route):
-    method, path = re.sub(r"{\w+}", create_id(), route).split()
+    method, path = fill_path_parameters(route).split()
 
     for name, body in EXTREME_BODIES.items():
         # CPU time, which a busy machine does not inflate

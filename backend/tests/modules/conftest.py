@@ -1,12 +1,13 @@
 import pytest
 
-from tests.support.teams import Team, grant_plan
+from tests.support.factories import create_email
+from tests.support.teams import Team
 
 
 @pytest.fixture
 def owner(create_account):
     """An independent worker on Pro."""
-    return grant_plan(create_account(), "pro")
+    return create_account(plan="pro")
 
 
 @pytest.fixture
@@ -22,3 +23,9 @@ def team(create_account):
 @pytest.fixture
 def worker(team, create_account):
     return team.add_worker(create_account())
+
+
+@pytest.fixture
+def email():
+    """An address without an account."""
+    return create_email()

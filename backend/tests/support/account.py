@@ -7,6 +7,11 @@ def get_error(response) -> tuple[int, str]:
     return response.status_code, response.json().get("code")
 
 
+def read_json(response):
+    assert response.status_code == 200, response.text
+    return response.json()
+
+
 class Account:
     """A signed-in device with one client. `put_*` returns the response; `save_*` requires 200."""
 
@@ -26,6 +31,9 @@ class Account:
     def get(self, path: str, **params):
         return self.send("GET", path, params=params)
 
+    def post(self, path: str, **body):
+        return self.send("POST", path, json=body)
+
     def put_client(self, client_id, client):
         return self.send("PUT", f"/clients/{client_id}", json=client)
 
@@ -34,33 +42,28 @@ class Account:
         return self.send("PUT", f"/sessions/{session['id']}", headers, json=session)
 
     def save_session(self, session, device_time=None):
-        return _require_success(self.put_session(session, device_time))
+        return read_json(self.put_session(session, device_time))
 
     def get_session(self, session_id):
-        return _require_success(self.get(f"/sessions/{session_id}"))
+        return read_json(self.get(f"/sessions/{session_id}"))
 
     def get_problems(self, session) -> list[str]:
         return self.get_session(session["id"])["integrity"]["problems"]
 
     def pull_changes(self, **params):
-        return _require_success(self.get("/sessions", **params))
+        return read_json(self.get("/sessions", **params))
 
     def put_amendment(self, amendment):
         path = f"/sessions/{amendment['sessionId']}/amendments/{amendment['id']}"
         return self.send("PUT", path, json=amendment)
 
     def save_amendment(self, amendment):
-        return _require_success(self.put_amendment(amendment))
+        return read_json(self.put_amendment(amendment))
 
     def put_file(self, content: bytes, storage_key=None, name="upload", media_type="image/jpeg"):
         path = f"/files/{storage_key or hash_bytes(content)}"
         return self.send("PUT", path, files={"file": (name, content, media_type)})
 
     def save_file(self, content: bytes) -> bytes:
-        _require_success(self.put_file(content))
+        read_json(self.put_file(content))
         return content
-
-
-def _require_success(response):
-    assert response.status_code == 200, response.text
-    return response.json()

@@ -1,21 +1,20 @@
-"""A live session that sets every field of its evidence record, and ways to address each one."""
+"""A live session that sets every field of its evidence record."""
 
-from contextlib import suppress
-from datetime import datetime, timedelta
 from types import SimpleNamespace
-from uuid import UUID
 
 from tests.support.claims import BILLING
 from tests.support.factories import (
     build_finalised_session,
     build_fix,
+    build_image,
     build_invoice,
+    build_pdf,
     build_photo,
     build_signature,
     create_id,
     hash_bytes,
 )
-from visitseal.instants import format_instant
+from tests.support.json_values import list_paths
 from visitseal.modules.sessions.evidence_record import build_evidence_record
 
 
@@ -42,37 +41,10 @@ def build_complete_session(account, image: bytes, pdf: bytes):
     )
 
 
-def list_paths(value, prefix="") -> list[str]:
-    """List the scalars in `value` as dotted paths, such as `photos.0.takenAt`."""
-    if not isinstance(value, dict | list):
-        return [prefix.removesuffix(".")]
-    items = value.items() if isinstance(value, dict) else enumerate(value)
-    return [path for key, item in items for path in list_paths(item, f"{prefix}{key}.")]
-
-
-def get_value(value, path: str):
-    for key in path.split("."):
-        value = value[int(key) if key.isdigit() else key]
-    return value
-
-
-def build_different_value(value):
-    """Return the smallest change to `value` that keeps its type."""
-    match value:
-        case bool():
-            return not value
-        case int():
-            return value + 1
-        case float():
-            return round(value + 0.000001, 6)
-        case list():
-            return [*value, "added"]
-    if "-" in value:
-        with suppress(ValueError):
-            return str(UUID(int=UUID(value).int ^ 1))
-        with suppress(ValueError):
-            return format_instant(datetime.fromisoformat(value) + timedelta(milliseconds=1))
-    return value[:-1] + ("1" if value.endswith("0") else "0")
+def save_complete_session(account):
+    """Upload a photo and an invoice, and then the session that references them."""
+    image, pdf = account.save_file(build_image()), account.save_file(build_pdf())
+    return account.save_session(build_complete_session(account, image, pdf))
 
 
 EXAMPLE_SESSION = build_complete_session(

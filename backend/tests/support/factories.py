@@ -74,8 +74,12 @@ def end_session(session, **overrides):
 
 
 def finalise_session(session, **overrides):
-    seal = {"salt": secrets.token_hex(16), "finalisedAt": "2027-01-12T00:02:00.000Z"}
-    return rehash_session(end_session(session, **{"status": "finalised", **seal, **overrides}))
+    finalisation = {
+        "status": "finalised",
+        "salt": secrets.token_hex(16),
+        "finalisedAt": "2027-01-12T00:02:00.000Z",
+    }
+    return rehash_session(end_session(session, **{**finalisation, **overrides}))
 
 
 def rehash_session(session):

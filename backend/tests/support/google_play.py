@@ -36,7 +36,7 @@ class FakeGooglePlay:
     def __init__(self) -> None:
         self.subscriptions = {}
         self.requested_tokens = []
-        # By HTTP method, the status that replaces the API's answer
+        # By HTTP method, the status that replaces the API's response
         self.failure_statuses = {}
 
     def build_service_account(self, url):
@@ -66,8 +66,8 @@ class FakeGooglePlay:
 
     def respond(self, request, body):
         is_token_request = request.path == "/token"
-        status, answer = self._issue_token(body) if is_token_request else self._call_api(request)
-        return status, json.dumps(answer).encode()
+        status, content = self._issue_token(body) if is_token_request else self._call_api(request)
+        return status, json.dumps(content).encode()
 
     def _issue_token(self, body):
         [assertion] = parse_qs(body.decode())["assertion"]

@@ -1,7 +1,7 @@
 import secrets
 
+from tests.support.account import read_json
 from tests.support.factories import create_id
-from tests.support.teams import post, read_json
 from visitseal.modules.incidents.integrity import compute_incident_hash
 
 INCIDENT_DESCRIPTION = "Found on the bathroom floor"
@@ -42,4 +42,4 @@ def save_incident(account, session, **overrides):
 
 
 def search_incidents(account, scope="own", **search):
-    return read_json(post(account, "/incidents/search", scope=scope, **search))
+    return read_json(account.post("/incidents/search", scope=scope, **search))

@@ -5,10 +5,10 @@ from threading import Thread
 
 @contextmanager
 def serve_on_loopback(respond):
-    """Yield the URL of a server that answers with `respond(request, body) -> (status, bytes)`."""
+    """Yield the URL of a server that responds with `respond(request, body) -> (status, bytes)`."""
 
     class Handler(BaseHTTPRequestHandler):
-        def send_answer(self):
+        def handle_request(self):
             body = self.rfile.read(int(self.headers.get("Content-Length", 0)))
             status, content = respond(self, body)
             self.send_response(status)
@@ -16,7 +16,7 @@ def serve_on_loopback(respond):
             self.end_headers()
             self.wfile.write(content)
 
-        do_GET = do_POST = send_answer  # noqa: N815
+        do_GET = do_POST = handle_request  # noqa: N815
 
         def log_message(self, *_arguments):
             pass

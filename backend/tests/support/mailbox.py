@@ -1,13 +1,7 @@
 import re
-import socket
 from email.message import Message
 
 from aiosmtpd.handlers import Message as MessageHandler
-
-
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 class Mailbox(MessageHandler):
@@ -18,6 +12,8 @@ class Mailbox(MessageHandler):
     def handle_message(self, message: Message) -> None:
         self.messages.append(message)
 
+    def list_messages(self, email: str) -> list[Message]:
+        return [message for message in self.messages if message["X-RcptTo"] == email]
+
     def get_latest_code(self, email: str) -> str:
-        message = next(item for item in reversed(self.messages) if item["X-RcptTo"] == email)
-        return re.search(r"\d{6}", message.get_payload()).group()
+        return re.search(r"\d{6}", self.list_messages(email)[-1].get_payload()).group()

@@ -13,7 +13,7 @@ def connect_websocket(account, api=None):
 
 
 def collect_topics(account, websocket, sentinel=Topic.CLIENTS) -> set[str]:
-    """Return the topics received so far, without waiting for a message that may never come.
+    """Return the topics received so far, without waiting for a message that may never arrive.
 
     Notifications arrive in commit order, so a `sentinel` sent now comes after all earlier ones.
     It is sent twice because the topics of one batch are delivered in alphabetical order.

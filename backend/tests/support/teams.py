@@ -1,31 +1,13 @@
-"""Steps that set up plans, shares and providers through the API."""
+"""Steps that set up shares and providers through the API."""
 
-from datetime import timedelta
-
+from tests.support.account import read_json
 from tests.support.factories import build_client, create_id
-from visitseal.instants import get_current_time
-from visitseal.modules.plans import service as plans
-from visitseal.modules.plans.rules import Plan
-
-
-def grant_plan(account, plan: str, days=365):
-    with account.api.app.state.database.begin() as db:
-        plans.grant_plan(db, account.email, Plan(plan), get_current_time() + timedelta(days=days))
-    return account
-
-
-def post(account, path: str, **body):
-    return account.send("POST", path, json=body)
-
-
-def read_json(response):
-    assert response.status_code == 200, response.text
-    return response.json()
+from tests.support.plans import grant_plan
 
 
 def invite_viewer(owner, email: str, client_id=None, role="family"):
-    return post(
-        owner, f"/clients/{client_id or owner.client_id}/shares", viewerEmail=email, role=role
+    return owner.post(
+        f"/clients/{client_id or owner.client_id}/shares", viewerEmail=email, role=role
     )
 
 
@@ -45,7 +27,7 @@ def add_client(account, **overrides) -> str:
 
 
 def search_ids(account, scope: str, **search) -> list[str]:
-    page = read_json(post(account, "/sessions/search", scope=scope, **search))
+    page = read_json(account.post("/sessions/search", scope=scope, **search))
     return [session["id"] for session in page["items"]]
 
 
@@ -53,16 +35,17 @@ class Team:
     """A provider with its admin and one client."""
 
     def __init__(self, admin) -> None:
-        self.admin = grant_plan(admin, "provider")
-        self.id = read_json(post(admin, "/provider", name="Banksia Supports"))["id"]
+        grant_plan(admin, "provider")
+        self.admin = admin
+        self.id = read_json(admin.post("/provider", name="Banksia Supports"))["id"]
         self.client_id = add_client(admin, providerId=self.id)
 
     def invite_worker(self, email: str):
-        return post(self.admin, "/provider/invitations", email=email)
+        return self.admin.post("/provider/invitations", email=email)
 
     def add_worker(self, account):
         invitation = read_json(self.invite_worker(account.email))
-        post(account, f"/invitations/{invitation['id']}/accept").raise_for_status()
+        account.post(f"/invitations/{invitation['id']}/accept").raise_for_status()
         return account
 
     def remove_worker(self, account) -> None:

@@ -1,18 +1,5 @@
 import pytest
 
-from tests.support.factories import create_email
-
-
-@pytest.fixture(autouse=True)
-def reset_rate_limits(sql):
-    """Every test client has the same IP address."""
-    sql.execute("DELETE FROM rate_limits")
-
-
-@pytest.fixture
-def email():
-    return create_email()
-
 
 @pytest.fixture
 def request_code(api):

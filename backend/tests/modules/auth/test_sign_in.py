@@ -5,7 +5,7 @@ import pytest
 from tests.support.account import get_error
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_email
-from tests.support.mailbox import find_free_port
+from tests.support.ports import find_free_port
 
 INVALID_CODE = (401, "invalid_code")
 

@@ -15,7 +15,7 @@ from visitseal.modules.billing.tasks import delete_old_apple_notifications
 
 
 @pytest.fixture
-def notify(buyer, chain):
+def send_notification(buyer, chain):
     def send(transaction, renewal_info=None, signing_chain=chain, **overrides):
         payload = sign_notification(signing_chain, transaction, renewal_info, **overrides)
         return buyer.api.post("/billing/apple-notifications", json={"signedPayload": payload})
@@ -34,77 +34,87 @@ def refund_transaction(transaction):
     return {**transaction, "revocationDate": get_epoch_ms(-1)}
 
 
-def test_renewal_extends_the_plan(buyer, notify, transaction):
-    notify({**transaction, "purchaseDate": get_epoch_ms(), "expiresDate": EXPIRES_AT_MS})
+def test_renewal_extends_the_plan(buyer, send_notification, transaction):
+    send_notification({**transaction, "purchaseDate": get_epoch_ms(), "expiresDate": EXPIRES_AT_MS})
 
     assert get_plan(buyer) == ("pro", EXPIRES_AT)
 
 
 @pytest.mark.parametrize("environment_name", ["Production", "Sandbox"])
-def test_notification_grants_a_plan_whose_receipt_never_arrived(buyer, notify, environment_name):
-    notify(build_transaction(buyer, environment=environment_name), notificationType="SUBSCRIBED")
+def test_notification_grants_a_plan_whose_receipt_never_arrived(
+    buyer, send_notification, environment_name
+):
+    send_notification(
+        build_transaction(buyer, environment=environment_name), notificationType="SUBSCRIBED"
+    )
 
     assert get_plan(buyer) == ("pro", EXPIRES_AT)
 
 
-def test_refund_ends_the_plan(buyer, notify, transaction):
-    notify(refund_transaction(transaction), notificationType="REFUND")
+def test_refund_ends_the_plan(buyer, send_notification, transaction):
+    send_notification(refund_transaction(transaction), notificationType="REFUND")
 
     assert get_plan(buyer)[0] == "free"
 
 
-def test_receipt_from_before_a_refund_grants_nothing(buyer, chain, notify, transaction):
-    notify(refund_transaction(transaction), notificationType="REFUND")
+def test_receipt_from_before_a_refund_grants_nothing(buyer, chain, send_notification, transaction):
+    send_notification(refund_transaction(transaction), notificationType="REFUND")
 
     response = redeem_receipt(buyer, "apple", sign_payload(chain, transaction))
 
     assert get_error(response) == (422, "subscription_ended")
 
 
-def test_delayed_notification_does_not_undo_a_refund(buyer, notify, transaction):
-    notify(refund_transaction(transaction), notificationType="REFUND")
+def test_delayed_notification_does_not_undo_a_refund(buyer, send_notification, transaction):
+    send_notification(refund_transaction(transaction), notificationType="REFUND")
 
-    notify(transaction, signedDate=get_epoch_ms(-2))
+    send_notification(transaction, signedDate=get_epoch_ms(-2))
 
     assert get_plan(buyer)[0] == "free"
 
 
-def test_cancellation_keeps_the_plan_and_stops_renewal(buyer, notify, transaction):
-    notify(transaction, {"autoRenewStatus": 0}, notificationType="DID_CHANGE_RENEWAL_STATUS")
+def test_cancellation_keeps_the_plan_and_stops_renewal(buyer, send_notification, transaction):
+    send_notification(
+        transaction, {"autoRenewStatus": 0}, notificationType="DID_CHANGE_RENEWAL_STATUS"
+    )
 
     profile = buyer.get("/me").json()
 
     assert (profile["plan"], profile["planWillRenew"]) == ("pro", False)
 
 
-def test_grace_period_keeps_an_expired_plan(buyer, notify):
+def test_grace_period_keeps_an_expired_plan(buyer, send_notification):
     expired = build_transaction(buyer, expiresDate=get_epoch_ms(-1))
 
-    notify(expired, {"gracePeriodExpiresDate": EXPIRES_AT_MS}, notificationType="DID_FAIL_TO_RENEW")
+    send_notification(
+        expired, {"gracePeriodExpiresDate": EXPIRES_AT_MS}, notificationType="DID_FAIL_TO_RENEW"
+    )
 
     assert get_plan(buyer) == ("pro", EXPIRES_AT)
 
 
-def test_notification_uuid_is_applied_once(buyer, notify, transaction):
+def test_notification_uuid_is_applied_once(buyer, send_notification, transaction):
     notification_id = create_id()
-    notify(transaction, notificationUUID=notification_id)
+    send_notification(transaction, notificationUUID=notification_id)
 
-    response = notify(refund_transaction(transaction), notificationUUID=notification_id)
+    response = send_notification(refund_transaction(transaction), notificationUUID=notification_id)
 
     assert (response.status_code, get_plan(buyer)[0]) == (204, "pro")
 
 
-def test_notification_from_another_root_is_refused(buyer, apple_authority, notify, transaction):
+def test_notification_from_another_root_is_refused(
+    buyer, apple_authority, send_notification, transaction
+):
     other_chain = apple_authority.create_chain(root=issue_certificate("X", is_authority=True))
 
-    response = notify(refund_transaction(transaction), signing_chain=other_chain)
+    response = send_notification(refund_transaction(transaction), signing_chain=other_chain)
 
     assert (response.status_code, get_plan(buyer)[0]) == (422, "pro")
 
 
 @pytest.mark.parametrize("overrides", [{"appAccountToken": create_id()}, {"productId": "other"}])
-def test_notification_about_no_account_or_plan_is_acknowledged(buyer, notify, overrides):
-    assert notify(build_transaction(buyer, **overrides)).status_code == 204
+def test_notification_about_no_account_or_plan_is_acknowledged(buyer, send_notification, overrides):
+    assert send_notification(build_transaction(buyer, **overrides)).status_code == 204
 
 
 def test_only_old_notification_ids_are_deleted(sql):

@@ -7,7 +7,7 @@ from visitseal.modules.billing.tasks import check_google_subscriptions
 
 
 @pytest.fixture
-def subscribe(buyer, google_play):
+def create_subscription(buyer, google_play):
     def add_and_redeem(expires_at=EXPIRES_AT):
         line_items = [build_line_item(expiryTime=expires_at)]
         token = google_play.add_subscription(buyer, lineItems=line_items)
@@ -24,8 +24,8 @@ def backdate_last_check(sql, token):
     )
 
 
-def test_renewal_extends_the_plan(buyer, google_play, subscribe):
-    token = subscribe(format_time_from_now(minutes=10))
+def test_renewal_extends_the_plan(buyer, google_play, create_subscription):
+    token = create_subscription(format_time_from_now(minutes=10))
     google_play.subscriptions[token]["lineItems"] = [build_line_item()]
 
     check_google_subscriptions()
@@ -33,8 +33,8 @@ def test_renewal_extends_the_plan(buyer, google_play, subscribe):
     assert get_plan(buyer) == ("pro", EXPIRES_AT)
 
 
-def test_refund_ends_the_plan_within_a_day(buyer, google_play, subscribe, sql):
-    token = subscribe()
+def test_refund_ends_the_plan_within_a_day(buyer, google_play, create_subscription, sql):
+    token = create_subscription()
     check_google_subscriptions()
     google_play.subscriptions[token]["subscriptionState"] = "SUBSCRIPTION_STATE_EXPIRED"
     backdate_last_check(sql, token)
@@ -44,9 +44,9 @@ def test_refund_ends_the_plan_within_a_day(buyer, google_play, subscribe, sql):
     assert get_plan(buyer)[0] == "free"
 
 
-def test_failed_acknowledgement_is_repeated(google_play, subscribe):
+def test_failed_acknowledgement_is_repeated(google_play, create_subscription):
     google_play.failure_statuses["POST"] = 500
-    token = subscribe()
+    token = create_subscription()
     google_play.failure_statuses.clear()
 
     check_google_subscriptions()
@@ -55,8 +55,8 @@ def test_failed_acknowledgement_is_repeated(google_play, subscribe):
 
 
 @pytest.mark.parametrize("status", [400, 500])
-def test_failed_check_leaves_the_plan(buyer, google_play, subscribe, status):
-    subscribe(format_time_from_now(minutes=10))
+def test_failed_check_leaves_the_plan(buyer, google_play, create_subscription, status):
+    create_subscription(format_time_from_now(minutes=10))
     google_play.failure_statuses["GET"] = status
 
     check_google_subscriptions()
@@ -64,8 +64,8 @@ def test_failed_check_leaves_the_plan(buyer, google_play, subscribe, status):
     assert get_plan(buyer)[0] == "pro"
 
 
-def test_recently_checked_token_is_skipped(google_play, subscribe):
-    token = subscribe()
+def test_recently_checked_token_is_skipped(google_play, create_subscription):
+    token = create_subscription()
     check_google_subscriptions()
     google_play.requested_tokens.clear()
 
@@ -74,8 +74,8 @@ def test_recently_checked_token_is_skipped(google_play, subscribe):
     assert token not in google_play.requested_tokens
 
 
-def test_token_expired_for_60_days_is_skipped(google_play, subscribe, sql):
-    token = subscribe(format_time_from_now(days=-61))
+def test_token_expired_for_60_days_is_skipped(google_play, create_subscription, sql):
+    token = create_subscription(format_time_from_now(days=-61))
     backdate_last_check(sql, token)
     google_play.requested_tokens.clear()
 

@@ -6,16 +6,23 @@ from tests.support.plans import get_plan, redeem_receipt
 
 ENDED = (422, "subscription_ended")
 INVALID_RECEIPT = (422, "invalid_receipt")
+PAID_STATES = ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"]
 PROVIDER_ITEM = build_line_item(productId="visitseal.provider.monthly")
 
 
-@pytest.mark.parametrize("state", ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"])
-def test_paid_state_grants_the_plan_and_is_acknowledged(buyer, google_play, state):
+@pytest.mark.parametrize("state", PAID_STATES)
+def test_paid_state_grants_the_plan(buyer, google_play, state):
+    redeem_receipt(buyer, "google", google_play.add_subscription(buyer, state))
+
+    assert get_plan(buyer) == ("pro", EXPIRES_AT)
+
+
+@pytest.mark.parametrize("state", PAID_STATES)
+def test_paid_state_is_acknowledged(buyer, google_play, state):
     token = google_play.add_subscription(buyer, state)
 
     redeem_receipt(buyer, "google", token)
 
-    assert get_plan(buyer) == ("pro", EXPIRES_AT)
     assert google_play.is_acknowledged(token)
 
 

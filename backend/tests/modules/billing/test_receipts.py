@@ -7,9 +7,7 @@ from dev.app import create_dev_app
 from tests.support.account import get_error
 from tests.support.factories import format_time_from_now
 from tests.support.google_play import EXPIRES_AT, build_line_item
-from tests.support.plans import get_plan, grant_plan, redeem_receipt
-
-GRANT_ENDS_AT = "2099-01-01T00:00:00.000Z"
+from tests.support.plans import GRANT_ENDS_AT, get_plan, grant_plan, redeem_receipt
 
 
 def build_fake_token(account):

@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.deletion import take_snapshot
-
-
-@pytest.fixture(autouse=True)
-def reset_rate_limits(sql):
-    """Every test signs in from one IP address."""
-    sql.execute("DELETE FROM rate_limits")
+from tests.support.snapshots import take_snapshot
 
 
 @pytest.fixture

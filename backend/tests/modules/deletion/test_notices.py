@@ -6,14 +6,14 @@ from tests.support.deletion import (
     request_deletion,
     sign_in_again,
 )
-from tests.support.mailbox import find_free_port
+from tests.support.ports import find_free_port
 from visitseal.modules.deletion.tasks import purge_due_accounts, send_deletion_notices
 
 TEAM_DELETED = "Your team on VisitSeal will be deleted"
 
 
 def list_subjects(mailbox, account) -> list[str]:
-    return [item["Subject"] for item in mailbox.messages if item["X-RcptTo"] == account.email]
+    return [message["Subject"] for message in mailbox.list_messages(account.email)]
 
 
 def test_account_is_emailed_once(owner, mailbox):

@@ -1,9 +1,8 @@
 from datetime import datetime, timedelta
 
 import pytest
-from typer.testing import CliRunner
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.deletion import (
     backdate_request,
     cancel_deletion,
@@ -14,8 +13,8 @@ from tests.support.deletion import (
 )
 from tests.support.factories import build_finalised_session, create_email, create_id
 from tests.support.notifications import collect_topics, connect_websocket
-from tests.support.teams import read_json, share_client
-from visitseal.cli import app as cli
+from tests.support.processes import run_cli
+from tests.support.teams import share_client
 from visitseal.instants import get_current_time
 from visitseal.modules.deletion.tasks import purge_due_accounts
 
@@ -26,15 +25,11 @@ def test_request_schedules_purge_in_14_days(owner):
     assert abs(purge_at - get_current_time() - timedelta(days=14)) < timedelta(minutes=1)
 
 
-def test_request_revokes_every_token(owner, mailbox):
-    tokens = [owner.token]
-    sign_in_again(owner, mailbox)
-    tokens.append(owner.token)
+def test_request_revokes_every_token(account, second_device):
+    request_deletion(account)
 
-    request_deletion(owner)
-
-    for owner.token in tokens:
-        assert get_error(owner.get("/me")) == (401, "invalid_token")
+    errors = [get_error(device.get("/me")) for device in (account, second_device)]
+    assert errors == [(401, "invalid_token")] * 2
 
 
 def test_request_ends_access_of_viewers_at_once(owner, viewer):
@@ -133,7 +128,7 @@ def test_restore_gives_a_due_deletion_another_14_days(owner, sql):
     request_deletion(owner)
     backdate_request(sql, owner, days=14)
 
-    CliRunner().invoke(cli, ["rotate-sync-epoch"], catch_exceptions=False)
+    run_cli("rotate-sync-epoch")
     purge_due_accounts()
 
     assert get_deletion_status(owner) == "pending"

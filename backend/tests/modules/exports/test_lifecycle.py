@@ -67,7 +67,7 @@ def test_running_job_reports_its_progress(account, run_with_hook):
 
 
 def test_cancelling_a_running_job_deletes_its_file(account, run_with_hook, list_archive_files):
-    job = run_with_hook(lambda export_id: account.send("POST", f"/exports/{export_id}/cancel"))
+    job = run_with_hook(lambda export_id: account.post(f"/exports/{export_id}/cancel"))
 
     assert (job["status"], list_archive_files()) == ("cancelled", [])
 
@@ -91,7 +91,7 @@ def test_full_disk_fails_the_job_and_leaves_no_file(account, run_with_hook, list
     assert (job["status"], list_archive_files()) == ("failed", [])
 
 
-def test_duplicate_message_leaves_a_ready_job_alone(account):
+def test_duplicate_message_does_not_change_a_ready_job(account):
     export_id = build_archive(account)
     job = get_export(account, export_id)
 

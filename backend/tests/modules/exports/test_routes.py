@@ -20,7 +20,7 @@ from visitseal.modules.exports.tasks import build_export_archive
 
 
 def cancel_export(account, export_id):
-    return account.send("POST", f"/exports/{export_id}/cancel")
+    return account.post(f"/exports/{export_id}/cancel")
 
 
 def count_messages(sql, export_id) -> int:

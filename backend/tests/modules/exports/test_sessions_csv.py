@@ -4,8 +4,8 @@ import pytest
 
 from tests.support.archives import export_entries, read_csv_rows
 from tests.support.claims import BILLING, ENTERED_LATER, NO_SHOW
-from tests.support.complete_session import build_complete_session
-from tests.support.factories import build_amendment, build_finalised_session, build_image, build_pdf
+from tests.support.complete_session import save_complete_session
+from tests.support.factories import build_amendment, build_finalised_session
 
 
 def export_row(account):
@@ -18,8 +18,7 @@ def test_file_starts_with_a_byte_order_mark(account):
 
 
 def test_row_holds_local_times_and_plain_numbers(account):
-    image, pdf = account.save_file(build_image()), account.save_file(build_pdf())
-    account.save_session(build_complete_session(account, image, pdf))
+    save_complete_session(account)
 
     expected_cells = {
         "Hash status": "Verified",

@@ -50,7 +50,7 @@ def test_file_over_the_size_limit_is_refused(account, size_bytes):
 
 
 def test_revoked_token_is_refused_before_the_body_is_read(account):
-    account.send("POST", "/auth/sign-out")
+    account.post("/auth/sign-out")
     body = iter([b"--boundary"])
 
     response = account.send("PUT", UPLOAD_PATH, FORM_HEADERS, content=body)

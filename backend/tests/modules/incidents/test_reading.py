@@ -2,10 +2,10 @@ import json
 
 import pytest
 
+from tests.support.account import read_json
 from tests.support.archives import export_entries
 from tests.support.factories import build_active_session, build_finalised_session, create_id
 from tests.support.incidents import save_incident, search_incidents
-from tests.support.teams import read_json
 
 
 def pull_incidents(account, **params):

@@ -57,7 +57,7 @@ def test_other_content_under_the_same_id_is_refused(account, session):
 
 
 def test_wrong_hash_is_refused(account, session):
-    incident = {**build_incident(session), "description": "Changed after sealing"}
+    incident = {**build_incident(session), "description": "Changed after hashing"}
 
     assert get_error(put_incident(account, incident)) == (422, "hash_mismatch")
 

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.factories import create_email
-from tests.support.mailbox import find_free_port
-from tests.support.teams import invite_viewer, read_json, revoke_share
+from tests.support.account import read_json
+from tests.support.ports import find_free_port
+from tests.support.teams import invite_viewer, revoke_share
 from visitseal.modules.invitation_emails.tasks import send_invitation_emails
 
 
@@ -13,16 +13,10 @@ def clear_due_emails(sql):
 
 
 @pytest.fixture
-def email():
-    return create_email()
-
-
-@pytest.fixture
 def list_emails(mailbox, email):
     return lambda: [
         f"{message['Subject']}\n{message.get_payload(decode=True).decode()}"
-        for message in mailbox.messages
-        if message["X-RcptTo"] == email
+        for message in mailbox.list_messages(email)
     ]
 
 
@@ -37,7 +31,7 @@ def test_invitation_queues_the_task(api, owner, email, monkeypatch):
     assert task_names == [send_invitation_emails.name]
 
 
-def test_share_email_names_the_sender_and_not_the_client(owner, email, list_emails):
+def test_share_email_names_the_sender_on_one_line(owner, email, list_emails):
     owner.send("PATCH", "/me", json={"name": "Priya\n\nNguyễn"})
     invite_viewer(owner, email)
 
@@ -45,6 +39,14 @@ def test_share_email_names_the_sender_and_not_the_client(owner, email, list_emai
 
     (text,) = list_emails()
     assert f"Priya Nguyễn ({owner.email})" in text
+
+
+def test_share_email_does_not_name_the_client(owner, email, list_emails):
+    invite_viewer(owner, email)
+
+    send_invitation_emails()
+
+    (text,) = list_emails()
     assert "Margaret" not in text
 
 

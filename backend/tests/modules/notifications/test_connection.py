@@ -3,10 +3,8 @@ from starlette.websockets import WebSocketDisconnect
 
 from tests.support.notifications import collect_topics, connect_websocket
 from visitseal.modules.auth.errors import InvalidTokenError
-from visitseal.modules.auth.service import issue_token
 from visitseal.modules.notifications import service
 from visitseal.modules.notifications.hub import APPLICATION_NAME
-from visitseal.modules.users.repository import find_user_by_email
 
 
 def wait_for_close_code(websocket) -> int:
@@ -32,7 +30,7 @@ def test_token_in_the_url_is_ignored(api, account, monkeypatch):
 
 
 def test_revoked_token_cannot_connect(api, account):
-    account.send("POST", "/auth/sign-out")
+    account.post("/auth/sign-out")
 
     with api.websocket_connect("/notifications") as websocket:
         websocket.send_json({"token": account.token})
@@ -42,17 +40,14 @@ def test_revoked_token_cannot_connect(api, account):
 
 def test_sign_out_closes_the_connection_on_another_server(account, start_api):
     with connect_websocket(account, start_api()) as websocket:
-        account.send("POST", "/auth/sign-out")
+        account.post("/auth/sign-out")
 
         assert wait_for_close_code(websocket) == 4401
 
 
-def test_another_devices_sign_out_keeps_the_connection(api, account):
-    with api.app.state.database.begin() as db:
-        token = issue_token(db, api.app.state.settings, find_user_by_email(db, account.email))
-
+def test_another_devices_sign_out_keeps_the_connection(account, second_device):
     with connect_websocket(account) as websocket:
-        api.post("/auth/sign-out", headers={"Authorization": f"Bearer {token}"})
+        second_device.post("/auth/sign-out").raise_for_status()
 
         assert collect_topics(account, websocket) == set()
 

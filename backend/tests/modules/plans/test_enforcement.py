@@ -37,13 +37,13 @@ def save_sessions(account, session_count, **overrides):
 
 
 @pytest.fixture
-def full_account(free_account):
+def account_at_limit(free_account):
     save_sessions(free_account, 10)
     return free_account
 
 
 @pytest.fixture
-def last_session(free_account):
+def tenth_session(free_account):
     save_sessions(free_account, 9)
     return free_account.save_session(build_active_session(free_account))
 
@@ -55,34 +55,34 @@ def lapsed_account(account):
 
 
 @pytest.mark.parametrize("build_session", [build_active_session, build_finalised_session])
-def test_eleventh_free_session_is_refused(full_account, build_session):
-    response = full_account.put_session(build_session(full_account))
+def test_eleventh_free_session_is_refused(account_at_limit, build_session):
+    response = account_at_limit.put_session(build_session(account_at_limit))
 
     assert get_error(response) == PLAN_LIMIT
-    assert full_account.get("/me").json()["sessionCount"] == 10
+    assert account_at_limit.get("/me").json()["sessionCount"] == 10
 
 
-def test_tenth_free_session_can_be_finalised(free_account, last_session):
-    assert free_account.put_session(finalise_session(last_session)).status_code == 200
+def test_tenth_free_session_can_be_finalised(free_account, tenth_session):
+    assert free_account.put_session(finalise_session(tenth_session)).status_code == 200
 
 
-def test_discarded_session_does_not_count(free_account, last_session):
-    free_account.save_session(edit_session(last_session, status="discarded"))
+def test_discarded_session_does_not_count(free_account, tenth_session):
+    free_account.save_session(edit_session(tenth_session, status="discarded"))
 
     assert free_account.put_session(build_active_session(free_account)).status_code == 200
 
 
-def test_finalising_a_discarded_session_counts_it_again(free_account, last_session):
-    free_account.save_session(edit_session(last_session, status="discarded"))
+def test_finalising_a_discarded_session_counts_it_again(free_account, tenth_session):
+    free_account.save_session(edit_session(tenth_session, status="discarded"))
     save_sessions(free_account, 1)
 
-    assert get_error(free_account.put_session(finalise_session(last_session))) == PLAN_LIMIT
+    assert get_error(free_account.put_session(finalise_session(tenth_session))) == PLAN_LIMIT
 
 
-def test_tombstone_is_accepted_at_the_limit(full_account):
-    tombstone = build_active_session(full_account, status="discarded")
+def test_tombstone_is_accepted_at_the_limit(account_at_limit):
+    tombstone = build_active_session(account_at_limit, status="discarded")
 
-    assert full_account.put_session(tombstone).status_code == 200
+    assert account_at_limit.put_session(tombstone).status_code == 200
 
 
 def test_concurrent_uploads_cannot_exceed_the_limit(free_account):
@@ -94,13 +94,13 @@ def test_concurrent_uploads_cannot_exceed_the_limit(free_account):
     assert sorted(response.status_code for response in responses) == [200] + [402] * 5
 
 
-def test_upgrade_accepts_the_refused_session(full_account):
-    session = build_finalised_session(full_account, signature=build_signature())
-    assert full_account.put_session(session).status_code == 402
+def test_upgrade_accepts_the_refused_session(account_at_limit):
+    session = build_finalised_session(account_at_limit, signature=build_signature())
+    assert account_at_limit.put_session(session).status_code == 402
 
-    grant_plan(full_account, "pro")
+    grant_plan(account_at_limit, "pro")
 
-    assert full_account.put_session(session).status_code == 200
+    assert account_at_limit.put_session(session).status_code == 200
 
 
 @pytest.mark.parametrize("field", PAID_EVIDENCE)
@@ -150,32 +150,32 @@ def test_invoice_linked_after_a_lapse_is_refused(lapsed_account):
 
 
 @pytest.fixture
-def lost_session(full_account, sql):
+def lost_session(account_at_limit, sql):
     """An attested session whose row and plan are both absent from the restored backup."""
-    grant_plan(full_account, "pro")
-    [session] = save_sessions(full_account, 1, signature=build_signature())
+    grant_plan(account_at_limit, "pro")
+    [session] = save_sessions(account_at_limit, 1, signature=build_signature())
     sql.execute("DELETE FROM sessions WHERE id = %s", [session["id"]])
-    grant_plan(full_account, "pro", PLAN_END)
+    grant_plan(account_at_limit, "pro", PLAN_END)
     return {**session, "previousAttestation": session["attestation"]}
 
 
-def test_attested_session_is_accepted_again_after_a_restore(full_account, lost_session):
-    stored = full_account.save_session(lost_session)
+def test_attested_session_is_accepted_again_after_a_restore(account_at_limit, lost_session):
+    stored = account_at_limit.save_session(lost_session)
 
     assert "previousAttestation" not in stored
-    assert full_account.get_problems(stored) == []
+    assert account_at_limit.get_problems(stored) == []
 
 
-def test_attestation_does_not_exempt_different_content(full_account, lost_session):
+def test_attestation_does_not_exempt_different_content(account_at_limit, lost_session):
     session = rehash_session({**lost_session, "serviceType": "Transport"})
 
-    assert get_error(full_account.put_session(session)) == PLAN_REQUIRED
+    assert get_error(account_at_limit.put_session(session)) == PLAN_REQUIRED
 
 
-def test_unsigned_attestation_exempts_nothing(full_account, lost_session):
+def test_unsigned_attestation_exempts_nothing(account_at_limit, lost_session):
     attestation = {**lost_session["previousAttestation"], "signature": ""}
 
-    response = full_account.put_session({**lost_session, "previousAttestation": attestation})
+    response = account_at_limit.put_session({**lost_session, "previousAttestation": attestation})
 
     assert get_error(response) == PLAN_REQUIRED
 

@@ -1,14 +1,12 @@
-from typer.testing import CliRunner
-
-from visitseal.cli import app as cli
+from tests.support.processes import run_cli
 
 
-def grant_plan(email, plan, until):
-    return CliRunner().invoke(cli, ["grant-plan", email, plan, "--until", until])
+def run_grant_plan(email, plan, until):
+    return run_cli("grant-plan", email, plan, "--until", until)
 
 
 def test_granted_plan_lasts_to_the_end_of_its_last_day(account):
-    grant_plan(account.email.upper(), "pro", "2099-06-30")
+    run_grant_plan(account.email.upper(), "pro", "2099-06-30")
 
     profile = account.get("/me").json()
 
@@ -16,7 +14,7 @@ def test_granted_plan_lasts_to_the_end_of_its_last_day(account):
 
 
 def test_lapsed_plan_is_free_and_keeps_its_end_date(account):
-    grant_plan(account.email, "provider", "2020-06-30")
+    run_grant_plan(account.email, "provider", "2020-06-30")
 
     profile = account.get("/me").json()
 
@@ -24,14 +22,14 @@ def test_lapsed_plan_is_free_and_keeps_its_end_date(account):
 
 
 def test_unknown_email_is_refused():
-    result = grant_plan("nobody@example.com", "pro", "2099-06-30")
+    result = run_grant_plan("nobody@example.com", "pro", "2099-06-30")
 
     assert result.exit_code == 2
     assert "No account" in result.output
 
 
 def test_granting_free_ends_the_grant_and_keeps_its_paid_period(account):
-    grant_plan(account.email, "free", "2099-06-30")
+    run_grant_plan(account.email, "free", "2099-06-30")
 
     profile = account.get("/me").json()
 

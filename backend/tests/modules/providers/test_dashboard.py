@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.factories import (
     build_active_session,
     build_amendment,
@@ -11,10 +11,10 @@ from tests.support.factories import (
     build_signature,
     end_session,
 )
-from tests.support.teams import read_json, search_ids
+from tests.support.teams import search_ids
 
 WEEK = {"fromDate": "2027-01-11", "toDate": "2027-01-17"}
-LOCATED = {**build_fix("start"), **build_fix("end")}
+FIXES = {**build_fix("start"), **build_fix("end")}
 NOTES = "Helped with breakfast, then walked to the shops."
 
 
@@ -31,10 +31,10 @@ def save_session(team, worker, day: int, **overrides):
 @pytest.fixture
 def recorded_week(team, worker):
     """Scores of 90, 75, 55 and 0, then a voided, an active and a private session."""
-    signed = {**LOCATED, "notes": NOTES, "signature": build_signature()}
+    signed = {**FIXES, "notes": NOTES, "signature": build_signature()}
     save_session(team, worker, 13, **signed, photos=[build_photo(worker.save_file(build_image()))])
     save_session(team, worker, 14, **signed)
-    save_session(team, worker, 15, **LOCATED, notes=NOTES, clockMovedBack=True)
+    save_session(team, worker, 15, **FIXES, notes=NOTES, clockMovedBack=True)
     worker.save_session(end_session(build_active_session(worker, clientId=team.client_id)))
     voided = save_session(team, worker, 16)
     worker.save_amendment(build_amendment(voided, field="void", newValue="true"))
@@ -81,7 +81,7 @@ def test_each_compliance_count_equals_its_list(team):
 def test_week_follows_the_sessions_local_date(team, worker):
     # Monday 08:00 in Sydney, at both ends of the week
     save_session(team, worker, 11, startAt="2027-01-10T21:00:00.000Z")
-    save_session(team, worker, 18, startAt="2027-01-17T21:00:00.000Z", **LOCATED)
+    save_session(team, worker, 18, startAt="2027-01-17T21:00:00.000Z", **FIXES)
 
     totals = get_dashboard(team)["totals"]
 

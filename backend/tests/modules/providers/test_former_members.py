@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.factories import (
     build_active_session,
     build_amendment,
@@ -10,7 +10,7 @@ from tests.support.factories import (
     edit_session,
     hash_bytes,
 )
-from tests.support.teams import add_client, post, read_json, search_ids
+from tests.support.teams import add_client, search_ids
 
 
 @pytest.fixture
@@ -35,7 +35,7 @@ def remove_worker(team, worker, sql):
 def test_leaving_takes_away_the_providers_clients_even_those_the_worker_added(team, worker):
     add_client(worker, providerId=team.id)
 
-    post(worker, "/provider/leave")
+    worker.post("/provider/leave")
 
     assert [item["id"] for item in read_json(worker.get("/clients"))["items"]] == [worker.client_id]
 

@@ -1,6 +1,6 @@
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.factories import build_client, build_finalised_session, create_id
-from tests.support.teams import add_client, read_json, search_ids
+from tests.support.teams import add_client, search_ids
 
 LATER = "2027-02-01T00:00:00.000Z"
 

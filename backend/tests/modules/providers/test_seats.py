@@ -4,10 +4,10 @@ from uuid import UUID
 import pytest
 from sqlalchemy import text
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.concurrency import count_blocked_connections, run_concurrently, wait_until
 from tests.support.factories import create_email
-from tests.support.teams import Team, post, read_json
+from tests.support.teams import Team
 from visitseal.modules.providers.invitations import accept_invitation
 from visitseal.modules.users.repository import find_user_by_email
 
@@ -19,7 +19,7 @@ def invite_workers(team, count: int):
 
 
 def answer_invitation(account, invitation, answer: str):
-    return post(account, f"/invitations/{invitation['id']}/{answer}")
+    return account.post(f"/invitations/{invitation['id']}/{answer}")
 
 
 def cancel_invitation(team, invitation):
@@ -53,7 +53,7 @@ def test_simultaneous_invitations_for_the_fifth_seat_admit_one(api, sql, team):
     invite_workers(team, 4)
 
     with ThreadPoolExecutor() as executor, api.app.state.database.begin() as db:
-        # Lets both requests count the seats, and neither insert, until both are under way.
+        # Lets both requests count the seats, and neither insert, until both have started.
         db.execute(text("LOCK provider_invitations IN SHARE MODE"))
         responses = executor.map(team.invite_worker, [create_email(), create_email()])
         wait_until(lambda: count_blocked_connections(sql) == 2)

@@ -1,17 +1,17 @@
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_email
-from tests.support.teams import grant_plan, post, read_json
+from tests.support.plans import LAPSED_AT, grant_plan
 
 
 def test_set_up_needs_the_provider_plan(owner):
-    assert get_error(post(owner, "/provider", name="Wattle Care")) == (402, "plan_required")
+    assert get_error(owner.post("/provider", name="Wattle Care")) == (402, "plan_required")
 
 
 def test_profile_names_the_provider_with_its_normalised_abn(account):
     grant_plan(account, "provider")
 
-    created = read_json(post(account, "/provider", name=" Wattle Care ", abn="51 824 753 556"))
+    created = read_json(account.post("/provider", name=" Wattle Care ", abn="51 824 753 556"))
 
     assert read_json(account.get("/me"))["provider"] == {
         "id": created["id"],
@@ -24,7 +24,7 @@ def test_profile_names_the_provider_with_its_normalised_abn(account):
 def test_simultaneous_set_ups_make_one_provider(account):
     grant_plan(account, "provider")
 
-    responses = run_concurrently(lambda name: post(account, "/provider", name=name), ["A", "B"])
+    responses = run_concurrently(lambda name: account.post("/provider", name=name), ["A", "B"])
 
     assert sorted(map(get_error, responses)) == [(200, None), (409, "already_in_provider")]
 
@@ -45,19 +45,19 @@ def test_worker_has_pro_until_the_providers_plan_ends(team, worker):
 
 
 def test_worker_loses_pro_when_the_providers_plan_lapses(team, worker):
-    grant_plan(team.admin, "provider", days=-1)
+    grant_plan(team.admin, "provider", LAPSED_AT)
 
     assert read_json(worker.get("/me"))["plan"] == "free"
 
 
 def test_lapsed_provider_cannot_invite(team):
-    grant_plan(team.admin, "provider", days=-1)
+    grant_plan(team.admin, "provider", LAPSED_AT)
 
     assert get_error(team.invite_worker(create_email())) == (402, "plan_required")
 
 
 def test_lapsed_provider_can_still_remove_a_worker(team, worker):
-    grant_plan(team.admin, "provider", days=-1)
+    grant_plan(team.admin, "provider", LAPSED_AT)
 
     team.remove_worker(worker)
 

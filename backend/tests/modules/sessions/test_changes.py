@@ -2,12 +2,11 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import pytest
-from typer.testing import CliRunner
 
 from tests.support.account import get_error
 from tests.support.concurrency import count_blocked_connections, wait_until
 from tests.support.factories import build_active_session, build_finalised_session, edit_session
-from visitseal.cli import app as cli
+from tests.support.processes import run_cli
 from visitseal.modules.sessions.schemas import SessionChangePage, SessionUpload
 from visitseal.modules.sessions.upload import save_session
 from visitseal.modules.users.models import UserRow
@@ -74,7 +73,7 @@ def test_cursor_of_an_earlier_epoch_restarts_from_the_beginning(account):
     session = account.save_session(build_finalised_session(account))
     old_page = account.pull_changes()
 
-    CliRunner().invoke(cli, ["rotate-sync-epoch"], catch_exceptions=False)
+    run_cli("rotate-sync-epoch")
 
     new_page = account.pull_changes(since=old_page["nextCursor"])
     assert new_page["items"] == [session]

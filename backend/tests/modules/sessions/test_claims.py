@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.claims import BILLING, ENTERED_LATER, NO_SHOW
 from tests.support.factories import (
     build_active_session,
@@ -10,7 +10,6 @@ from tests.support.factories import (
     build_photo,
     build_signature,
 )
-from tests.support.teams import read_json
 from visitseal.hashing import serialise_canonically
 
 

@@ -1,5 +1,6 @@
 from tests.support.claims import ENTERED_LATER, NO_SHOW
-from tests.support.complete_session import EXAMPLE_SESSION, list_paths
+from tests.support.complete_session import EXAMPLE_SESSION
+from tests.support.json_values import list_paths
 from visitseal.modules.sessions.claim_schemas import EnteredLater, NoShow
 from visitseal.modules.sessions.evidence_record import build_evidence_record
 from visitseal.modules.sessions.schemas import SessionUpload

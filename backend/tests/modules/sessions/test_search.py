@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.factories import (
     build_active_session,
     build_amendment,
@@ -10,7 +10,7 @@ from tests.support.factories import (
     edit_session,
     end_session,
 )
-from tests.support.teams import add_client, post, read_json, search_ids, share_client
+from tests.support.teams import add_client, search_ids, share_client
 
 LONG_NOTES = "Helped with breakfast, then walked to the shops."
 FIXES = {**build_fix("start"), **build_fix("end")}
@@ -32,7 +32,7 @@ def save_on_day(account, day: int, **overrides):
 def list_all_pages(account, **search):
     ids, cursor = [], None
     while True:
-        page = read_json(post(account, "/sessions/search", cursor=cursor, **search))
+        page = read_json(account.post("/sessions/search", cursor=cursor, **search))
         ids += [session["id"] for session in page["items"]]
         if not page["hasMore"]:
             return ids
@@ -42,7 +42,7 @@ def list_all_pages(account, **search):
 def test_search_returns_whole_documents(owner, viewer):
     session = save_on_day(owner, 1)
 
-    page = read_json(post(viewer, "/sessions/search", scope="shared"))
+    page = read_json(viewer.post("/sessions/search", scope="shared"))
 
     assert page == {"items": [session], "hasMore": False}
 
@@ -63,7 +63,7 @@ def test_pages_return_sessions_with_equal_start_once_each(team, worker):
 
 @pytest.mark.parametrize("cursor", ["x", "2027-01-01_x_y", "2027-01-01_2027-01-01T00:00:00_1_2"])
 def test_malformed_cursor_is_refused(viewer, cursor):
-    response = post(viewer, "/sessions/search", scope="shared", cursor=cursor)
+    response = viewer.post("/sessions/search", scope="shared", cursor=cursor)
 
     assert get_error(response) == (422, "invalid_request")
 
@@ -103,7 +103,7 @@ def test_date_range_includes_both_ends(owner, viewer):
 
 
 @pytest.mark.parametrize("status", ["active", "ended", "finalised", "voided"])
-def test_status_filter_tells_every_status_apart(owner, viewer, status):
+def test_status_filter_matches_only_that_status(owner, viewer, status):
     sessions = {
         "ended": owner.save_session(end_session(build_active_session(owner))),
         "active": owner.save_session(build_active_session(owner)),
@@ -140,7 +140,7 @@ def test_totals_use_amended_times_and_leave_out_voided_and_active_sessions(owner
     )
     owner.save_amendment(build_amendment(voided, field="void", newValue="true"))
 
-    assert read_json(post(viewer, "/sessions/totals", scope="shared")) == {
+    assert read_json(viewer.post("/sessions/totals", scope="shared")) == {
         "matchCount": 4,
         "finalisedCount": 3,
         "sessionCount": 2,

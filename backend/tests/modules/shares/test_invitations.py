@@ -1,16 +1,10 @@
 import pytest
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_email, create_id
-from tests.support.teams import (
-    add_client,
-    grant_plan,
-    invite_viewer,
-    read_json,
-    revoke_share,
-    share_client,
-)
+from tests.support.plans import LAPSED_AT, grant_plan
+from tests.support.teams import add_client, invite_viewer, revoke_share, share_client
 from visitseal.modules.invitation_emails import service as invitation_emails
 from visitseal.modules.shares import service as shares
 
@@ -91,7 +85,7 @@ def test_sharing_needs_a_paid_plan(free_account):
 
 def test_lapsed_plan_can_still_revoke(owner, viewer):
     share = share_client(owner, viewer)
-    grant_plan(owner, "pro", days=-1)
+    grant_plan(owner, "pro", LAPSED_AT)
 
     revoke_share(owner, share)
 

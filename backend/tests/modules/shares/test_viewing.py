@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.account import get_error
+from tests.support.account import get_error, read_json
 from tests.support.claims import ENTERED_LATER, NO_SHOW
 from tests.support.factories import (
     build_active_session,
@@ -8,15 +8,8 @@ from tests.support.factories import (
     build_finalised_session,
     edit_session,
 )
-from tests.support.teams import (
-    add_client,
-    grant_plan,
-    post,
-    read_json,
-    revoke_share,
-    search_ids,
-    share_client,
-)
+from tests.support.plans import LAPSED_AT, grant_plan
+from tests.support.teams import add_client, revoke_share, search_ids, share_client
 
 
 def list_shared_clients(viewer):
@@ -43,7 +36,7 @@ def test_revoked_viewer_is_refused_on_the_next_fetch(owner, viewer):
 
     revoke_share(owner, share)
 
-    search = post(viewer, "/sessions/search", scope="shared", clientIds=[owner.client_id])
+    search = viewer.post("/sessions/search", scope="shared", clientIds=[owner.client_id])
     assert (
         get_error(search) == get_error(viewer.get(f"/sessions/{session_id}")) == (403, "forbidden")
     )
@@ -108,7 +101,7 @@ def test_totals_leave_out_the_workers_other_clients(owner, viewer):
     share_client(owner, viewer)
     owner.save_session(build_finalised_session(owner, clientId=add_client(owner)))
 
-    totals = read_json(post(viewer, "/sessions/totals", scope="shared", workerIds=[owner.id]))
+    totals = read_json(viewer.post("/sessions/totals", scope="shared", workerIds=[owner.id]))
 
     assert totals["matchCount"] == 0
 
@@ -150,7 +143,7 @@ def test_viewer_keeps_reading_after_the_owners_plan_lapses(owner, viewer):
     share_client(owner, viewer)
     session = owner.save_session(build_finalised_session(owner))
 
-    grant_plan(owner, "pro", days=-1)
+    grant_plan(owner, "pro", LAPSED_AT)
 
     assert search_ids(viewer, "shared") == [session["id"]]
 

@@ -12,9 +12,10 @@ from tests.support.factories import (
     hash_bytes,
     rehash_session,
 )
-from tests.support.mailbox import find_free_port
+from tests.support.ports import find_free_port
 
 OTHER_HASH = hash_bytes(b"other")
+UNKNOWN_PATH = f"/verify/{create_id()}/{OTHER_HASH}"
 
 
 def get_page(api, session):
@@ -175,15 +176,22 @@ def test_page_is_not_cached_indexed_or_allowed_to_load_resources(api, session):
     assert headers["Content-Security-Policy"].startswith("default-src 'none'")
 
 
-def test_checks_are_rate_limited_even_when_nothing_is_found(start_api, sql):
-    sql.execute("DELETE FROM rate_limits")
+def test_checks_are_rate_limited_even_when_nothing_is_found(start_api):
     api = start_api(verifications_per_ip_per_hour=2)
 
-    responses = [api.get(f"/verify/{create_id()}/{OTHER_HASH}") for _ in range(3)]
+    responses = [api.get(UNKNOWN_PATH) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [404, 404, 429]
-    assert "Reload this page in 60 minutes" in get_text(responses[-1])
-    assert 0 < int(responses[-1].headers["Retry-After"]) <= 3600
+
+
+def test_rate_limited_page_says_when_to_retry(start_api):
+    api = start_api(verifications_per_ip_per_hour=1)
+    api.get(UNKNOWN_PATH)
+
+    response = api.get(UNKNOWN_PATH)
+
+    assert "Reload this page in 60 minutes" in get_text(response)
+    assert 0 < int(response.headers["Retry-After"]) <= 3600
 
 
 def test_database_outage_is_not_a_verdict(start_api, session):
@@ -194,13 +202,16 @@ def test_database_outage_is_not_a_verdict(start_api, session):
     assert (response.status_code, get_heading(response)) == (503, "Try again shortly")
 
 
-def test_page_leads_with_a_no_show_and_shows_no_score_or_reason(api, account):
+def test_no_show_leads_the_page(api, account):
     session = account.save_session(build_finalised_session(account, noShow=NO_SHOW))
 
-    response = get_page(api, session)
+    assert get_heading(get_page(api, session)) == "No-show"
 
-    assert get_heading(response) == "No-show"
-    assert not re.search("Proof Score|health", get_text(response), re.IGNORECASE)
+
+def test_page_of_a_no_show_has_no_score_or_reason(api, account):
+    session = account.save_session(build_finalised_session(account, noShow=NO_SHOW))
+
+    assert not re.search("Proof Score|health", get_text(get_page(api, session)), re.IGNORECASE)
 
 
 def test_page_marks_a_past_visit_without_its_reason(api, account):

@@ -4,12 +4,9 @@ import pytest
 from psycopg.types.json import Jsonb
 from pydantic.alias_generators import to_snake
 
-from tests.support.complete_session import (
-    build_complete_session,
-)
+from tests.support.complete_session import save_complete_session
 from tests.support.factories import (
     build_amendment,
-    build_image,
     build_invoice,
     build_invoice_amendment,
     build_pdf,
@@ -19,8 +16,7 @@ from visitseal.modules.sessions.document import COLUMN_FIELDS
 
 @pytest.fixture
 def session(account):
-    image, pdf = account.save_file(build_image()), account.save_file(build_pdf())
-    return account.save_session(build_complete_session(account, image, pdf))
+    return save_complete_session(account)
 
 
 @pytest.fixture

@@ -1,12 +1,8 @@
 import pytest
 
 from tests.support.account import get_error
-from tests.support.complete_session import (
-    build_different_value,
-)
-from tests.support.factories import (
-    build_amendment,
-)
+from tests.support.factories import build_amendment
+from tests.support.json_values import build_different_value
 from visitseal.modules.amendments.schemas import Amendment
 
 

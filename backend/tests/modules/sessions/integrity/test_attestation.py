@@ -1,11 +1,7 @@
 import pytest
 
-from tests.support.complete_session import (
-    build_different_value,
-)
-from tests.support.factories import (
-    build_finalised_session,
-)
+from tests.support.factories import build_finalised_session
+from tests.support.json_values import build_different_value
 from visitseal.modules.attestations.keyring import Keyring, generate_private_key
 from visitseal.modules.attestations.schemas import Attestation
 

@@ -1,13 +1,16 @@
-from uuid import UUID
+import json
 
 import pytest
 
 
-@pytest.fixture(params=range(3), ids=["first", "second", "third"])
+@pytest.fixture(params=["photo", "invoice", "amended invoice"])
 def stored_file(request, storage, account, amended_session):
-    """In turn the photo, the invoice and the invoice that an amendment linked."""
-    photo_path = storage.get_path(UUID(account.id), amended_session["photos"][0]["storageKey"])
-    return sorted(photo_path.parent.iterdir())[request.param]
+    references = {
+        "photo": amended_session["photos"][0],
+        "invoice": amended_session["invoice"],
+        "amended invoice": json.loads(amended_session["amendments"][-1]["newValue"]),
+    }
+    return storage.get_path(account.id, references[request.param]["storageKey"])
 
 
 def test_altered_file_is_a_mismatch(account, session, stored_file):

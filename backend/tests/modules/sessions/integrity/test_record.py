@@ -1,16 +1,9 @@
 import pytest
 from psycopg.errors import GeneratedAlways
 
-from tests.support.complete_session import (
-    RECORD_PATHS,
-    build_different_value,
-    get_value,
-)
-from tests.support.factories import (
-    build_active_session,
-    build_finalised_session,
-    rehash_session,
-)
+from tests.support.complete_session import RECORD_PATHS
+from tests.support.factories import build_active_session, build_finalised_session, rehash_session
+from tests.support.json_values import build_different_value, get_value
 
 # Editing these moves the session away from its reader, so they have tests of their own.
 IDENTITY_PATHS = ("id", "workerId")

@@ -1,11 +1,9 @@
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
-from typer.testing import CliRunner
 
 from tests.support.archives import export_entries
-from visitseal.cli import app as cli
-from visitseal.settings import Settings
+from tests.support.processes import run_cli_without_settings
 
 
 @pytest.fixture
@@ -35,9 +33,8 @@ def run_command(public_key):
     """Run `visitseal verify-archive` with no settings."""
 
     def run(path, public_keys=(public_key,)):
-        arguments = ["verify-archive", str(path), *(f"--public-key={key}" for key in public_keys)]
-        environment = {name.upper(): None for name in Settings.model_fields}
-        return CliRunner().invoke(cli, arguments, env=environment, catch_exceptions=False)
+        options = [f"--public-key={key}" for key in public_keys]
+        return run_cli_without_settings("verify-archive", path, *options)
 
     return run
 
