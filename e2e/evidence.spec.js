@@ -52,12 +52,6 @@ async function hashServerFile(account, session, storageKey) {
   return computeSha256(Buffer.from(data));
 }
 
-async function readStoredSession(device, sessionId) {
-  const keys = await device.callStore('getAllKeys');
-  const key = keys.find((candidate) => candidate.endsWith(`/${sessionId}`));
-  return JSON.parse(await device.callStore('getItem', key));
-}
-
 /** The hash of each photo that Session Detail displays. */
 async function hashDisplayedPhotos(page, photoCount) {
   const images = getButton(page, /^View photo/).locator('img');
@@ -148,12 +142,11 @@ test('a new phone restores every record and file, identical and Verified', async
   );
   expect(restoredInvoice).toEqual({ fileName: invoiceFile.name, bytes: invoiceFile.buffer });
   expect(await hashDisplayedPhotos(newDevice.page, 2)).toEqual(photos.map(({ sha256 }) => sha256));
-  expect(await readStoredSession(newDevice, id)).toEqual(await readStoredSession(device, id));
+  expect(await newDevice.readStoredSession(id)).toEqual(await device.readStoredSession(id));
   // Reopened, so that the check also covers the files that are now on the phone.
   await getButton(newDevice.page, 'Back').click();
   await openFinalisedSession(newDevice.page);
   await expect(getShownText(newDevice.page, 'Verified')).toBeVisible();
-  expect(newDevice.uncaughtErrors).toEqual([]);
 });
 
 test('one invoice linked offline to three sessions is uploaded once', async ({

@@ -1,7 +1,8 @@
 import { getDateDaysAgo } from '../dev/seed/localTime';
 
+import { exportArchive, listExportJobs } from './support/archives';
 import { expect, test } from './support/fixtures';
-import { exportPdf, getButton, getShownText } from './support/visits';
+import { exportPdf, getButton, openTab } from './support/visits';
 
 import { addDays, getMonthRange } from '@/domain/dateRanges';
 import { computeSha256 } from '@test/factories';
@@ -12,15 +13,11 @@ const LAST_MONTH_SESSION = { date: LAST_MONTH.fromDate };
 
 /** Opens Export for last month, and for `clientName` if given. */
 async function selectLastMonth(page, { clientName, expectedCount }) {
-  await page.getByRole('tab', { name: 'Export' }).click();
+  await openTab(page, 'Export');
   await getButton(page, /^Date range/).click();
   await page.getByRole('radio', { name: 'Last month' }).click();
   if (clientName) await page.getByRole('checkbox', { name: clientName }).click();
   await getButton(page, `Use ${expectedCount} session`).click();
-}
-
-async function listExportJobs(account) {
-  return (await account.api.get('/exports')).data.items;
 }
 
 test('acceptance 9: the NDIS sector says Participant on screen and in the PDF', async ({
@@ -30,7 +27,7 @@ test('acceptance 9: the NDIS sector says Participant on screen and in the PDF', 
 }) => {
   await signInAs({ sector: 'ndis', clients: CLIENTS, sessions: [LAST_MONTH_SESSION] });
 
-  await page.getByRole('tab', { name: 'Participants' }).click();
+  await openTab(page, 'Participants');
   await expect(page.getByRole('heading', { name: 'Participants', exact: true })).toBeVisible();
   await selectLastMonth(page, { expectedCount: 1 });
   const pdf = await exportPdf(device);
@@ -92,13 +89,8 @@ test('an archive is prepared, downloaded and shared through the app', async ({
   const sessions = [{ ...LAST_MONTH_SESSION, photos: ['meal'] }];
   const account = await signInAs({ clients: CLIENTS, sessions });
   await selectLastMonth(page, { expectedCount: 1 });
-  await page.getByRole('radio', { name: /^Archive/ }).click();
 
-  await getButton(page, 'Prepare archive').click();
-  await expect(getShownText(page, 'Your archive is ready')).toBeVisible({ timeout: 60_000 });
-  const archive = await device.captureSharedFile(() =>
-    getButton(page, 'Download and share').click(),
-  );
+  const archive = await exportArchive(device);
 
   const [job] = await listExportJobs(account);
   expect(job).toMatchObject({ sessionCount: 1, mismatchCount: 0, fileName: archive.fileName });

@@ -1,5 +1,6 @@
 import { createUniqueEmail, grantPlan } from '../dev/seed/createAccount';
 
+import { addClient } from './support/clients';
 import { expect, test } from './support/fixtures';
 import { submitOnboarding } from './support/onboarding';
 import { CLIENT, exportPdf, getButton, getShownText, NOTES, recordVisit } from './support/visits';
@@ -31,9 +32,7 @@ test('a new worker adds a client, records a visit and shares its PDF', async ({
 }) => {
   await signUpOnProPlan(device, stack);
   await submitOnboarding(page, { name: 'Priya Sharma', role: 'I give support' });
-  await getButton(page, 'Add Client').click();
-  await page.getByRole('textbox', { name: 'Full name' }).fill(CLIENT.name);
-  await getButton(page, 'Save Client').click();
+  await addClient(page, CLIENT);
 
   await recordVisit(page);
   await getShownText(page, 'Received by VisitSeal').waitFor();

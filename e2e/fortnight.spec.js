@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { getDateDaysAgo, getInstant } from '../dev/seed/localTime';
 
+import { exportArchive } from './support/archives';
 import { addBilling, fillVisit, openManualEntry, PARTICIPANT } from './support/claims';
 import {
   captureSignature,
@@ -21,13 +22,14 @@ import {
   getNotesField,
   getShownText,
   NOTES,
+  openTab,
 } from './support/visits';
 
 import { addDays, getWeekRange } from '@/domain/dateRanges';
 
 const FIRST_MONDAY = getWeekRange(getDateDaysAgo(0), -2).fromDate;
 
-// Worked out without the app's code: rate x minutes / 60, rounded half up to a cent.
+// Calculated without the app's code: rate x minutes / 60, rounded half up to a cent.
 const EXPECTED_LINES = [
   ['Delivered', '01_011_0107_1_1', 'Direct service', '2', '70.23', '140.46'],
   ['Delivered', '01_011_0107_1_1', 'Direct service', '1.5', '70.23', '105.35'],
@@ -51,7 +53,7 @@ function getTime(dayIndex, clockTime) {
   return getInstant(addDays(FIRST_MONDAY, dayIndex), clockTime);
 }
 
-/** The clock stands still during `action`, so that a slow run records the same instant. */
+/** The clock is fixed during `action`, so that a slow run records the same instant. */
 async function runAt(page, instant, action) {
   await page.clock.setFixedTime(instant);
   await action();
@@ -189,17 +191,12 @@ async function linkInvoiceToAll(device) {
 
 async function exportPackAndArchive(device) {
   const { page } = device;
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await getShownText(page, 'All synced').waitFor({ timeout: 60_000 });
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await getButton(page, 'Export sessions').click();
   const pdf = await exportPdf(device);
-  await page.getByRole('radio', { name: /^Archive/ }).click();
-  await getButton(page, 'Prepare archive').click();
-  await getShownText(page, 'Your archive is ready').waitFor({ timeout: 60_000 });
-  const archive = await device.captureSharedFile(() =>
-    getButton(page, 'Download and share').click(),
-  );
+  const archive = await exportArchive(device);
   return { pdf, rows: readSessionsCsv(archive.bytes) };
 }
 

@@ -13,12 +13,13 @@ import {
   getButton,
   getShownText,
   openFinalisedSession,
+  openTab,
   startSession,
+  TODAY,
 } from './support/visits';
 
 const NEGLECT = { type: 'Neglect' };
 const VERIFIED = 'Unchanged since it was saved';
-const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 1 };
 
 function waitForServerIncident(account) {
   return expect.poll(() => listServerIncidents(account)).toHaveLength(1);
@@ -40,7 +41,7 @@ test('an incident recorded offline survives a restart, syncs and is restored on 
   await waitForServerIncident(account);
   const newDevice = await openDevice();
   await newDevice.signIn(account.email);
-  await newDevice.page.getByRole('tab', { name: 'History' }).click();
+  await openTab(newDevice.page, 'History');
   await getButton(newDevice.page, /^Incidents$/).click();
   await getButton(newDevice.page, 'Neglect').click();
 

@@ -5,6 +5,7 @@ import {
   getShownText,
   listServerSessions,
   NOTES,
+  openTab,
   recordVisit,
   waitForServerSession,
 } from './support/visits';
@@ -12,13 +13,19 @@ import {
 import { MINUTE_MS } from '@/domain/time';
 
 async function openSignOutDialog(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, /^Sign out$/).click();
 }
 
 async function signOut(page) {
   await openSignOutDialog(page);
   await getButton(page, 'Yes, sign out').click();
+}
+
+async function signOutAndReconnect(device) {
+  await signOut(device.page);
+  await getButton(device.page, 'Send code').waitFor();
+  await device.updateSettings({ network: 'online' });
 }
 
 let account;
@@ -65,9 +72,7 @@ test('the next person to sign in sees and uploads none of the unsynced work', as
   device,
   signInAs,
 }) => {
-  await signOut(page);
-  await getButton(page, 'Send code').waitFor();
-  await device.updateSettings({ network: 'online' });
+  await signOutAndReconnect(device);
 
   const otherAccount = await signInAs({ plan: 'free', name: 'Liam Carter' });
 
@@ -82,9 +87,7 @@ test('unsynced work syncs when its account signs in again after someone else', a
   device,
   signInAs,
 }) => {
-  await signOut(page);
-  await getButton(page, 'Send code').waitFor();
-  await device.updateSettings({ network: 'online' });
+  await signOutAndReconnect(device);
   await signInAs({ plan: 'free', name: 'Liam Carter' });
   await signOut(page);
 

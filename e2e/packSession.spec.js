@@ -1,27 +1,40 @@
 import { expect, test } from './support/fixtures';
 import { scanQrCode } from './support/renderedPdf';
-import { exportPdf } from './support/visits';
+import { CLIENT, exportPdf, openFinalisedSession, TODAY } from './support/visits';
 
-test('a new phone exports a session with its photos and a QR code that opens its page', async ({
+test('a new phone exports a verified session with its photos', async ({
   page,
-  browser,
   device,
   signInAs,
 }) => {
-  const { sessions } = await signInAs({
-    clients: [{ name: 'Thanh Nguyen' }],
-    sessions: [{ daysAgo: 0, startTime: '00:00', durationMin: 1, photos: ['meal', 'garden'] }],
-  });
-  await page.getByRole('button', { name: /Thanh Nguyen.*Personal care/ }).click();
+  await signInAs({ clients: [CLIENT], sessions: [{ ...TODAY, photos: ['meal', 'garden'] }] });
+  await openFinalisedSession(page);
 
   const pdf = await exportPdf(device);
 
   expect(pdf.text).toContain('Hash status Verified');
   expect(pdf.text).toContain('PHOTOS (2)');
   expect(pdf.text).not.toContain('was not available');
-  const scannerPage = await browser.newPage();
-  await scannerPage.goto(await scanQrCode(scannerPage, pdf.bytes, 2));
-  await expect(scannerPage.getByRole('heading', { name: 'Verified' })).toBeVisible();
-  await expect(scannerPage.getByText(sessions[0].id)).toBeVisible();
-  await scannerPage.close();
+});
+
+test('the QR code on a rendered pack page opens the page of that session', async ({
+  page,
+  browser,
+  device,
+  signInAs,
+}) => {
+  const { sessions } = await signInAs({
+    clients: [CLIENT],
+    sessions: [{ daysAgo: 1 }, { ...TODAY, serviceType: 'Meals', photos: ['meal', 'garden'] }],
+  });
+  await page.getByRole('button', { name: new RegExp(`${CLIENT.name}.*Meals`) }).click();
+  const pdf = await exportPdf(device);
+
+  const auditorPage = await browser.newPage();
+  await auditorPage.goto(await scanQrCode(auditorPage, pdf.bytes, 2));
+
+  await expect(auditorPage.getByRole('heading', { level: 1 })).toHaveText('Verified');
+  await expect(auditorPage.getByRole('heading', { name: 'Meals' })).toBeVisible();
+  await expect(auditorPage.getByText(sessions[1].id)).toBeVisible();
+  await auditorPage.close();
 });

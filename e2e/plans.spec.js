@@ -12,7 +12,7 @@ import {
 
 const LIMIT_HEADING = "You've used your 10 free sessions";
 
-function describeFreeAccount(sessionCount) {
+function buildFreeAccount(sessionCount) {
   const sessions = Array.from({ length: sessionCount }, (_, index) => ({ daysAgo: index + 2 }));
   return { plan: 'free', clients: [CLIENT], sessions };
 }
@@ -36,7 +36,7 @@ test('acceptance 2: the 11th start on Free opens the upgrade screen and creates 
   device,
   signInAs,
 }) => {
-  const account = await signInAs(describeFreeAccount(10));
+  const account = await signInAs(buildFreeAccount(10));
   await waitForRestore(device, account);
 
   await openUpgradeScreen(page);
@@ -47,15 +47,15 @@ test('acceptance 2: the 11th start on Free opens the upgrade screen and creates 
 });
 
 test('the API refuses the 11th session on Free', async ({ createAccount }) => {
-  const account = await createAccount(describeFreeAccount(10));
+  const account = await createAccount(buildFreeAccount(10));
 
-  await expect(addSession(account, { daysAgo: 1 })).rejects.toThrow(/402|plan_limit/);
+  await expect(addSession(account, { daysAgo: 1 })).rejects.toThrow(/402.*plan_limit/);
 
   expect(await listServerSessions(account)).toHaveLength(10);
 });
 
 test('buying Pro lets the 11th session start', async ({ page, signInAs }) => {
-  const account = await signInAs(describeFreeAccount(10));
+  const account = await signInAs(buildFreeAccount(10));
   await openUpgradeScreen(page);
 
   await getButton(page, 'Upgrade to Pro').click();
@@ -66,7 +66,7 @@ test('buying Pro lets the 11th session start', async ({ page, signInAs }) => {
 });
 
 test('upgrading syncs the session that the server refused', async ({ page, device, signInAs }) => {
-  const account = await signInAs(describeFreeAccount(9));
+  const account = await signInAs(buildFreeAccount(9));
   await waitForRestore(device, account);
   await device.updateSettings({ network: 'offline' });
   await recordVisit(page);
@@ -85,7 +85,7 @@ test('a purchase made while the server is unreachable survives a restart', async
   device,
   signInAs,
 }) => {
-  const account = await signInAs(describeFreeAccount(10));
+  const account = await signInAs(buildFreeAccount(10));
   await openUpgradeScreen(page);
   await device.updateSettings({ network: 'offline' });
   await getButton(page, 'Upgrade to Pro').click();

@@ -24,7 +24,7 @@ function getFilesDirectory(stack) {
   return path.join(stack.settings.STORAGE_DIRECTORY, 'files');
 }
 
-// These two follow docs/deployment.md.
+// createBackup and restoreBackup follow the procedure in docs/deployment.md.
 async function createBackup(stack, testInfo) {
   const dumpPath = testInfo.outputPath('database.dump');
   const filesDirectory = testInfo.outputPath('files');
@@ -47,7 +47,7 @@ async function restoreBackup(stack, { dumpPath, filesDirectory }) {
   await stack.startApi();
 }
 
-async function fetchVerdict(stack, { id, contentHash }) {
+async function fetchVerificationHeading(stack, { id, contentHash }) {
   const response = await fetch(`${stack.apiUrl}/verify/${id}/${contentHash}`);
   return /<h1>(.*)<\/h1>/.exec(await response.text())[1];
 }
@@ -72,10 +72,12 @@ test("after yesterday's backup is restored, a phone puts today's session back", 
 
   await device.updateSettings({ network: 'offline' });
   await restoreBackup(stack, backup);
-  expect(await fetchVerdict(stack, session)).toBe('No record found');
+  expect(await fetchVerificationHeading(stack, session)).toBe('No record found');
   await device.updateSettings({ network: 'online' });
 
-  await expect.poll(() => fetchVerdict(stack, session), { timeout: 60_000 }).toBe('Verified');
+  await expect
+    .poll(() => fetchVerificationHeading(stack, session), { timeout: 60_000 })
+    .toBe('Verified');
 });
 
 test('an account created after the backup gets its session back by signing in again', async ({
@@ -95,5 +97,7 @@ test('an account created after the backup gets its session back by signing in ag
   await getButton(page, /^Sign in$/).click();
   await device.signIn(account.email);
 
-  await expect.poll(() => fetchVerdict(stack, session), { timeout: 60_000 }).toBe('Verified');
+  await expect
+    .poll(() => fetchVerificationHeading(stack, session), { timeout: 60_000 })
+    .toBe('Verified');
 });

@@ -2,6 +2,7 @@ import { addSession } from '../dev/seed/addSession';
 import { addShare, revokeShare } from '../dev/seed/addShare';
 import { createUniqueEmail } from '../dev/seed/createAccount';
 
+import { exportArchive } from './support/archives';
 import { expect, test } from './support/fixtures';
 import { getSessionCards, openSharing, submitInvitation, VIEWER } from './support/sharing';
 import { CLIENT, exportPdf, getButton, getShownText } from './support/visits';
@@ -108,8 +109,7 @@ test("nothing of a client remains on a revoked viewer's phone", async ({
   await getButton(page, 'Done').click();
   await expect(getShownText(page, 'A client is no longer shared with you')).toBeVisible();
   expect(await page.content()).not.toContain(CLIENT.name);
-  const storedRecords = await device.callStore('multiGet', await device.callStore('getAllKeys'));
-  expect(JSON.stringify(storedRecords)).not.toContain(CLIENT.name);
+  expect(await device.readStoreText()).not.toContain(CLIENT.name);
 });
 
 test('a revoked viewer is refused at the next fetch without live updates', async ({
@@ -164,12 +164,8 @@ test("a viewer's PDF holds only the shared client", async ({
 test('a viewer downloads an archive', async ({ page, device, createAccount, signInAs }) => {
   await openSharedClient({ page, createAccount, signInAs }, [{ photos: ['meal'] }]);
   await getButton(page, 'Export these sessions').click();
-  await page.getByRole('radio', { name: /archive/i }).click();
-  await getButton(page, 'Prepare archive').click();
 
-  const { bytes } = await device.captureSharedFile(() =>
-    getButton(page, 'Download and share').click(),
-  );
+  const { bytes } = await exportArchive(device);
 
   expect(bytes.includes('manifest.json')).toBe(true);
 });

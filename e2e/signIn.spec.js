@@ -2,10 +2,11 @@ import { createApiClient } from '../dev/seed/apiClient';
 import { createUniqueEmail } from '../dev/seed/createAccount';
 
 import { expect, test } from './support/fixtures';
+import { getButton, openTab } from './support/visits';
 
 const CODES_PER_EMAIL_PER_HOUR = 6;
 
-function ageSignInCode(stack, email, interval) {
+function backdateSignInCode(stack, email, interval) {
   return stack.runSql(
     'UPDATE sign_in_codes SET expires_at = expires_at - $2::interval WHERE email = $1',
     [email, interval],
@@ -23,7 +24,7 @@ test('a wrong code shows "Code not valid"', async ({ page, device }) => {
 test('a code works after 9 minutes', async ({ page, device, stack }) => {
   const email = createUniqueEmail();
   const code = await device.requestCode(email);
-  await ageSignInCode(stack, email, '9 minutes');
+  await backdateSignInCode(stack, email, '9 minutes');
 
   await device.enterCode(code);
 
@@ -33,7 +34,7 @@ test('a code works after 9 minutes', async ({ page, device, stack }) => {
 test('a code is not valid after 10 minutes', async ({ page, device, stack }) => {
   const email = createUniqueEmail();
   const code = await device.requestCode(email);
-  await ageSignInCode(stack, email, '10 minutes');
+  await backdateSignInCode(stack, email, '10 minutes');
 
   await device.enterCode(code);
 
@@ -61,6 +62,18 @@ test('an email with capitals and spaces and a pasted code reach the same account
 
   await device.enterCode(`${code.slice(0, 3)} ${code.slice(3)}`);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText(email)).toBeVisible();
+});
+
+test('signing out other phones leaves this one signed in', async ({ page, signInAs }) => {
+  const account = await signInAs({ plan: 'free' });
+  await openTab(page, 'Settings');
+
+  await page.getByRole('button', { name: /^Sign out other phones/ }).click();
+  await getButton(page, 'Yes, sign them out').click();
+
+  await expect(page.getByText('Your other phones are signed out.')).toBeVisible();
+  await expect(account.api.get('/me')).rejects.toThrow('401');
+  await expect(page.getByText('Nothing waiting to sync')).toBeVisible();
 });

@@ -20,9 +20,7 @@ function computeAlteredHash(session) {
 }
 
 async function updateDeviceRecord(device, sessionId, changes) {
-  const keys = await device.callStore('getAllKeys');
-  const key = keys.find((candidate) => candidate.endsWith(`session/${sessionId}`));
-  const record = JSON.parse(await device.callStore('getItem', key));
+  const { key, record } = await device.readStoredSession(sessionId);
   await device.callStore('setItem', key, JSON.stringify({ ...record, ...changes }));
 }
 

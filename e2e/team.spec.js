@@ -1,12 +1,14 @@
 import { createUniqueEmail } from '../dev/seed/createAccount';
 import { addTeamSession, createTeam } from '../dev/seed/createTeam';
 
+import { addClient } from './support/clients';
 import { expect, test } from './support/fixtures';
 import { openTeam, submitInvitation } from './support/teams';
 import {
   CLIENT,
   getButton,
   getShownText,
+  openTab,
   recordVisit,
   waitForServerSession,
 } from './support/visits';
@@ -20,10 +22,6 @@ async function getProvider(admin) {
 
 async function listTeamSessions(admin) {
   return (await admin.api.post('/sessions/search', { scope: 'provider' })).data.items;
-}
-
-async function readDeviceStore(device) {
-  return JSON.stringify(await device.callStore('multiGet', await device.callStore('getAllKeys')));
 }
 
 async function recordVisitOffline(device) {
@@ -58,15 +56,13 @@ test('an admin sets up a provider, and the invited worker joins and gets its cli
     createAccount({ plan: 'free' }),
     signInAs({ name: 'Ruth Okafor', plan: 'provider' }),
   ]);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, /^Set up a team/).click();
   await page.getByRole('textbox', { name: 'Provider name' }).fill('Banksia Supports');
   await page.getByRole('textbox', { name: 'ABN' }).fill('51 824 753 556');
   await getButton(page, 'Create team').click();
-  await page.getByRole('tab', { name: 'Clients' }).click();
-  await getButton(page, 'Add Client').click();
-  await page.getByRole('textbox', { name: 'Full name' }).fill(CLIENT.name);
-  await getButton(page, 'Save Client').click();
+  await openTab(page, 'Clients');
+  await addClient(page, CLIENT);
   await openTeam(page);
   await submitInvitation(page, ` ${worker.email.toUpperCase()} `);
 
@@ -98,7 +94,7 @@ test('a removed worker’s unsynced session arrives flagged, and the client leav
   const { admin, workers } = await createTeam(stack, ONE_WORKER_TEAM);
   await device.signIn(workers[0].email);
   await recordVisitOffline(device);
-  expect(await readDeviceStore(device)).toContain(ADDRESS);
+  expect(await device.readStoreText()).toContain(ADDRESS);
 
   await admin.api.delete(`/provider/workers/${workers[0].user.id}`);
   await device.updateSettings({ network: 'online' });
@@ -107,7 +103,7 @@ test('a removed worker’s unsynced session arrives flagged, and the client leav
   await expect
     .poll(() => listTeamSessions(admin))
     .toMatchObject([{ attestation: { flags: ['former_member'] } }]);
-  await expect.poll(() => readDeviceStore(device)).not.toContain(ADDRESS);
+  await expect.poll(() => device.readStoreText()).not.toContain(ADDRESS);
 });
 
 test('a removed worker on Free can still upload a signed session with photos', async ({
@@ -122,17 +118,14 @@ test('a removed worker on Free can still upload a signed session with photos', a
   expect(await listTeamSessions(admin)).toHaveLength(1);
 });
 
-test('a session with a private client stays out of the admin’s sight', async ({
+test('a session with a private client is not visible to the admin', async ({
   page,
   device,
   stack,
 }) => {
   const { admin, workers } = await createTeam(stack, { workers: [{}] });
   await device.signIn(workers[0].email);
-  await getButton(page, 'Add Client').click();
-  await page.getByRole('textbox', { name: 'Full name' }).fill(CLIENT.name);
-  await page.getByRole('checkbox', { name: /Keep this client private/ }).click();
-  await getButton(page, 'Save Client').click();
+  await addClient(page, { ...CLIENT, isPrivate: true });
 
   await recordVisit(page);
 
@@ -146,12 +139,12 @@ test('a worker who leaves loses the provider’s clients', async ({ page, device
   const { admin, workers } = await createTeam(stack, ONE_WORKER_TEAM);
   await device.signIn(workers[0].email);
   await getButton(page, `Start a visit with ${CLIENT.name}`).waitFor();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, /^Banksia Supports/).click();
 
   await getButton(page, 'Leave team').click();
   await getButton(page, 'Yes, leave').click();
 
-  await expect.poll(() => readDeviceStore(device)).not.toContain(CLIENT.name);
+  await expect.poll(() => device.readStoreText()).not.toContain(CLIENT.name);
   expect((await getProvider(admin)).workers).toEqual([]);
 });

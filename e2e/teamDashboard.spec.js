@@ -1,13 +1,13 @@
 import { addTeamSession, createTeam } from '../dev/seed/createTeam';
 
+import { exportArchive, listExportJobs, prepareArchive } from './support/archives';
 import { expect, test } from './support/fixtures';
 import { openDashboard } from './support/teams';
-import { exportPdf, getButton, getShownText } from './support/visits';
+import { exportPdf, getButton, getShownText, TODAY } from './support/visits';
 
 import { computeSha256 } from '@test/factories';
 
 const LIVE_UPDATE_TIMEOUT_MS = 2000;
-const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 1 };
 const TEAM = {
   clients: [{ name: 'Aroha Ngata' }, { name: 'Samir Haddad' }],
   workers: [
@@ -27,10 +27,12 @@ async function signInToDashboard(device, stack) {
   return team;
 }
 
-async function prepareArchive(page) {
-  await page.getByRole('radio', { name: /^Archive/ }).click();
-  await getButton(page, 'Prepare archive').click();
-  await expect(getShownText(page, 'Your archive is ready')).toBeVisible({ timeout: 60_000 });
+/** From the dashboard, for a worker with one session. */
+async function openExportOfWorker(page, name) {
+  await getButton(page, 'Export all workers').click();
+  await getButton(page, /^Workers/).click();
+  await page.getByRole('checkbox', { name }).click();
+  await getButton(page, 'Use 1 session').click();
 }
 
 test('the open dashboard shows a new session within 2 s', async ({ page, device, stack }) => {
@@ -75,10 +77,7 @@ test('one pack holds every worker’s sessions under the provider’s name', asy
 
 test('a pack of chosen workers holds nobody else’s sessions', async ({ page, device, stack }) => {
   await signInToDashboard(device, stack);
-  await getButton(page, 'Export all workers').click();
-  await getButton(page, /^Workers/).click();
-  await page.getByRole('checkbox', { name: 'Liam Carter' }).click();
-  await getButton(page, 'Use 1 session').click();
+  await openExportOfWorker(page, 'Liam Carter');
 
   const { text } = await exportPdf(device);
 
@@ -92,27 +91,21 @@ test('an archive of chosen workers holds nobody else’s sessions', async ({
   stack,
 }) => {
   const { admin, workers } = await signInToDashboard(device, stack);
-  await getButton(page, 'Export all workers').click();
-  await getButton(page, /^Workers/).click();
-  await page.getByRole('checkbox', { name: 'Liam Carter' }).click();
-  await getButton(page, 'Use 1 session').click();
+  await openExportOfWorker(page, 'Liam Carter');
 
   await prepareArchive(page);
 
-  const { data: jobs } = await admin.api.get('/exports');
-  expect(jobs.items).toMatchObject([{ workerIds: [workers[1].user.id], sessionCount: 1 }]);
+  const jobs = await listExportJobs(admin);
+  expect(jobs).toMatchObject([{ workerIds: [workers[1].user.id], sessionCount: 1 }]);
 });
 
 test('one archive holds every worker’s sessions', async ({ page, device, stack }) => {
   const { admin } = await signInToDashboard(device, stack);
   await getButton(page, 'Export all workers').click();
-  await prepareArchive(page);
 
-  const { bytes } = await device.captureSharedFile(() =>
-    getButton(page, 'Download and share').click(),
-  );
+  const { bytes } = await exportArchive(device);
 
-  const { data: jobs } = await admin.api.get('/exports');
-  expect(jobs.items).toMatchObject([{ scope: 'provider', sessionCount: 2, mismatchCount: 0 }]);
-  expect(computeSha256(bytes)).toBe(jobs.items[0].sha256);
+  const jobs = await listExportJobs(admin);
+  expect(jobs).toMatchObject([{ scope: 'provider', sessionCount: 2, mismatchCount: 0 }]);
+  expect(computeSha256(bytes)).toBe(jobs[0].sha256);
 });

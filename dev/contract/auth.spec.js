@@ -1,7 +1,8 @@
+import { createUniqueEmail } from '../seed/createAccount';
+
 import {
   buildRefusal,
   createContractClient,
-  createEmail,
   expect,
   requestCode,
   test,
@@ -16,7 +17,7 @@ function createWrongCode(code) {
 
 test('a code request returns no content', async ({ server }) => {
   const response = await createContractClient(server).post('/auth/request-code', {
-    email: createEmail(),
+    email: createUniqueEmail(),
   });
 
   expect(response).toMatchObject({ status: 204, data: '' });
@@ -31,7 +32,7 @@ test('a malformed email is refused', async ({ server }) => {
 });
 
 test('the code gives a token and a new free account', async ({ server }) => {
-  const email = createEmail();
+  const email = createUniqueEmail();
 
   const { data } = await verifyCode(server, email, await requestCode(server, email));
 
@@ -57,14 +58,14 @@ test('a padded, capitalised email and a spaced code sign in to the same account'
 });
 
 test('a wrong code is refused', async ({ server }) => {
-  const email = createEmail();
+  const email = createUniqueEmail();
   const code = await requestCode(server, email);
 
   expect(await verifyCode(server, email, createWrongCode(code))).toMatchObject(INVALID_CODE);
 });
 
 test('a code works once', async ({ server }) => {
-  const email = createEmail();
+  const email = createUniqueEmail();
   const code = await requestCode(server, email);
   await verifyCode(server, email, code);
 
@@ -78,7 +79,7 @@ for (const [wrongAttemptCount, expectedStatus] of [
   test(`the code gets ${expectedStatus} after ${wrongAttemptCount} wrong attempts`, async ({
     server,
   }) => {
-    const email = createEmail();
+    const email = createUniqueEmail();
     const code = await requestCode(server, email);
     for (let attempt = 0; attempt < wrongAttemptCount; attempt += 1) {
       await verifyCode(server, email, createWrongCode(code));

@@ -12,7 +12,7 @@ function setFault(server, fault) {
 
 test.afterEach(({ server }) => setFault(server, {}));
 
-test('a delay holds the response back', async ({ server, account }) => {
+test('a fault delays the response', async ({ server, account }) => {
   await setFault(server, { delayMs: DELAY_MS });
   const startMs = performance.now();
 
@@ -22,7 +22,7 @@ test('a delay holds the response back', async ({ server, account }) => {
 });
 
 for (const status of [403, 503]) {
-  test(`a fault answers with its status ${status}`, async ({ server, account }) => {
+  test(`a fault responds with its status ${status}`, async ({ server, account }) => {
     await setFault(server, { status });
 
     expect(await account.api.get('/sessions')).toMatchObject(

@@ -3,16 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { test as baseTest } from '@playwright/test';
 
 import { createApiClient, receiveSignInCode } from '../seed/apiClient';
+import { createUniqueEmail } from '../seed/createAccount';
+import { putFile } from '../seed/evidenceFiles';
 
 import { SERVER_STARTERS } from './servers';
 
-import { buildClient, computeSha256 } from '@test/factories';
+import { buildClient } from '@test/factories';
 
 export { expect } from '@playwright/test';
-
-export function createEmail() {
-  return `user-${randomUUID()}@example.com`;
-}
 
 /** Resolves for every status, with only `{status, headers, data}`. */
 export function createContractClient(server, token) {
@@ -34,7 +32,7 @@ export function verifyCode(server, email, code) {
 
 /** `ids` are the overrides that make a factory's session this account's. */
 async function signUp(server) {
-  const email = createEmail();
+  const email = createUniqueEmail();
   const { token, user } = (await verifyCode(server, email, await requestCode(server, email))).data;
   const api = createContractClient(server, token);
   const client = buildClient({ id: randomUUID(), ownerId: user.id });
@@ -46,11 +44,7 @@ async function signUp(server) {
     ids: { workerId: user.id, clientId: client.id },
     putSession: (session, headers) => api.put(`/sessions/${session.id}`, session, { headers }),
     pullSessions: async (params) => (await api.get('/sessions', { params })).data,
-    putFile(bytes, storageKey = computeSha256(bytes)) {
-      const form = new FormData();
-      form.append('file', new Blob([bytes]), storageKey);
-      return api.put(`/files/${storageKey}`, form);
-    },
+    putFile: (bytes, storageKey) => putFile(api, bytes, storageKey),
   };
 }
 

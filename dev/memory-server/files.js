@@ -8,7 +8,7 @@ import { computeSha256 } from '@test/factories';
 
 const HEADER_BYTE_COUNT = 16;
 
-/** Keeps no bytes, since the spec has no download route: only `userId/storageKey` in `fileKeys`. */
+/** Keeps no bytes, since this server has no download route: only `userId/storageKey` in `fileKeys`. */
 export function createFileRouter(fileKeys) {
   const readBody = express.raw({ type: 'multipart/form-data', limit: Infinity });
 

@@ -7,8 +7,9 @@ import { computeSha256 } from '@test/factories';
 
 export function checkFinalisedContent(session) {
   if (session.formatVersion !== FORMAT_VERSION) throw new ApiError(422, 'unsupported_format');
-  if (session.proofScore !== calculateProofScore(session))
+  if (session.proofScore !== calculateProofScore(session)) {
     throw new ApiError(422, 'score_mismatch');
+  }
   if (session.contentHash !== computeSha256(serialiseEvidenceRecord(session))) {
     throw new ApiError(422, 'hash_mismatch');
   }

@@ -57,8 +57,9 @@ export function createSessionRouter(fileKeys) {
   function checkFilesPresent(session) {
     const isMissing = (storageKey) => !fileKeys.has(`${session.workerId}/${storageKey}`);
     const storageKeys = listStorageKeys(session).filter(isMissing);
-    if (storageKeys.length > 0)
+    if (storageKeys.length > 0) {
       throw new ApiError(409, 'files_missing', { details: { storageKeys } });
+    }
   }
 
   function storeSession(session, deviceTime) {

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-
 import express from 'express';
+
+import { listenOnLoopback } from '../stack/listenOnLoopback';
 
 import { renderError } from './apiError';
 import { createAuthRouter } from './auth';
@@ -24,15 +24,6 @@ export async function startMemoryServer({ port = 0, onCode }) {
     createFileRouter(fileKeys),
     renderError,
   );
-  const server = app.listen(port, '127.0.0.1');
-  await once(server, 'listening');
-
-  return {
-    apiUrl: `http://127.0.0.1:${server.address().port}`,
-    async stop() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  const { url, stop } = await listenOnLoopback(app, port);
+  return { apiUrl: url, stop };
 }

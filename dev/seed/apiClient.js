@@ -9,7 +9,6 @@ export function createApiClient(apiUrl, token) {
   const api = axios.create({
     // A reused connection races the server's 5 s idle timeout, and fails with "socket hang up".
     httpAgent: new Agent({ keepAlive: false }),
-
     baseURL: apiUrl,
     headers: token && { Authorization: `Bearer ${token}` },
     proxy: false,

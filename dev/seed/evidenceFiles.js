@@ -36,12 +36,15 @@ export async function createInvoicePdf({ invoiceNumber = 'INV-1042', amountCents
   return Buffer.from(await document.save());
 }
 
-async function uploadFile(api, bytes) {
-  const storageKey = computeSha256(bytes);
+export function putFile(api, bytes, storageKey = computeSha256(bytes)) {
   const form = new FormData();
   form.append('file', new Blob([bytes]), storageKey);
-  await api.put(`/files/${storageKey}`, form);
-  return { storageKey, sizeBytes: bytes.length };
+  return api.put(`/files/${storageKey}`, form);
+}
+
+async function uploadFile(api, bytes) {
+  const { storageKey, sizeBytes } = (await putFile(api, bytes)).data;
+  return { storageKey, sizeBytes };
 }
 
 export function readDemoPhoto(photoName) {

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-
 import cors from 'cors';
 import express from 'express';
 
+import { listenOnLoopback } from './listenOnLoopback';
 import { WEB_EXPORT_DIRECTORY } from './paths';
 import { createPdfPrinter } from './pdfPrinter';
 
@@ -23,15 +22,6 @@ export async function startDevToolsService({ port, mailSink }) {
     response.type('pdf').send(await printer.printToPdf(request.body.html, request.body.paper));
   });
 
-  const server = app.listen(port, '127.0.0.1');
-  await once(server, 'listening');
-
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    async stop() {
-      server.close();
-      server.closeAllConnections();
-      await printer.stop();
-    },
-  };
+  const server = await listenOnLoopback(app, port);
+  return { url: server.url, stop: () => Promise.all([server.stop(), printer.stop()]) };
 }

@@ -21,9 +21,8 @@ export function createPdfPrinter() {
         executablePath: findChromiumPath(),
         handleSIGINT: false,
       });
-      const page = await (
-        await browserPromise
-      ).newPage({ offline: true, javaScriptEnabled: false });
+      const browser = await browserPromise;
+      const page = await browser.newPage({ offline: true, javaScriptEnabled: false });
       try {
         await page.setContent(html);
         return await page.pdf({

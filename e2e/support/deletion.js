@@ -1,7 +1,7 @@
-import { getButton } from './visits';
+import { getButton, openTab } from './visits';
 
 export async function openDeleteAccount(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, 'Delete account').click();
 }
 

@@ -50,6 +50,14 @@ export async function connectDevice(page, stack) {
     return { fileName: download.suggestedFilename(), bytes };
   }
 
+  /** Calls a method of the app's key-value store, such as `getAllKeys` or `setItem`. */
+  function callStore(...call) {
+    return page.evaluate(
+      ([method, ...values]) => window.visitsealDev.services.keyValueStore[method](...values),
+      call,
+    );
+  }
+
   return {
     page,
     uncaughtErrors,
@@ -57,22 +65,27 @@ export async function connectDevice(page, stack) {
     requestCode,
     enterCode,
     captureSharedFile,
+    callStore,
 
     async signIn(email) {
       await enterCode(await requestCode(email));
       await codeField.waitFor({ state: 'hidden' });
     },
 
-    /** Takes `location`, `network` and `camera`; see dev/browser/deviceSettings.js. */
+    /** Takes the settings of dev/browser/deviceSettings.js. */
     updateSettings: (changes) =>
       page.evaluate((settings) => window.visitsealDev.updateDeviceSettings(settings), changes),
 
-    /** Calls a method of the app's key-value store, such as `getAllKeys` or `setItem`. */
-    callStore: (...call) =>
-      page.evaluate(
-        ([method, ...values]) => window.visitsealDev.services.keyValueStore[method](...values),
-        call,
-      ),
+    /** Every key and value of the app's key-value store, as one text. */
+    readStoreText: async () =>
+      JSON.stringify(await callStore('multiGet', await callStore('getAllKeys'))),
+
+    /** Returns the stored record of session `id`, with its store key. */
+    async readStoredSession(id) {
+      const keys = await callStore('getAllKeys');
+      const key = keys.find((candidate) => candidate.endsWith(`/session/${id}`));
+      return { key, record: JSON.parse(await callStore('getItem', key)) };
+    },
 
     /** As captureSharedFile, with each page's text in `pages` and all of it in `text`. */
     async captureSharedPdf(action) {

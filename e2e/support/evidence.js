@@ -1,6 +1,6 @@
 import { createInvoicePdf } from '../../dev/seed/evidenceFiles';
 
-import { getButton } from './visits';
+import { getButton, openTab } from './visits';
 
 export async function createInvoiceFile() {
   return { name: 'INV-1042.pdf', mimeType: 'application/pdf', buffer: await createInvoicePdf() };
@@ -63,7 +63,7 @@ export async function pickTime(page, label, time) {
 
 /** From Home to the detail of the newest session in History. */
 export async function openNewestSession(page) {
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await getButton(page, /Finalised|Void/)
     .first()
     .click();

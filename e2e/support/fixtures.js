@@ -29,14 +29,15 @@ export const test = baseTest.extend({
     baseTest.expect(device.uncaughtErrors).toEqual([]);
   },
 
-  /** Opens a further phone with storage of its own; its page is `device.page`. */
+  /** Opens another `device`, with storage of its own. Its page is `device.page`. */
   async openDevice({ browser, stack }, provide) {
-    const pages = [];
+    const devices = [];
     await provide(async () => {
-      pages.push(await browser.newPage());
-      return connectDevice(pages.at(-1), stack);
+      devices.push(await connectDevice(await browser.newPage(), stack));
+      return devices.at(-1);
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(devices.map(({ page }) => page.close()));
+    baseTest.expect(devices.flatMap(({ uncaughtErrors }) => uncaughtErrors)).toEqual([]);
   },
 
   /** Creates an account and signs in to it on `device`. */

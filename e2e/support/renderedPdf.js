@@ -9,7 +9,6 @@ async function loadPdf({ pdfjsSource, base64 }) {
   const moduleUrl = URL.createObjectURL(new Blob([pdfjsSource], { type: 'text/javascript' }));
   const { getDocument } = await import(moduleUrl);
   window.pdf = await getDocument({ data: atob(base64) }).promise;
-  return window.pdf.numPages;
 }
 
 async function decodeQrCode(pageNumber) {

@@ -1,10 +1,10 @@
-import { getButton } from './visits';
+import { getButton, openTab } from './visits';
 
 export const VIEWER = { name: 'Amira Haddad', role: 'viewer', plan: 'free' };
 
 /** From any tab of an account that records. */
 export async function openSharing(page, clientName) {
-  await page.getByRole('tab', { name: /Clients|Participants/ }).click();
+  await openTab(page, /Clients|Participants/);
   await getButton(page, clientName).click();
   await getButton(page, /^Sharing/).click();
 }

@@ -1,8 +1,8 @@
-import { getButton } from './visits';
+import { getButton, openTab } from './visits';
 
 /** From any tab of an admin. */
 export async function openDashboard(page) {
-  await page.getByRole('tab', { name: 'Team' }).click();
+  await openTab(page, 'Team');
   await getButton(page, /^Manage team, /).waitFor();
 }
 

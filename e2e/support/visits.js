@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 export const CLIENT = { name: 'Margaret Wilson' };
 export const NOTES = 'Helped with showering and made lunch together.';
+/** Fields for `addSession`: a session that has ended and is on Home, at any time of day. */
+export const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 1 };
 
 export function getButton(page, name) {
   return page.getByRole('button', { name });
