@@ -21,14 +21,14 @@ export function buildIncidentAnswers(session, overrides) {
   };
 }
 
-/** A sealed incident of `session`, without sync state. `overrides` are fields of the record. */
+/** A hashed incident of `session`, without sync state. `overrides` are fields of the record. */
 export function buildIncident(session, overrides) {
   const user = buildUser({ id: session.workerId, name: session.worker.name });
   const nowMs = Date.parse(session.startAt);
   const answers = buildIncidentAnswers(session);
   const subject = buildIncidentSubject(session, { ...answers, sector: user.sector, nowMs });
-  const seal = { id: randomUUID(), salt: '0'.repeat(32), user, nowMs };
-  const record = { ...buildIncidentRecord(subject, answers, seal), ...overrides };
+  const context = { id: randomUUID(), salt: '0'.repeat(32), user, nowMs };
+  const record = { ...buildIncidentRecord(subject, answers, context), ...overrides };
   return { ...record, contentHash: computeSha256(serialiseIncident(record)) };
 }
 

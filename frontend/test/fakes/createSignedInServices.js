@@ -43,7 +43,7 @@ export async function createSignedInServices({
   await clientStore.mergeClients(getIds(clients), (_, id) =>
     storedClients.find((client) => client.id === id),
   );
-  await sessionStore.mergeSessions(getIds(sessions), (_, position) => sessions[position]);
+  await sessionStore.mergeSessions(getIds(sessions), (_, index) => sessions[index]);
 
   for (const client of storedClients.filter(isSynced)) {
     database.clients.set(client.id, omitSyncState(client));

@@ -13,9 +13,9 @@ export function createIncidentRoutes(database) {
   }
 
   function listChanges({ query, user }) {
-    const [epoch, position] = (query.since ?? '').split('.');
+    const [epoch, cursorNumber] = (query.since ?? '').split('.');
     const incidents = [...database.incidents.values()];
-    const changes = incidents.slice(epoch === database.epoch ? Number(position) : 0);
+    const changes = incidents.slice(epoch === database.epoch ? Number(cursorNumber) : 0);
     return respondWith({
       items: changes.filter(({ workerId }) => workerId === user.id),
       nextCursor: `${database.epoch}.${incidents.length}`,

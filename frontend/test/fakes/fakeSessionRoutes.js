@@ -50,8 +50,8 @@ export function createSessionRoutes(database) {
   }
 
   function listChanges({ query, user }) {
-    const [epoch, position] = (query.since ?? '').split('.');
-    const sinceNumber = epoch === database.epoch ? Number(position) : 0;
+    const [epoch, cursorNumber] = (query.since ?? '').split('.');
+    const sinceNumber = epoch === database.epoch ? Number(cursorNumber) : 0;
     const changes = [...database.sessions.values()].filter(
       ({ id, workerId }) => workerId === user.id && database.changeNumbers.get(id) > sinceNumber,
     );

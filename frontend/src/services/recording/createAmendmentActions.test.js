@@ -6,7 +6,8 @@ import {
   buildFinalisedSession,
   buildInvoice,
 } from '@test/factories';
-import { installFakeClock, openRecordingAccount } from '@test/recording';
+import { openRecordingAccount } from '@test/recording';
+import { installFakeClock } from '@test/timing';
 
 const NOW = '2027-01-13T00:00:00.000Z';
 const NOTES_REQUEST = { changes: { notes: 'Walked to the park' }, reason: 'Wrong notes' };

@@ -11,12 +11,8 @@ import {
   appendAmendment,
 } from '@test/factories';
 import { createJpegBytes } from '@test/fakes/createFakeServices';
-import {
-  createDeferred,
-  flushBackgroundWork,
-  installFakeClock,
-  openRecordingAccount,
-} from '@test/recording';
+import { openRecordingAccount } from '@test/recording';
+import { createDeferred, flushBackgroundWork, installFakeClock } from '@test/timing';
 
 const NOW = '2027-01-12T00:01:00.000Z';
 const JPEG_BYTES = createJpegBytes();

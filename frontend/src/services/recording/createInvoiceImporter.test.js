@@ -1,6 +1,7 @@
 import { MAX_INVOICE_BYTES } from '@/domain/limits';
 import { createJpegBytes } from '@test/fakes/createFakeServices';
-import { flushBackgroundWork, openRecordingAccount } from '@test/recording';
+import { openRecordingAccount } from '@test/recording';
+import { flushBackgroundWork } from '@test/timing';
 
 function buildFile(header, sizeBytes = 64) {
   const bytes = Buffer.alloc(sizeBytes);

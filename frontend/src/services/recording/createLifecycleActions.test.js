@@ -10,7 +10,8 @@ import {
   DEVICE_ID,
 } from '@test/factories';
 import { openSignedInAccount } from '@test/fakes/createSignedInServices';
-import { flushBackgroundWork, installFakeClock, openRecordingAccount } from '@test/recording';
+import { openRecordingAccount } from '@test/recording';
+import { flushBackgroundWork, installFakeClock } from '@test/timing';
 
 const NOW = '2027-01-12T00:01:00.000Z';
 const OTHER_DEVICE_ID = '44444444-4444-4444-8444-444444444444';

@@ -1,12 +1,8 @@
 import { canRetryLocation, getLocationStatus } from '@/domain/locationStatus';
 import { MINUTE_MS } from '@/domain/time';
 import { buildSession, CLIENT_ID } from '@test/factories';
-import {
-  createDeferred,
-  flushBackgroundWork,
-  installFakeClock,
-  openRecordingAccount,
-} from '@test/recording';
+import { openRecordingAccount } from '@test/recording';
+import { createDeferred, flushBackgroundWork, installFakeClock } from '@test/timing';
 
 const NOW = '2027-01-12T00:00:00.000Z';
 const NOW_MS = Date.parse(NOW);

@@ -1,7 +1,8 @@
 import { canRetryLocation } from '@/domain/locationStatus';
 import { buildClient, buildFinalisedSession, buildUser, CLIENT_ID } from '@test/factories';
 import { createSignedInAccount } from '@test/fakes/createSignedInServices';
-import { flushBackgroundWork, installFakeClock, openRecordingAccount } from '@test/recording';
+import { openRecordingAccount } from '@test/recording';
+import { flushBackgroundWork, installFakeClock } from '@test/timing';
 
 const NOW = new Date(2027, 0, 12, 9, 20);
 const VISIT = { clientId: CLIENT_ID, serviceType: 'Meals', startTime: '09:00', endTime: '11:00' };

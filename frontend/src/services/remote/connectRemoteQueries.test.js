@@ -9,8 +9,8 @@ import { connectRemoteQueries } from './connectRemoteQueries';
 import { computeSha256 } from '@test/factories';
 import { createJpegBytes } from '@test/fakes/createFakeServices';
 import { createSignedInAccount } from '@test/fakes/createSignedInServices';
-import { createDeferred } from '@test/recording';
 import { buildRemoteSession, buildSharedClient, createViewerServer } from '@test/sharing';
+import { createDeferred } from '@test/timing';
 
 const session = buildRemoteSession();
 const fileBytes = createJpegBytes();
