@@ -1,4 +1,6 @@
+import { pickDate } from './support/evidence';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/visits';
 
 const ACCOUNT = {
   plan: 'free',
@@ -18,7 +20,7 @@ test.use({ timezoneId: 'Australia/Perth' });
 
 test.beforeEach(async ({ page, signInAs }) => {
   await signInAs(ACCOUNT);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await expectDays(page, ['1 July', '1 February', '31 January']);
 });
 
@@ -26,12 +28,6 @@ function expectDays(page, expectedDays) {
   const dayHeadings = page.getByRole('heading', { name: /^\w+day \d/ });
   const patterns = expectedDays.map((day) => new RegExp(` ${day.replace(' ', '\\s')}`));
   return expect(dayHeadings).toHaveText(patterns);
-}
-
-async function pickDate(page, label, date) {
-  await page.getByRole('button', { name: `${label}, Choose` }).click();
-  await page.getByLabel('Date', { exact: true }).fill(date);
-  await page.getByRole('button', { name: 'OK' }).click();
 }
 
 test('search finds notes and names however they are typed', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { pickTime } from './evidence';
+import { pickDate, pickTime } from './evidence';
 import { getButton } from './visits';
 
 export const PARTICIPANT = { name: 'Kirra Walker', fundingType: 'ndis', fundingRef: '430123456' };
@@ -17,11 +17,7 @@ export async function openManualEntry(page, action) {
 /** On the form of a past visit or a no-show. Without `date`, it stays today. */
 export async function fillVisit(page, { serviceType, date, startTime, endTime, reason }) {
   await page.getByRole('combobox', { name: 'Service type' }).selectOption(serviceType);
-  if (date) {
-    await getButton(page, /^Date,/).click();
-    await page.getByLabel('Date', { exact: true }).fill(date);
-    await getButton(page, /^OK$/).click();
-  }
+  if (date) await pickDate(page, 'Date', date);
   await pickTime(page, 'Start time', startTime);
   await pickTime(page, 'End time', endTime);
   await page.getByRole('radio', { name: reason }).click();

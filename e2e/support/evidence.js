@@ -54,11 +54,20 @@ export async function attachInvoice(device) {
   return file;
 }
 
-/** Sets the time field named `label` to `time` (`HH:mm`). */
-export async function pickTime(page, label, time) {
-  await getButton(page, new RegExp(`^${label},`)).click();
-  await page.getByLabel('Time', { exact: true }).fill(time);
+async function submitPicker(page, { fieldLabel, inputLabel, value }) {
+  await getButton(page, new RegExp(`^${fieldLabel},`)).click();
+  await page.getByLabel(inputLabel, { exact: true }).fill(value);
   await getButton(page, /^OK$/).click();
+}
+
+/** `time` is `HH:mm`. */
+export function pickTime(page, fieldLabel, time) {
+  return submitPicker(page, { fieldLabel, inputLabel: 'Time', value: time });
+}
+
+/** `date` is `YYYY-MM-DD`. */
+export function pickDate(page, fieldLabel, date) {
+  return submitPicker(page, { fieldLabel, inputLabel: 'Date', value: date });
 }
 
 /** From Home to the detail of the newest session in History. */
