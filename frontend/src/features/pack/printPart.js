@@ -78,7 +78,9 @@ export async function printPart(entries, pack, options) {
 
   function printSheets(sheets) {
     throwIfCancelled(signal);
-    return printer.printToPdf(renderDocument(sheets), PAGE_SETUP);
+    return printer.printToPdf(renderDocument(sheets), PAGE_SETUP).catch((cause) => {
+      throw createAppError('print_failed', `Printing ${sheets.length} sheets failed.`, { cause });
+    });
   }
 
   const checkedEntries = [];

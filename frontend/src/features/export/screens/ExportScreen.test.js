@@ -142,7 +142,7 @@ it('shows a failed print', async () => {
 
   await pressButton('Export PDF');
 
-  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The PDF could not be created/)).toBeOnTheScreen();
 });
 
 it('reports an offline export once it reconnects', async () => {

@@ -101,7 +101,7 @@ describe('useSessionPdf', () => {
 
     await act(() => result.current.exportPdf(session));
 
-    await waitFor(() => expect(result.current.error).toEqual(new Error('The print failed.')));
+    await waitFor(() => expect(result.current.error).toMatchObject({ code: 'print_failed' }));
   });
 });
 
