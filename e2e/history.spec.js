@@ -21,12 +21,12 @@ test.use({ timezoneId: 'Australia/Perth' });
 test.beforeEach(async ({ page, signInAs }) => {
   await signInAs(ACCOUNT);
   await openTab(page, 'History');
-  await expectDays(page, ['1 July', '1 February', '31 January']);
+  await expectDays(page, ['1 Jul', '1 Feb', '31 Jan']);
 });
 
 function expectDays(page, expectedDays) {
-  const dayHeadings = page.getByRole('heading', { name: /^\w+day \d/ });
-  const patterns = expectedDays.map((day) => new RegExp(` ${day.replace(' ', '\\s')}`));
+  const dayHeadings = page.getByRole('heading', { name: /^\w+ \d/ });
+  const patterns = expectedDays.map((day) => new RegExp(`\\s${day.replace(' ', '\\s')}`));
   return expect(dayHeadings).toHaveText(patterns);
 }
 
@@ -34,13 +34,13 @@ test('search finds notes and names however they are typed', async ({ page }) => 
   const searchField = page.getByRole('searchbox');
 
   await searchField.fill('nguyen');
-  await expectDays(page, ['1 July', '31 January']);
+  await expectDays(page, ['1 Jul', '31 Jan']);
   await searchField.fill("o'connell");
-  await expectDays(page, ['1 February']);
+  await expectDays(page, ['1 Feb']);
   await searchField.fill('swimming');
   await expect(page.getByText('No sessions found')).toBeVisible();
   await searchField.fill('LIBRARY');
-  await expectDays(page, ['1 February']);
+  await expectDays(page, ['1 Feb']);
 });
 
 test('filters combine, and a chip removes its own', async ({ page }) => {
@@ -48,10 +48,10 @@ test('filters combine, and a chip removes its own', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'NDIS' }).click();
   await page.getByRole('checkbox', { name: 'Finalised' }).click();
   await page.getByRole('button', { name: 'Show 1 session' }).click();
-  await expectDays(page, ['31 January']);
+  await expectDays(page, ['31 Jan']);
 
   await page.getByRole('button', { name: 'Remove NDIS' }).click();
-  await expectDays(page, ['1 February', '31 January']);
+  await expectDays(page, ['1 Feb', '31 Jan']);
 });
 
 test("a date range includes its last day, in the session's own time", async ({ page }) => {
@@ -63,5 +63,5 @@ test("a date range includes its last day, in the session's own time", async ({ p
   await pickDate(page, 'To', '2026-01-31');
   await page.getByRole('button', { name: 'Show 1 session' }).click();
 
-  await expectDays(page, ['31 January']);
+  await expectDays(page, ['31 Jan']);
 });

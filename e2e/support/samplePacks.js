@@ -4,6 +4,7 @@ import { serialiseInvoice } from '@/domain/evidenceRecord';
 import { DAY_MS, MINUTE_MS, toInstant } from '@/domain/time';
 import { createPack } from '@/features/pack/createPack';
 import { applySectorTerminology } from '@/locales';
+import { BILLING } from '@test/claims';
 import {
   appendAmendment,
   attestSession,
@@ -72,6 +73,18 @@ function buildRoster() {
   return { sessions, mismatchedId: sessions[15].id, missingPhotoId: sessions[18].photos[0].id };
 }
 
+/** The widest values of the log's claim columns: whole days, and ranges that span noon. */
+function buildLongClaims() {
+  const billing = { ...BILLING, distanceM: 112_500 };
+  const sessions = [0, 3, 6, 9, 12, 15, 18].map((index) => {
+    const startMs = FIRST_START_MS + index * DAY_MS + 90 * MINUTE_MS;
+    const endMs = startMs + (index < 6 ? 123 : 1435) * MINUTE_MS;
+    const times = { startAt: toInstant(startMs), endAt: toInstant(endMs) };
+    return buildSampleSession(index, { ...times, billing, serviceType: 'Self-care' });
+  });
+  return { sessions };
+}
+
 function buildSessionWithoutEvidence() {
   return buildSampleSession(0, {
     client: { name: 'Margaret Wilson', fundingType: 'hcp' },
@@ -115,6 +128,7 @@ export const SAMPLE_PACKS = {
   '10,000-character notes': () => ({
     sessions: [buildSampleSession(0, { notes: `${NOTES} `.repeat(50).slice(0, 10_000) })],
   }),
+  'long claims': buildLongClaims,
   '20 photos': () => ({ sessions: [buildSampleSession(0, { photoCount: 20 })] }),
   'no location or evidence': () => ({
     sessions: [buildSessionWithoutEvidence()],

@@ -6,7 +6,7 @@ import { getDeviceLocalDate, getLocalDate, getLocalParts, splitDuration } from '
 
 const NO_BREAK_SPACE = '\u00a0';
 // Unlike the word joiner U+2060, it matches `\s`, so code that collapses whitespace removes it.
-const ZERO_WIDTH_NO_BREAK_SPACE = '\ufeff';
+export const ZERO_WIDTH_NO_BREAK_SPACE = '\ufeff';
 
 const DATE_PATTERNS = {
   standard: preventWrapping('d MMM yyyy'),
@@ -16,7 +16,6 @@ const DATE_PATTERNS = {
   dayAndShortMonth: preventWrapping('d MMM'),
   // With large text, a whole heading is wider than the screen.
   heading: `EEEE ${preventWrapping('d MMMM')}`,
-  headingWithYear: `EEEE ${preventWrapping('d MMMM')} yyyy`,
 };
 
 const SIZE_UNITS = [

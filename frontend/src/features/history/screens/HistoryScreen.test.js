@@ -91,7 +91,7 @@ it('shows a session in its own local date and time', async () => {
   });
   await renderHistory({ sessions: [session] });
 
-  await screen.findByRole('heading', { name: 'Wednesday 1 July 2026' });
+  await screen.findByRole('heading', { name: 'Wed 1 Jul 2026' });
   expect(screen.getByText(/8:00 – 8:50 am/)).toBeOnTheScreen();
 });
 

@@ -49,7 +49,7 @@ h3 { margin-bottom: 6px; padding-bottom: 3px; border-bottom: 1px solid ${colors.
 .totals { table-layout: auto; }
 .totals td { padding: 10px 12px; border: 1px solid ${colors.controlBorder}; }
 .figure { font-size: 21px; font-weight: bold; line-height: 1.25; }
-.steps { padding-left: 17px; }
+.steps { margin-bottom: 8px; padding-left: 17px; }
 .steps li { margin-bottom: 3px; }
 
 .grid th, .grid td { padding: 4px 6px; border-bottom: 1px solid ${colors.border}; }

@@ -13,6 +13,12 @@ describe('the support log', () => {
     expect(frontText).toContain(`Total for 3 sessions ${expected}`);
   });
 
+  it('prints a time range without a zero-width character', async () => {
+    const { documents } = await printTestPack([buildFinalisedSession()]);
+
+    expect(documents.at(-1)).toContain('9:00\u00a0–\u00a011:00\u00a0am');
+  });
+
   it('totals amended times and leaves out a void session', async () => {
     const sessions = [
       { field: 'endAt', newValue: '2027-01-12T10:15:00.000+11:00' },

@@ -4,11 +4,17 @@ import { translate } from './wording';
 import { METRES_PER_KILOMETRE } from '@/domain/distance';
 import { formatCents } from '@/domain/money';
 import { formatClaimType } from '@/locales/claimText';
-import { formatDate, formatDuration, formatTimeRange } from '@/locales/format';
+import {
+  formatDate,
+  formatDuration,
+  formatTimeRange,
+  ZERO_WIDTH_NO_BREAK_SPACE,
+} from '@/locales/format';
 
-// Only a tampered record lacks an end.
+// Only a tampered record lacks an end. The column fits a range, and a zero-width character would
+// stop a search of the PDF from finding it.
 function describeTimes({ summary }) {
-  return summary.endAt && formatTimeRange(summary);
+  return summary.endAt && formatTimeRange(summary).replace(ZERO_WIDTH_NO_BREAK_SPACE, '');
 }
 
 function describeInvoice({ amended: { invoice } }) {
@@ -49,11 +55,11 @@ function buildClaimColumn(field, formatValue, { hasTotal, ...column }) {
   };
 }
 
-const NUMBER_COLUMN = { key: 'number', weight: 5, renderCell: ({ number }) => number };
+const NUMBER_COLUMN = { key: 'number', weight: 4.5, renderCell: ({ number }) => number };
 const INVOICE_COLUMN = { key: 'invoice', weight: 9, renderCell: describeInvoice };
 const DURATION_COLUMN = {
   key: 'duration',
-  weight: 12,
+  weight: 10.5,
   className: 'number',
   renderCell: ({ summary }) => !summary.noShowKind && formatDuration(summary.durationMs),
   renderTotal: ({ durationMs }) => formatDuration(durationMs),
@@ -67,10 +73,10 @@ const VISIT_COLUMNS = [
     className: 'time',
     renderCell: ({ summary }) => formatDate(summary.localDate),
   },
-  { key: 'times', weight: 17, className: 'time', renderCell: describeTimes },
-  { key: 'service', weight: 15, renderCell: ({ summary }) => summary.serviceType },
+  { key: 'times', weight: 16.5, className: 'time', renderCell: describeTimes },
+  { key: 'service', weight: 15.5, renderCell: ({ summary }) => summary.serviceType },
   { key: 'worker', weight: 13, renderCell: describeWorker },
-  { key: 'signedBy', weight: 13, renderCell: describeSigner },
+  { key: 'signedBy', weight: 16, renderCell: describeSigner },
   INVOICE_COLUMN,
   {
     key: 'score',
@@ -83,7 +89,7 @@ const VISIT_COLUMNS = [
 
 // To fit A4, related values share a cell, and the score is left to the session's own page.
 const CLAIM_COLUMNS = [
-  { ...NUMBER_COLUMN, weight: 4.5 },
+  NUMBER_COLUMN,
   {
     key: 'dateAndTimes',
     weight: 17,
@@ -98,7 +104,7 @@ const CLAIM_COLUMNS = [
     renderCell: (entry) => renderLines(describeWorker(entry), describeSigner(entry)),
   },
   INVOICE_COLUMN,
-  { ...DURATION_COLUMN, weight: 10.5 },
+  DURATION_COLUMN,
   { key: 'quantity', weight: 8.5, className: 'number', renderCell: describeQuantity },
   buildClaimColumn('rateCents', formatCents, { key: 'rate', weight: 8.5 }),
   buildClaimColumn('amountCents', formatCents, { key: 'amount', weight: 10.5, hasTotal: true }),

@@ -20,7 +20,7 @@ const DayHeader = memo(function DayHeader({ day: { localDate, summaries }, today
 
   return (
     <SectionHeader
-      title={formatDate(localDate, isThisYear ? 'heading' : 'headingWithYear')}
+      title={formatDate(localDate, isThisYear ? 'heading' : 'weekday')}
       detail={sessionCount > 0 && formatDuration(durationMs)}
     />
   );
