@@ -4,7 +4,7 @@ import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-import { createThemedStyles, radius, spacing, useTheme } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '@/theme';
 
 /** Gives a control that is not a text input the outline and label of a TextField. */
 export function FieldFrame({ label, error, hint, children }) {
@@ -51,7 +51,8 @@ export function FieldButton({ label, text, isPlaceholder, icon: Icon, onPress })
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    marginTop: spacing.xs,
+    // The offset of Paper's outline, which leaves room for the label.
+    marginTop: 6,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.controlBorder,
@@ -68,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 54,
+    minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -6,7 +6,7 @@ import { Keyboard, Platform } from 'react-native';
 
 import { FieldButton, FieldFrame } from './FieldFrame';
 
-import { createThemedStyles, fonts, spacing, useTheme } from '@/theme';
+import { createThemedStyles, fonts, MIN_TOUCH_TARGET, spacing, useTheme } from '@/theme';
 
 /** Picks one of `options` (`{value, label}`). An empty `value` means that nothing is chosen yet. */
 export function SelectField({ label, options, value, onChange, error, hint }) {
@@ -65,7 +65,7 @@ export function SelectField({ label, options, value, onChange, error, hint }) {
 
 const useStyles = createThemedStyles((colors) => ({
   dropdown: {
-    minHeight: 54,
+    minHeight: MIN_TOUCH_TARGET,
     marginHorizontal: spacing.md,
     borderWidth: 0,
     fontFamily: fonts.regular,
