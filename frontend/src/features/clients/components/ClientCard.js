@@ -6,10 +6,12 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useTheme } from '@/theme';
 
 export function ClientCard({ client, onPress }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Card onPress={onPress}>
@@ -24,7 +26,7 @@ export function ClientCard({ client, onPress }) {
           )}
           <ClientBadges client={client} />
         </Column>
-        <ChevronRight size={20} color={colors.secondaryText} />
+        {!isNarrow && <ChevronRight size={20} color={colors.secondaryText} />}
       </Row>
     </Card>
   );

@@ -22,7 +22,13 @@ export function ClientTotals({ clientId }) {
     <Card style={styles.card}>
       {Object.entries(valuesByKey).map(([key, value], index) => (
         <View key={key} accessible style={[styles.total, index > 0 && styles.dividedTotal]}>
-          <Text variant="heading" isCentred maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="heading"
+            isCentred
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
             {value}
           </Text>
           <Text variant="small" color="secondaryText" isCentred maxFontSizeMultiplier={1.3}>

@@ -85,7 +85,6 @@ export function useClientForm(client) {
     offeredProvider,
     canRemove:
       Boolean(client) && !client.archived && !client.isSelf && canManageClient(user, client),
-    restoreClient: () => form.runAndClose(() => clientStore.restoreClient(client.id)),
     removalKind,
     removeClient,
   };

@@ -18,12 +18,12 @@ import { useClients } from '@/context/useClients';
 function ClientForm({ client }) {
   const { t } = useTranslation();
   const form = useClientForm(client);
-  const { control, restoreClient, offeredProvider, canRemove, removalKind, removeClient } = form;
+  const { control, offeredProvider, canRemove, removalKind, removeClient } = form;
   const footer = <SaveFooter form={form} label={t('clients.form.save')} />;
 
   return (
     <Screen title={t(client ? 'clients.form.editTitle' : 'clients.add')} footer={footer}>
-      {client?.archived && <ArchivedBanner client={client} onRestore={restoreClient} />}
+      {client?.archived && <ArchivedBanner client={client} />}
       {client && <OutsideTeamBanner client={client} />}
       {offeredProvider && (
         <FormField

@@ -99,10 +99,15 @@ it('archives a client with sessions', async () => {
   expect(await listClientsAfterClose(services)).toMatchObject([{ archived: true }]);
 });
 
-it('restores an archived client', async () => {
+it('keeps the typed text when an archived client is restored', async () => {
   const services = await renderForm({ client: buildClient({ archived: true }) });
+  await fillField('Full name', 'Margaret Lee');
 
   await pressButton('Restore');
+  await screen.findByRole('button', { name: 'Delete Participant' });
+  await pressButton('Save Participant');
 
-  expect(await listClientsAfterClose(services)).toMatchObject([{ archived: false }]);
+  expect(await listClientsAfterClose(services)).toMatchObject([
+    { name: 'Margaret Lee', archived: false },
+  ]);
 });

@@ -29,6 +29,7 @@ export function ClientsScreen({ navigation }) {
   // An empty list has its own Add button, and a recipient has a single client.
   const hasHeaderAction =
     user.role !== 'recipient' && clientsQuery.data?.some((client) => !client.archived);
+  const emptyTextKey = clientsQuery.data?.length > 0 ? 'clients.allArchived' : 'clients.empty';
   const skeleton = (
     <Column style={listContentStyle}>
       <SearchListSkeleton hasBadges={false} />
@@ -51,8 +52,8 @@ export function ClientsScreen({ navigation }) {
               emptyState={
                 <EmptyState
                   icon={Users}
-                  title={t('clients.empty.title')}
-                  message={t('clients.empty.message')}
+                  title={t(`${emptyTextKey}.title`)}
+                  message={t(`${emptyTextKey}.message`)}
                   action={addAction}
                 />
               }

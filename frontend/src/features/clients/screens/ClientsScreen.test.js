@@ -57,6 +57,12 @@ it('lists an archived client only under Archived', async () => {
   expect(screen.getByText('Kirra Walker')).toBeOnTheScreen();
 });
 
+it('points to Archived when every client is archived', async () => {
+  await renderClients({ clients: [buildClient({ archived: true })] });
+
+  expect(await screen.findByText('No current participants')).toBeOnTheScreen();
+});
+
 it('offers a recipient no second client', async () => {
   const client = buildClient({ isSelf: true });
   await renderClients({ user: buildUser({ role: 'recipient' }), clients: [client] });

@@ -17,6 +17,7 @@ import { ScoreBreakdown } from './ScoreBreakdown';
 import { SessionMark } from './SessionMark';
 
 import { Banner } from '@/components/Banner';
+import { NameHeading } from '@/components/NameHeading';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -33,9 +34,7 @@ function SessionRecord({ session, isAmendable, verification, notices }) {
     <>
       <Row>
         <Column isFlexible>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
-            {session.client.name}
-          </Text>
+          <NameHeading name={session.client.name} />
           <Text variant="caption" color="secondaryText">
             {[amended.serviceType, formatSessionDates(amended), describeDuration(t, amended)].join(
               ', ',

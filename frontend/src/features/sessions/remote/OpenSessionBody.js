@@ -10,6 +10,7 @@ import { SessionMark } from '../components/SessionMark';
 import { formatSessionDate } from '../sessionText';
 
 import { Banner } from '@/components/Banner';
+import { NameHeading } from '@/components/NameHeading';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -23,9 +24,7 @@ export function OpenSessionBody({ session, notices }) {
     <>
       <Row>
         <Column isFlexible>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
-            {client.name}
-          </Text>
+          <NameHeading name={client.name} />
           <Text variant="caption" color="secondaryText">
             {[session.serviceType, formatSessionDate(session)].join(', ')}
           </Text>
