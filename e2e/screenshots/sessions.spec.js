@@ -1,6 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, failRequests } from '../support/interception';
-import { CLIENT, getButton, openFinalisedSession } from '../support/visits';
+import {
+  CLIENT,
+  getButton,
+  getNotesField,
+  openFinalisedSession,
+  startSession,
+} from '../support/visits';
 
 const NOTES =
   'Assisted with shower and dressing. Steady with the walking frame today. Breakfast eaten in full.';
@@ -26,16 +32,6 @@ function pressButton(page, name) {
 
 function expectText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-async function startSession(page) {
-  await pressButton(page, 'Start Session');
-  await page.getByLabel('Service type').selectOption('Personal care');
-  await pressButton(page, 'Start Session');
-}
-
-function fillNotes(page, text) {
-  return page.getByRole('textbox', { name: 'Notes' }).fill(text);
 }
 
 test('start session', async ({ page, signInAs, captureScreen }) => {
@@ -72,7 +68,7 @@ test('recipient', async ({ page, signInAs, captureScreen }) => {
 test('record a visit', async ({ page, device, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free', clients: [MARGARET] });
   await startSession(page);
-  await fillNotes(page, NOTES);
+  await getNotesField(page).fill(NOTES);
   await expectText(page, /^Saved /);
   await captureScreen('live');
 
@@ -110,11 +106,11 @@ test('live session problems', async ({ page, device, signInAs, captureScreen }) 
 
   await device.updateSettings({ location: 'inaccurate' });
   await pressButton(page, 'Try again');
-  await fillNotes(page, `${NOTES} `.repeat(104));
+  await getNotesField(page).fill(`${NOTES} `.repeat(104));
   await expectText(page, /Notes can hold/);
   await captureScreen('live-notes-too-long');
 
-  await fillNotes(page, NOTES);
+  await getNotesField(page).fill(NOTES);
   await page.clock.setSystemTime(Date.now() + 25 * HOUR_MS);
   await expect(page.getByText('End this session?')).toBeVisible({ timeout: 20_000 });
   await captureScreen('live-24-hours');
@@ -177,10 +173,7 @@ test('session detail problems', async ({ page, device, stack, signInAs, captureS
   }
 
   async function updateRecord(changes) {
-    const key = (await device.callStore('getAllKeys')).find((name) =>
-      name.endsWith(`/session/${id}`),
-    );
-    const record = JSON.parse(await device.callStore('getItem', key));
+    const { key, record } = await device.readStoredSession(id);
     await device.callStore('setItem', key, JSON.stringify({ ...record, ...changes }));
   }
 
@@ -192,6 +185,6 @@ test('session detail problems', async ({ page, device, stack, signInAs, captureS
   await updateRecord({ formatVersion: 99, prevHash: '0'.repeat(64) });
   await captureDetail('detail-newer-format', 'The session before this one is missing');
 
-  await updateRecord({ formatVersion: 1, photos: null });
+  await updateRecord({ formatVersion: 1, client: null });
   await captureDetail('detail-unreadable', /can't be shown/);
 });

@@ -19,7 +19,7 @@ import { Row } from '@/components/Stack';
 import { useAccount } from '@/context/AccountContext';
 import { summariseSession } from '@/domain/sessionSummary';
 import { isServerDataLoss } from '@/domain/verification';
-import { useSessionPdf } from '@/features/pack';
+import { toPrintableSession, useSessionPdf } from '@/features/pack';
 import { LockableButton, usePlanLock } from '@/features/plans';
 import { ROUTES } from '@/navigation/routes';
 import { isSynced } from '@/services/storage/syncState';
@@ -31,7 +31,7 @@ function SessionDetail({ session }) {
   const { verification, verifyAgain } = useVerification(session);
   const { exportPdf, isExporting, error } = useSessionPdf();
   const exportLock = usePlanLock('export');
-  const summary = summariseSession(session);
+  const summary = summariseSession(toPrintableSession(session));
 
   const footer = (
     <>
