@@ -6,8 +6,6 @@ const sharedColors = {
   backdrop: 'rgba(2, 6, 23, 0.6)',
   transparent: 'transparent',
   band: { strong: '#22C55E', fair: '#F59E0B', weak: '#EF4444' },
-  startPin: '#0F766E',
-  endPin: '#0284C7',
 };
 
 export const lightColors = Object.freeze({
@@ -22,6 +20,8 @@ export const lightColors = Object.freeze({
   onPrimary: '#FFFFFF',
   headerGradient: ['#0F766E', '#0369A1'],
   shadow: 'rgba(15, 23, 42, 0.07)',
+  startPin: '#0F766E',
+  endPin: '#0284C7',
   tones: {
     brand: { fill: '#CCFBF1', text: '#115E59' },
     neutral: { fill: '#F1F5F9', text: '#475569' },
@@ -44,6 +44,8 @@ export const darkColors = Object.freeze({
   onPrimary: '#042F2E',
   headerGradient: ['#134E4A', '#0C4A6E'],
   shadow: 'rgba(2, 6, 23, 0.3)',
+  startPin: '#14B8A6',
+  endPin: '#3B82F6',
   tones: {
     brand: { fill: '#134E4A', text: '#5EEAD4' },
     neutral: { fill: '#334155', text: '#CBD5E1' },
