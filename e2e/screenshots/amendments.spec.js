@@ -27,6 +27,9 @@ test('amend and void', async ({ page, signInAs, captureScreen }) => {
   await captureScreen('void');
 
   await getButton(page, 'Void Session').click();
+  await getButton(page, 'Yes, void it').waitFor();
+  await captureScreen('void-confirm');
+
   await getButton(page, 'Yes, void it').click();
   await page.getByText('This session is left out of totals').waitFor();
   await page.getByText('This session is now void').waitFor({ state: 'hidden' });

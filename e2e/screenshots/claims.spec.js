@@ -8,10 +8,55 @@ import {
 } from '../support/claims';
 import { openNewestSession } from '../support/evidence';
 import { test } from '../support/fixtures';
-import { finaliseSession, getButton, listServerSessions } from '../support/visits';
+import { captureLoadStates } from '../support/interception';
+import {
+  finaliseSession,
+  getButton,
+  getNotesField,
+  listServerSessions,
+  NOTES,
+  openTab,
+  startSession,
+} from '../support/visits';
 
 const WORKER = { sector: 'ndis', clients: [PARTICIPANT] };
 const VISIT = { serviceType: 'Self-care', startTime: '09:00', endTime: '11:00' };
+
+test('start before the clients are read', async ({ page, signInAs, captureScreen }) => {
+  await signInAs(WORKER);
+  await getButton(page, 'Start Session').waitFor();
+
+  await captureLoadStates({ page, captureScreen }, 'start', {
+    keyPart: 'index/latestByClient',
+    open: async () => {
+      await openTab(page, 'Participants');
+      await getButton(page, PARTICIPANT.name).click();
+      await getButton(page, 'Start Session').click();
+    },
+  });
+});
+
+test('start without clients', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ sector: 'ndis' });
+  await openTab(page, 'History');
+  await getButton(page, 'Start Session').click();
+  await page.getByText('No participants yet').waitFor();
+  await captureScreen('start-empty');
+});
+
+test('refused times', async ({ page, signInAs, captureScreen }) => {
+  await signInAs(WORKER);
+  await getButton(page, 'Start Session').waitFor();
+  await page.clock.setSystemTime(getInstant(getDateDaysAgo(1), '08:00'));
+  await openManualEntry(page, 'No-show or late cancellation');
+  await fillVisit(page, { ...VISIT, reason: 'Other' });
+  await getButton(page, 'Continue to review').click();
+  await captureScreen('no-show-refused');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Leave$/).waitFor();
+  await captureScreen('no-show-leave');
+});
 
 test('past visit with billing', async ({ page, signInAs, captureScreen }) => {
   await signInAs(WORKER);
@@ -24,6 +69,7 @@ test('past visit with billing', async ({ page, signInAs, captureScreen }) => {
   await captureScreen('past-visit');
 
   await getButton(page, 'Continue to review').click();
+  await getNotesField(page).fill(NOTES);
   await getButton(page, 'Add billing details').click();
   await page.getByRole('radio', { name: 'Weekday evening' }).click();
   await getRateField(page).fill('70.23');
@@ -40,6 +86,12 @@ test('past visit with billing', async ({ page, signInAs, captureScreen }) => {
   await finaliseSession(page);
   await getButton(page, /^Amend$/).click();
   await captureScreen('amend');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await startSession(page);
+  await getButton(page, 'Your notes from last time').click();
+  await captureScreen('live-previous-notes');
 });
 
 test('no-show', async ({ page, device, signInAs, captureScreen }) => {
@@ -63,7 +115,7 @@ test('no-show', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('detail-no-show');
 
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await getButton(page, /No-show.*Finalised/).waitFor();
   await captureScreen('history');
 
@@ -84,4 +136,12 @@ test('aged care billing, added later', async ({ page, signInAs, captureScreen })
   await page.getByText('Amendment saved').waitFor();
   await page.getByText('Amendment saved').waitFor({ state: 'hidden' });
   await captureScreen('detail-billing-amended');
+
+  await captureLoadStates({ page, captureScreen }, 'billing', {
+    keyPart: 'finishCorrection',
+    open: async () => {
+      await openNewestSession(page);
+      await getButton(page, 'Change billing details').click();
+    },
+  });
 });

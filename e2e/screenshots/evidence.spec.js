@@ -1,3 +1,4 @@
+import { getDateDaysAgo } from '../../dev/seed/localTime';
 import {
   createInvoiceFile,
   createOversizedPdf,
@@ -7,11 +8,31 @@ import {
   takePhoto,
 } from '../support/evidence';
 import { test } from '../support/fixtures';
-import { endSession, getButton, getNotesField, NOTES, startSession } from '../support/visits';
+import { captureLoadStates } from '../support/interception';
+import {
+  endSession,
+  getButton,
+  getNotesField,
+  NOTES,
+  openTab,
+  startSession,
+} from '../support/visits';
 
 import { MAX_PHOTO_COUNT } from '@/domain/limits';
 
 const clients = [{ name: 'Margaret O’Connell' }];
+
+test('location pending', async ({ page, device, signInAs, captureScreen }) => {
+  await signInAs({ clients });
+  await device.updateSettings({ location: 'timeout' });
+  await startSession(page);
+  await captureScreen('live-locating');
+
+  await getButton(page, 'End Session').click();
+  await getButton(page, /^Finalise$/).click();
+  await getButton(page, 'Wait for it').waitFor();
+  await captureScreen('review-locating');
+});
 
 test('photos', async ({ page, device, signInAs, captureScreen }) => {
   await signInAs({ clients });
@@ -51,6 +72,11 @@ test('signature', async ({ page, device, signInAs, captureScreen }) => {
   await getButton(page, 'Capture Signature').click();
   await captureScreen('signature-blank');
 
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Stay here').waitFor();
+  await captureScreen('signature-leave');
+  await getButton(page, 'Stay here').click();
+
   await getButton(page, 'Change who is signing').click();
   await page.getByRole('radio', { name: 'Representative' }).click();
   await page.getByRole('textbox', { name: "Signer's name" }).fill('Siobhan O’Connell');
@@ -80,6 +106,8 @@ test('invoice', async ({ page, device, signInAs, captureScreen }) => {
   await signInAs({ clients });
   await startSession(page);
   await getButton(page, 'Attach Invoice').click();
+  await captureScreen('invoice-blank');
+
   await pickInvoice(device, createOversizedPdf());
   await page.getByRole('alert').waitFor();
   await captureScreen('invoice-refused');
@@ -95,7 +123,8 @@ test('invoice', async ({ page, device, signInAs, captureScreen }) => {
 });
 
 test('link invoice', async ({ page, device, signInAs, captureScreen }) => {
-  const invoicedSession = { daysAgo: 16, invoice: { invoiceNumber: 'INV-1' } };
+  // Older than the days that Home reads, so that only Link Invoice waits for it.
+  const invoicedSession = { daysAgo: 60, invoice: { invoiceNumber: 'INV-1' } };
   const sessions = [invoicedSession, ...[9, 5, 2].map((daysAgo) => ({ daysAgo }))];
   await signInAs({ clients, sessions });
   await getButton(page, '3 sessions have no invoice').waitFor();
@@ -106,6 +135,11 @@ test('link invoice', async ({ page, device, signInAs, captureScreen }) => {
   await fillInvoiceDetails(page);
   await page.getByRole('checkbox').last().click();
   await captureScreen('link-invoice');
+
+  await captureLoadStates({ page, captureScreen }, 'link-invoice', {
+    keyPart: `index/day/${getDateDaysAgo(invoicedSession.daysAgo)}`,
+    open: () => getButton(page, '3 sessions have no invoice').click(),
+  });
 });
 
 test('detail', async ({ page, device, signInAs, captureScreen }) => {
@@ -115,7 +149,7 @@ test('detail', async ({ page, device, signInAs, captureScreen }) => {
     invoice: { invoiceNumber: 'INV-1042', amountCents: 14716 },
   };
   await signInAs({ clients, sessions: [evidence] });
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await getButton(page, 'Finalised').waitFor();
   await device.updateSettings({ network: 'offline' });
   await openNewestSession(page);

@@ -1,6 +1,6 @@
 import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { expect, test } from '../support/fixtures';
-import { captureLoadStates } from '../support/interception';
+import { captureLoadStates, failRequests } from '../support/interception';
 import { submitOnboarding } from '../support/onboarding';
 import { CLIENT, endSession, finaliseSession, getButton, startSession } from '../support/visits';
 
@@ -49,16 +49,17 @@ test('between sessions', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('free-plan');
 
   await device.updateSettings({ network: 'offline' });
-  await page.route('**/clients', (route) =>
-    route.fulfill({
-      status: 401,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'invalid_token', message: 'The token has expired.' },
-    }),
-  );
+  await getButton(page, 'Offline').waitFor();
+  await captureScreen('offline');
+
+  await failRequests(page, '**/clients', { status: 401, code: 'invalid_token' });
   await device.updateSettings({ network: 'online' });
   await expect(page.getByText('Sign in again to sync')).toBeVisible();
   await captureScreen('sign-in-again');
+
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Send code').waitFor();
+  await captureScreen('sign-in-again-form');
 });
 
 test('during a session', async ({ page, signInAs, captureScreen }) => {
@@ -70,7 +71,7 @@ test('during a session', async ({ page, signInAs, captureScreen }) => {
   ];
   await signInAs({ clients: CLIENTS, sessions });
 
-  await expect(page.getByRole('button', { name: 'Open session' })).toBeVisible();
+  await expect(getButton(page, 'Open session')).toBeVisible();
   await captureScreen('active-session');
 
   await captureLoadStates({ page, captureScreen }, 'home', { keyPart: 'index/clientIds' });

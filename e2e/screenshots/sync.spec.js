@@ -1,24 +1,22 @@
 import { expect, test } from '../support/fixtures';
-import { failRequests } from '../support/interception';
-import { getShownText } from '../support/visits';
+import { failRequests, holdRequests } from '../support/interception';
+import { getButton, getShownText, openTab, startSession } from '../support/visits';
 
 const CLIENTS = [{ name: 'Margaret O’Connell' }];
 const UPLOAD_URL = '**/sessions/*';
 
 test('queue', async ({ page, device, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free', clients: CLIENTS });
-  await page.getByRole('button', { name: 'All synced' }).click();
+  await getButton(page, 'All synced').click();
   await expect(page.getByText('Last synced')).toBeVisible();
   await captureScreen('synced');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back').click();
   await device.updateSettings({ network: 'offline' });
-  await page.getByRole('button', { name: /^Start a visit with/ }).click();
-  await page.getByLabel('Service type').selectOption('Personal care');
-  await page.getByRole('button', { name: 'Start Session' }).click();
+  await startSession(page);
   await expect(page.getByText('Location recorded')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: '1 to sync' }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, '1 to sync').click();
   await expect(page.getByText("You're offline")).toBeVisible();
   await captureScreen('offline');
 
@@ -28,14 +26,31 @@ test('queue', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('delayed');
 
   await failRequests(page, UPLOAD_URL, { status: 409, code: 'active_session_exists' });
-  await page.getByRole('button', { name: 'Sync now' }).click();
+  await getButton(page, 'Sync now').click();
   await expect(getShownText(page, '1 record could not sync')).toBeVisible();
   await captureScreen('failed');
 
   await failRequests(page, UPLOAD_URL, { status: 401, code: 'invalid_token' });
-  await page.getByRole('button', { name: 'Retry all' }).click();
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await getButton(page, 'Retry all').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
   await captureScreen('sign-in-needed');
+});
+
+test('upload in progress', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: CLIENTS });
+  await holdRequests(page, UPLOAD_URL);
+  await startSession(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Syncing').click();
+  await expect(page.getByText('Sending')).toBeVisible();
+  await captureScreen('syncing');
+});
+
+test('restore paused before the clients arrive', async ({ page, signInAs, captureScreen }) => {
+  await failRequests(page, '**/clients');
+  await signInAs({ plan: 'free', clients: CLIENTS, sessions: [{ daysAgo: 2 }, { daysAgo: 1 }] });
+  await expect(page.getByText('Restoring is paused')).toBeVisible();
+  await captureScreen('restore-paused');
 });
 
 test('restore', async ({ page, signInAs, captureScreen }) => {
@@ -51,11 +66,11 @@ test('restore', async ({ page, signInAs, captureScreen }) => {
   await expect(page.getByText('2 of 5 on this phone')).toBeVisible();
   await captureScreen('restore-home');
 
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await captureScreen('restore-history');
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Sync status/ }).click();
+  await openTab(page, 'Settings');
+  await getButton(page, /^Sync status/).click();
   await captureScreen('restore');
 });
 
