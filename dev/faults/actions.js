@@ -63,7 +63,10 @@ export const ACTIONS = {
   addClient: ({ device, choice }) =>
     device.app.clientStore.saveClient({ name: `Client ${choice}`, fundingType: 'ndis' }),
 
-  deleteClient: forClient(({ id }, { clientStore }) => clientStore.deleteClient(id)),
+  deleteClient: forClient(async ({ id }, { clientStore, ledger }) => {
+    await clientStore.deleteClient(id);
+    ledger.addClientDeletion(id);
+  }),
 
   start: forClient(async ({ id }, { sessionStore, recorder, ledger }) => {
     const openSessions = await sessionStore.listOpenSessions();

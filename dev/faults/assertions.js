@@ -75,6 +75,16 @@ async function expectIncidentsKept({ account, devices, ledger }) {
   }
 }
 
+/** A deleted client remains only if it is archived, as it is when another device has used it. */
+async function expectClientsDeleted({ account, devices, ledger }) {
+  const { items: serverClients } = (await account.api.get('/clients')).data;
+  const activeClients = serverClients.filter(({ archived }) => !archived);
+  expect(activeClients.filter(({ id }) => ledger.isClientDeleted(id))).toEqual([]);
+  for (const { app } of devices) {
+    expect(sortById(await app.clientStore.listClients())).toMatchObject(sortById(serverClients));
+  }
+}
+
 /** For when every session has been finalised or discarded, and the devices have synced. */
 export async function expectNothingLost({ account, devices, ledger }) {
   const { items: serverSessions } = (await account.api.get('/sessions')).data;
@@ -89,4 +99,5 @@ export async function expectNothingLost({ account, devices, ledger }) {
   serverSessions.forEach(expectAmendmentsComplete);
   expectLedgerKept(serverSessions, ledger);
   await expectIncidentsKept({ account, devices, ledger });
+  await expectClientsDeleted({ account, devices, ledger });
 }

@@ -5,6 +5,7 @@ export function createLedger() {
   const incidents = [];
   const discardedRevisionById = new Map();
   const removedPhotoIds = new Set();
+  const deletedClientIds = new Set();
 
   function addSession(session) {
     sessionById.set(session.id, session);
@@ -31,6 +32,8 @@ export function createLedger() {
     addDiscard,
     addIncident: (incident) => incidents.push(incident),
     addPhotoRemoval: (id) => removedPhotoIds.add(id),
+    addClientDeletion: (id) => deletedClientIds.add(id),
+    isClientDeleted: (id) => deletedClientIds.has(id),
     listSessions: () => [...sessionById.values()].filter(isKept).map(omitRemovedPhotos),
     listIncidents: () => incidents,
     listAmendments: () => [...amendmentById.values()],

@@ -87,7 +87,8 @@ RULES = [
 
     Rule("GET /clients", SIGNED_IN, SIGNED_IN),
     Rule(f"PUT {CLIENT}", MEMBERS, RECORDER, use_body(**build_client())),
-    Rule(f"DELETE {CLIENT}", ADMIN, RECORDER),
+    Rule(f"DELETE {CLIENT}", ADMIN, RECORDER,
+         lambda _: {"params": {"updatedAt": build_client()["updatedAt"]}}),
 
     Rule("GET /sessions", SIGNED_IN, SIGNED_IN),
     Rule(f"GET {SESSION}", READERS, PRIVATE_READERS),

@@ -37,6 +37,12 @@ class Account:
     def put_client(self, client_id, client):
         return self.send("PUT", f"/clients/{client_id}", json=client)
 
+    def list_clients(self):
+        return read_json(self.get("/clients"))["items"]
+
+    def delete_client(self, client_id, updated_at="2027-01-11T22:00:00.000Z"):
+        return self.send("DELETE", f"/clients/{client_id}", params={"updatedAt": updated_at})
+
     def put_session(self, session, device_time=None):
         headers = {"X-Device-Time": device_time} if device_time else {}
         return self.send("PUT", f"/sessions/{session['id']}", headers, json=session)

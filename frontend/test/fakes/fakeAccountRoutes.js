@@ -77,16 +77,21 @@ export function createAccountRoutes(database) {
 
   function putClient({ user, body }) {
     const stored = database.clients.get(body.id);
+    const deletedAt = database.deletedAtByClientId.get(body.id);
+    if (!stored && body.updatedAt <= deletedAt) {
+      return respondWithError(410, 'client_deleted', { deletedAt });
+    }
     if (!stored || stored.updatedAt < body.updatedAt) {
       database.clients.set(body.id, { ...body, ownerId: stored?.ownerId ?? user.id });
     }
     return respondWith(database.clients.get(body.id));
   }
 
-  function deleteClient({ params: { id } }) {
+  function deleteClient({ params: { id }, query }) {
     const hasSessions = [...database.sessions.values()].some(({ clientId }) => clientId === id);
     if (hasSessions) database.clients.set(id, { ...database.clients.get(id), archived: true });
     else database.clients.delete(id);
+    database.deletedAtByClientId.set(id, query.updatedAt);
     return NO_CONTENT;
   }
 

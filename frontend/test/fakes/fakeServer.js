@@ -29,6 +29,7 @@ export function createFakeServer() {
     userIdByToken: new Map(),
     purgedUserIds: new Set(),
     clients: new Map(),
+    deletedAtByClientId: new Map(),
     sessions: new Map(),
     incidents: new Map(),
     files: new Map(),

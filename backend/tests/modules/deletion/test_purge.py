@@ -27,7 +27,7 @@ from tests.support.factories import (
 from tests.support.incidents import save_incident, search_incidents
 from tests.support.plans import grant_plan
 from tests.support.snapshots import find_mentions, read_tables
-from tests.support.teams import Team, invite_viewer, share_client
+from tests.support.teams import Team, add_client, invite_viewer, share_client
 from visitseal.modules.deletion.tasks import purge_due_accounts, send_deletion_notices
 from visitseal.modules.exports.storage import ArchiveStorage
 
@@ -60,7 +60,7 @@ def record_private_work(account) -> None:
     account.save_amendment(build_amendment(session))
     save_incident(account, session)
     account.save_session(build_active_session(account))
-    account.get(f"/sessions/{session['id']}/files/{hash_bytes(image)}/thumbnail").raise_for_status()
+    account.delete_client(add_client(account))
     account.save_file(create_image())
     build_archive(account)
 

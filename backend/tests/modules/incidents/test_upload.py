@@ -102,7 +102,7 @@ def test_incident_needs_its_client_or_its_session(account):
 def test_incident_is_accepted_after_its_session_and_client_are_removed(account):
     session = account.save_session(build_active_session(account))
     account.save_session(edit_session(session, status="discarded"))
-    account.send("DELETE", f"/clients/{account.client_id}").raise_for_status()
+    account.delete_client(account.client_id).raise_for_status()
 
     assert put_incident(account, build_incident(session)).status_code == 200
 

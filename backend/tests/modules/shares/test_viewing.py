@@ -153,7 +153,7 @@ def test_share_does_not_pass_to_a_new_client_with_a_deleted_clients_id(
 ):
     share_client(owner, viewer)
     client = read_json(owner.get("/clients"))["items"][0]
-    owner.send("DELETE", f"/clients/{client['id']}")
+    owner.delete_client(client["id"])
 
     read_json(other_account.put_client(client["id"], client))
 

@@ -85,8 +85,9 @@ export function createApi(options) {
       return request({ method: 'put', url, data: client, isExpected: hasId(client.id) });
     },
 
-    deleteClient(clientId) {
-      return request({ method: 'delete', url: `/clients/${clientId}`, isExpected: isNoContent });
+    deleteClient({ id, updatedAt }) {
+      const url = `/clients/${id}`;
+      return request({ method: 'delete', url, params: { updatedAt }, isExpected: isNoContent });
     },
 
     /** @returns {Promise<Schemas['SessionChangePage']>} */

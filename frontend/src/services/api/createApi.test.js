@@ -32,7 +32,9 @@ it('does not take a Wi-Fi login page for an empty response', async () => {
   const { api, server } = await createDevice();
   server.stubRoute('DELETE /clients/:id', { body: PORTAL_PAGE });
 
-  await expect(api.deleteClient('id')).rejects.toMatchObject({ code: 'network_unavailable' });
+  await expect(api.deleteClient({ id: 'id' })).rejects.toMatchObject({
+    code: 'network_unavailable',
+  });
 });
 
 it('times out a request that hangs', async () => {

@@ -34,7 +34,7 @@ export function createClientSync({ api, profileStore, clientStore, sessionStore 
   async function pushClient(client) {
     try {
       if (client.isDeleted) {
-        await api.deleteClient(client.id);
+        await api.deleteClient(client);
         await settleClient(client, () => null);
       } else {
         const echo = await api.putClient(toRequestBody(client));
@@ -42,27 +42,32 @@ export function createClientSync({ api, profileStore, clientStore, sessionStore 
       }
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      await settleClient(client, (local) => markFailed(local, error.code));
+      // The deletion is later than this edit. The next pull removes the client.
+      if (error.code === 'client_deleted') await settleClient(client, markSynced);
+      else await settleClient(client, (local) => markFailed(local, error.code));
     }
   }
 
   /**
    * Gives the server a client for `session`. If the device's copy is gone or refused, the session's
-   * snapshot stands in.
+   * snapshot stands in. A deleted client returns as that snapshot alone, archived.
    */
   async function resendClient(session) {
     const storedClients = await clientStore.listStoredClients();
     const client = storedClients.find(({ id }) => id === session.clientId);
-    if (client && client.syncState !== 'failed') {
-      await api.putClient(toRequestBody(client));
-      return;
-    }
-    await api.putClient({
+    const stub = {
       ...buildStub({ ...session.client, id: session.clientId }),
       providerId: (client ?? session).providerId,
       isSelf: client?.isSelf ?? false,
-      archived: !client,
-    });
+    };
+    const isSendable = client && client.syncState !== 'failed';
+    try {
+      await api.putClient(isSendable ? toRequestBody(client) : { ...stub, archived: !client });
+    } catch (error) {
+      if (error.code !== 'client_deleted') throw error;
+      const updatedAt = new Date(Date.parse(error.details.deletedAt) + 1).toISOString();
+      await api.putClient({ ...stub, updatedAt });
+    }
   }
 
   /** A former member keeps no date of birth, address or notes of the provider's client. */

@@ -219,6 +219,31 @@ describe('two devices', () => {
     expect(await getSyncState(first, session)).toBe('synced');
   });
 
+  it('keep only the snapshot, archived, of a deleted client that a session needs', async () => {
+    const clients = [buildClient({ address: '1 Old St' })];
+    const first = await createDevice({ clients, sessions: [buildFinalisedSession()] });
+    const second = await createSecondDevice(first);
+    await second.syncEngine.syncNow();
+    await second.clientStore.deleteClient(CLIENT_ID);
+
+    await syncInOrder(second, first);
+
+    const { archived, address } = await first.clientStore.getClient(CLIENT_ID);
+    expect({ archived, address }).toEqual({ archived: true, address: undefined });
+  });
+
+  it("drop an unsent edit that is older than its client's deletion", async () => {
+    const first = await createDevice();
+    const second = await createSecondDevice(first);
+    await second.syncEngine.syncNow();
+    await first.clientStore.saveClient({ id: CLIENT_ID, name: 'Peggy' });
+    await second.clientStore.deleteClient(CLIENT_ID);
+
+    await syncInOrder(second, first);
+
+    expect(await first.clientStore.listStoredClients()).toEqual([]);
+  });
+
   it('let an offline finalise override a discard', async () => {
     const session = buildEndedSession();
     const [first, second] = await createSyncedPair(session);

@@ -23,3 +23,16 @@ class ClientRow(Base):
     is_self: Mapped[bool]
     archived: Mapped[bool]
     updated_at: Mapped[datetime]
+
+
+class DeletedClientRow(Base):
+    """A tombstone: it refuses every upload of the client that is not newer than its deletion."""
+
+    __tablename__ = "deleted_clients"
+
+    # Part of the key, because any account can delete an id that the server has not seen
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    client_id: Mapped[UUID] = mapped_column(primary_key=True)
+    updated_at: Mapped[datetime]

@@ -1,9 +1,8 @@
 from collections.abc import Sequence
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, bindparam, func, select
 
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError
@@ -57,5 +56,6 @@ def lock_ownership(db: Transaction, client_id: UUID) -> Ownership | None:
     return Ownership(*row) if row else None
 
 
-def insert_client_if_absent(db: Transaction, values: dict[str, Any]) -> ClientRow | None:
-    return db.scalar(insert(ClientRow).values(values).on_conflict_do_nothing().returning(ClientRow))
+def lock_client_id(db: Transaction, client_id: UUID) -> None:
+    """Serialise the uploads and deletions of `client_id`, also while it has no row to lock."""
+    db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(client_id), 0))))

@@ -1,11 +1,13 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from visitseal.dependencies import TransactionDep
 from visitseal.modules.auth.dependencies import CurrentUser
 from visitseal.modules.clients import service
 from visitseal.modules.clients.schemas import Client, ClientPage, ClientUpload
+from visitseal.schemas import Instant
 
 router = APIRouter(prefix="/clients", tags=["clients"])
 
@@ -20,11 +22,22 @@ def list_clients(user: CurrentUser, db: TransactionDep) -> ClientPage:
 def save_client(
     client_id: UUID, upload: ClientUpload, user: CurrentUser, db: TransactionDep
 ) -> Client:
-    """The latest `updatedAt` wins; a stale upload gets the newer stored copy back."""
+    """The latest `updatedAt` wins; a stale upload gets the newer stored copy back.
+
+    410: `client_deleted`, with `details.deletedAt`, which a later `updatedAt` overrides.
+    """
     return service.save_client(db, user, client_id, upload)
 
 
 @router.delete("/{client_id}", status_code=204)
-def delete_client(client_id: UUID, user: CurrentUser, db: TransactionDep) -> None:
-    """Deletes the client, or archives it if it has sessions. Idempotent."""
-    service.delete_client(db, user, client_id)
+def delete_client(
+    client_id: UUID,
+    updated_at: Annotated[Instant, Query(alias="updatedAt")],
+    user: CurrentUser,
+    db: TransactionDep,
+) -> None:
+    """Deletes the client, or archives it if it has sessions. Idempotent.
+
+    `updatedAt` is the device's time of the deletion. A client with a later one is left unchanged.
+    """
+    service.delete_client(db, user, client_id, updated_at)

@@ -1,11 +1,13 @@
-from datetime import timedelta
+from datetime import datetime
 from uuid import UUID
 
 from visitseal.database import Transaction
 from visitseal.errors import InvalidRequestError
+from visitseal.instants import format_instant
 from visitseal.modules.clients import repository
 from visitseal.modules.clients.access import build_manage_condition, build_record_condition
-from visitseal.modules.clients.models import ClientRow
+from visitseal.modules.clients.errors import ClientDeletedError
+from visitseal.modules.clients.models import ClientRow, DeletedClientRow
 from visitseal.modules.clients.schemas import Client, ClientPage, ClientUpload
 from visitseal.modules.notifications.publishing import Topic, notify_members, notify_viewers
 from visitseal.modules.providers.access import require_upload_access
@@ -22,12 +24,10 @@ def list_clients(db: Transaction, user: UserRow) -> ClientPage:
 
 
 def save_client(db: Transaction, user: UserRow, client_id: UUID, upload: ClientUpload) -> Client:
+    repository.lock_client_id(db, client_id)
     client = repository.lock_client(db, client_id, build_record_condition(user))
     if client is None:
         client = _create_client(db, user, client_id, upload)
-        if client is None:
-            # A concurrent request created it first.
-            return save_client(db, user, client_id, upload)
     elif upload.updated_at >= client.updated_at:
         # Moving a client would move its history into, or out of, a provider's sight.
         fixed_fields = {"provider_id"}
@@ -39,31 +39,48 @@ def save_client(db: Transaction, user: UserRow, client_id: UUID, upload: ClientU
     return Client.model_validate(client)
 
 
-def delete_client(db: Transaction, user: UserRow, client_id: UUID) -> None:
+def delete_client(db: Transaction, user: UserRow, client_id: UUID, updated_at: datetime) -> None:
+    repository.lock_client_id(db, client_id)
     client = repository.lock_client(db, client_id, build_manage_condition(user))
     if client is None:
+        # The client's first upload can still be in flight.
+        _save_tombstone(db, user, client_id, updated_at)
+        return
+    if updated_at < client.updated_at:
         return
     _notify_change(db, client)
-    if not sessions.has_client_sessions(db, client_id):
-        db.delete(client)
-    elif not client.archived:
+    if sessions.has_client_sessions(db, client_id):
         client.archived = True
-        # `updated_at` is in device time. The smallest step outranks a replay of the last edit
-        # and yields to every later one, whatever the server's clock says.
-        client.updated_at += timedelta(milliseconds=1)
+        client.updated_at = updated_at
+    else:
+        db.delete(client)
+        _save_tombstone(db, user, client_id, updated_at)
 
 
 def _create_client(
     db: Transaction, user: UserRow, client_id: UUID, upload: ClientUpload
-) -> ClientRow | None:
+) -> ClientRow:
     owner_id = user.id
     if upload.provider_id:
         if upload.is_self:
             raise InvalidRequestError("A client with isSelf cannot have a providerId.")
         require_upload_access(db, user, upload.provider_id)
         owner_id = db.get_one(ProviderRow, upload.provider_id).admin_user_id
-    values = {**upload.model_dump(), "id": client_id, "owner_id": owner_id}
-    return repository.insert_client_if_absent(db, values)
+    tombstone = db.get(DeletedClientRow, (owner_id, client_id))
+    if tombstone and upload.updated_at <= tombstone.updated_at:
+        raise ClientDeletedError(
+            f"updatedAt is not after the deletion of client {client_id}.",
+            details={"deletedAt": format_instant(tombstone.updated_at)},
+        )
+    client = ClientRow(**upload.model_dump(), id=client_id, owner_id=owner_id)
+    db.add(client)
+    return client
+
+
+def _save_tombstone(db: Transaction, user: UserRow, client_id: UUID, updated_at: datetime) -> None:
+    tombstone = db.get(DeletedClientRow, (user.id, client_id))
+    if tombstone is None or tombstone.updated_at < updated_at:
+        db.merge(DeletedClientRow(owner_id=user.id, client_id=client_id, updated_at=updated_at))
 
 
 def _notify_change(db: Transaction, client: ClientRow) -> None:

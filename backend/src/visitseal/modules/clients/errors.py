@@ -1,0 +1,5 @@
+from visitseal.errors import ApiError
+
+
+class ClientDeletedError(ApiError):
+    status, code = 410, "client_deleted"
