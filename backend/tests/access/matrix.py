@@ -77,6 +77,7 @@ RULES = [
          ("rate_limited",)),
     Rule("POST /auth/verify", EVERYONE, None, use_body(email=create_email(), code="000000"),
          ("invalid_code",)),
+    Rule("POST /auth/renew", SIGNED_IN),
     Rule("POST /auth/sign-out", SIGNED_IN),
     Rule("POST /auth/sign-out-others", SIGNED_IN),
     Rule("POST /me/deletion", SIGNED_IN),

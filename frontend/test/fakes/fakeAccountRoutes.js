@@ -98,6 +98,7 @@ export function createAccountRoutes(database) {
   return {
     'POST /auth/request-code': () => NO_CONTENT,
     'POST /auth/verify': verifyCode,
+    'POST /auth/renew': ({ user }) => respondWith({ token: issueToken(database, user) }),
     'POST /auth/sign-out': signOut,
     'POST /auth/sign-out-others': signOutOthers,
     'POST /me/deletion': requestDeletion,

@@ -50,6 +50,12 @@ export function createApi(options) {
       });
     },
 
+    /** @returns {Promise<Schemas['Token']>} */
+    renewToken() {
+      const isExpected = (body) => isJsonObject(body) && typeof body.token === 'string';
+      return request({ method: 'post', url: '/auth/renew', isExpected });
+    },
+
     revokeToken() {
       return request({ method: 'post', url: '/auth/sign-out', isExpected: isNoContent });
     },

@@ -58,6 +58,19 @@ export function createAuthStore(services) {
     publishState();
   }
 
+  async function renewTokenIfDue() {
+    if (!token || !tokenStore.isRenewalDue()) return;
+    const sentToken = token;
+    const renewal = await identity.api.renewToken();
+    await runWithoutSignIn(async () => {
+      // The user can sign out, or in as someone else, during the request or the write.
+      if (token === sentToken) await tokenStore.writeToken(identity.userId, renewal.token);
+      if (token !== sentToken) return;
+      token = renewal.token;
+      publishState();
+    });
+  }
+
   async function openIdentity(userId) {
     await storedAccounts.finishInterruptedErasure(userId);
     const storage = createAccountStorage(keyValueStore, userId);
@@ -76,6 +89,7 @@ export function createAuthStore(services) {
         onTokenRejected: handleTokenRejected,
       }),
       getToken,
+      renewTokenIfDue,
       subscribe,
     };
   }

@@ -1,5 +1,6 @@
 import { createAuthStore } from './authStore';
 
+import { DAY_MS } from '@/domain/time';
 import { buildFinalisedSession, buildUser, USER_ID } from '@test/factories';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { openSignedInAccount } from '@test/fakes/createSignedInServices';
@@ -115,6 +116,44 @@ describe('a revoked token', () => {
     await syncEngine.syncNow();
 
     expect(server.listRequests(PUT_SESSION).filter(({ user }) => user)).toEqual([]);
+  });
+});
+
+describe('renewing the token', () => {
+  const RENEW = 'POST /auth/renew';
+
+  async function createDeviceWithOldToken() {
+    const device = await createDevice();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    return device;
+  }
+
+  it('uses the renewed token after a restart', async () => {
+    const { syncEngine, server, services } = await createDeviceWithOldToken();
+    server.stubRoute(RENEW, { body: { token: 'renewed' } });
+
+    await syncEngine.syncNow();
+
+    expect((await restartAuth(services)).getState().identity.getToken()).toBe('renewed');
+  });
+
+  it('renews once a day', async () => {
+    const { syncEngine, server } = await createDeviceWithOldToken();
+
+    await syncEngine.syncNow();
+    await syncEngine.syncNow();
+
+    expect(server.listRequests(RENEW)).toHaveLength(1);
+  });
+
+  it("keeps the token of another person's sign-in made meanwhile", async () => {
+    const { authStore, syncEngine, server, services } = await createDeviceWithOldToken();
+    runDuringRequest(server, RENEW, () => authStore.verifyCode('tom@example.com', SIGN_IN_CODE));
+
+    await syncEngine.syncNow();
+
+    const { api } = (await restartAuth(services)).getState().identity;
+    expect((await api.getProfile()).email).toBe('tom@example.com');
   });
 });
 

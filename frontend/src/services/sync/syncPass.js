@@ -20,7 +20,7 @@ function queueIfFailed(record) {
 export function createSyncPass(dependencies) {
   const { storage, profileStore, clientStore, sessionStore, pdfExportLog, onProgress } =
     dependencies;
-  const { receiptQueue } = dependencies;
+  const { identity, receiptQueue } = dependencies;
   const clientSync = createClientSync(dependencies);
   const merger = createSessionMerger(dependencies);
   const sessionPush = createSessionPush({ ...dependencies, clientSync, merger });
@@ -89,6 +89,7 @@ export function createSyncPass(dependencies) {
       recordErrors = await pushChanges();
     }
     await pdfExportLog.reportPendingJobs();
+    await identity.renewTokenIfDue();
     if (recordErrors.length > 0) throw recordErrors[0];
     onProgress({ lastSyncedAt: new Date().toISOString() });
   }

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from visitseal.dependencies import ClientIp, DatabaseDep, SettingsDep, TransactionDep
 from visitseal.modules.auth import service
 from visitseal.modules.auth.dependencies import TokenClaimsDep
-from visitseal.modules.auth.schemas import CodeRequest, CodeVerification, SignIn
+from visitseal.modules.auth.schemas import CodeRequest, CodeVerification, SignIn, Token
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -22,6 +22,12 @@ async def verify_code(
 ) -> SignIn:
     """Exchanges a code for a token, and creates the account at the first sign-in."""
     return await service.sign_in(database, settings, body, client_ip)
+
+
+@router.post("/renew")
+def renew_token(claims: TokenClaimsDep, db: TransactionDep, settings: SettingsDep) -> Token:
+    """Returns the bearer token with 90 days to run. Revoking either copy revokes both."""
+    return service.renew_token(db, settings, claims)
 
 
 @router.post("/sign-out", status_code=204)

@@ -24,6 +24,9 @@ class CodeVerification(ApiModel):
     )
 
 
-class SignIn(ApiModel):
+class Token(ApiModel):
     token: str
+
+
+class SignIn(Token):
     user: User

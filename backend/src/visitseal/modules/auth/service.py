@@ -9,7 +9,7 @@ from visitseal.mail import send_email
 from visitseal.modules.auth import repository
 from visitseal.modules.auth.errors import InvalidCodeError, InvalidTokenError
 from visitseal.modules.auth.models import AccessTokenRow
-from visitseal.modules.auth.schemas import CodeVerification, SignIn
+from visitseal.modules.auth.schemas import CodeVerification, SignIn, Token
 from visitseal.modules.auth.tokens import TokenClaims, encode_token
 from visitseal.modules.deletion.service import is_account_purged
 from visitseal.modules.rate_limits.service import enforce_rate_limit
@@ -54,6 +54,15 @@ def authenticate_user(db: Transaction, claims: TokenClaims) -> UserRow:
     if user is None:
         raise InvalidTokenError
     return user
+
+
+def renew_token(db: Transaction, settings: Settings, claims: TokenClaims) -> Token:
+    """The `jti` stays the same, so a device that loses the response is still signed in."""
+    stored = db.get(AccessTokenRow, claims.token_id, with_for_update=True)
+    if stored is None:
+        raise InvalidTokenError
+    stored.expires_at = get_current_time() + TOKEN_LIFETIME
+    return Token(token=encode_token(settings, claims, stored.expires_at))
 
 
 def sign_out(db: Transaction, claims: TokenClaims) -> None:
