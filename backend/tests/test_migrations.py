@@ -2,6 +2,7 @@ from alembic import command
 from sqlalchemy import inspect
 
 from tests.support.database import create_temporary_database
+from tests.support.deletion import request_deletion
 from tests.support.factories import build_finalised_session
 from tests.support.processes import run_cli
 from visitseal.database import Base, begin_standalone_transaction
@@ -28,6 +29,19 @@ def test_session_stored_before_revision_0009_is_returned_unchanged(database_url,
         command.upgrade(config, "head")
 
     assert account.pull_changes()["items"] == [session]
+
+
+def test_deletion_pending_before_revision_0011_gets_its_request_time(database_url, sql, account):
+    request_deletion(account)
+    query = "SELECT deletion_requested_at FROM users WHERE id = %s"
+    expected = sql.execute(query, [account.id]).fetchone()
+    with begin_standalone_transaction(database_url) as db:
+        config = build_alembic_config(db.connection())
+        command.downgrade(config, "0010")
+
+        command.upgrade(config, "head")
+
+    assert sql.execute(query, [account.id]).fetchone() == expected
 
 
 def test_migrate_command_creates_every_table():

@@ -61,7 +61,7 @@ def generate_signing_key() -> None:
 
 @app.command()
 def rotate_sync_epoch() -> None:
-    """Run after a restore: devices upload their records again, and pending deletions restart."""
+    """Run after a restore: devices send their records again; pending deletions are postponed."""
     with begin_standalone_transaction(DatabaseSettings().database_url) as db:
         reschedule_pending_deletions(db)
         typer.echo(f"Sync epoch: {changes.rotate_epoch(db)}")

@@ -1,5 +1,7 @@
 """Steps of an account's deletion."""
 
+from datetime import timedelta
+
 from tests.support.account import read_json
 from visitseal.modules.deletion.tasks import purge_due_accounts
 
@@ -27,8 +29,10 @@ def sign_in_again(account, mailbox):
 
 def backdate_request(sql, account, days: int) -> None:
     sql.execute(
-        "UPDATE users SET purge_at = purge_at - make_interval(days => %s) WHERE id = %s",
-        [days, account.id],
+        """UPDATE users
+        SET deletion_requested_at = deletion_requested_at - %(age)s, purge_at = purge_at - %(age)s
+        WHERE id = %(id)s""",
+        {"age": timedelta(days=days), "id": account.id},
     )
 
 

@@ -9,7 +9,7 @@ from visitseal.hashing import hash_text
 from visitseal.instants import get_current_time
 from visitseal.modules.auth import repository as auth
 from visitseal.modules.clients.models import ClientRow
-from visitseal.modules.deletion.models import PurgedAccountRow
+from visitseal.modules.deletion.models import DeletionNoticeRow, PurgedAccountRow
 from visitseal.modules.deletion.schemas import AccountDeletion, DeletionStatus
 from visitseal.modules.notifications.publishing import Topic, notify_email, notify_users
 from visitseal.modules.providers.models import ProviderInvitationRow, ProviderRow
@@ -23,8 +23,10 @@ from visitseal.modules.users.service import get_profile
 from visitseal.settings import Settings
 from visitseal.task_queue import TaskQueue
 
-# The rest of the 30 days that the app promises is for backups to expire.
 PURGE_DELAY = timedelta(days=14)
+# Backups are kept for 7 days. So one that holds a pending deletion is restored by day 21, and
+# those made before a purge on day 22 expire within the 30 days that the app promises.
+PURGE_DELAY_AFTER_RESTORE = timedelta(days=22)
 NOTICE_TASK_NAME = "send_deletion_notices"
 
 
@@ -34,7 +36,9 @@ class DeletionStartedError(ApiError):
 
 def request_deletion(db: Transaction, queue: TaskQueue, user: UserRow) -> AccountDeletion:
     users.lock_user(db, user.id)
-    user.purge_at = user.purge_at or get_current_time() + PURGE_DELAY
+    if user.purge_at is None:
+        user.deletion_requested_at = get_current_time()
+        user.purge_at = user.deletion_requested_at + PURGE_DELAY
     auth.delete_user_tokens(db, user.id)
     revoke_shares(db, user)
     _cancel_sent_invitations(db, user)
@@ -47,7 +51,7 @@ def cancel_deletion(db: Transaction, queue: TaskQueue, settings: Settings, user:
     if users.lock_user(db, user.id) is None or is_purge_due(user):
         raise DeletionStartedError("purgeAt has passed.")
     if user.purge_at is not None:
-        user.purge_at = None
+        user.deletion_requested_at = user.purge_at = None
         queue.enqueue_task(NOTICE_TASK_NAME)
     return get_profile(db, settings, user)
 
@@ -64,9 +68,13 @@ def is_account_purged(db: Transaction, user_id: UUID) -> bool:
 
 
 def reschedule_pending_deletions(db: Transaction) -> None:
-    """A restored backup lacks later cancellations. The new `purge_at` is emailed to each owner."""
-    purge_at = get_current_time() + PURGE_DELAY
-    db.execute(update(UserRow).where(UserRow.purge_at.is_not(None)).values(purge_at=purge_at))
+    """A restored backup lacks later cancellations. Give each owner time to repeat theirs."""
+    is_pending = UserRow.purge_at.is_not(None)
+    purge_at = UserRow.deletion_requested_at + PURGE_DELAY_AFTER_RESTORE
+    db.execute(update(UserRow).where(is_pending).values(purge_at=purge_at))
+    # Makes every email due again, also when a second restore leaves `purge_at` unchanged.
+    pending_ids = select(UserRow.id).where(is_pending)
+    db.execute(delete(DeletionNoticeRow).where(DeletionNoticeRow.account_id.in_(pending_ids)))
 
 
 def is_purge_due(user: UserRow) -> bool:

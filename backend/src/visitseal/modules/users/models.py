@@ -28,4 +28,5 @@ class UserRow(Base):
     last_change_number: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     # Set while the account's deletion is pending
+    deletion_requested_at: Mapped[datetime | None]
     purge_at: Mapped[datetime | None]
