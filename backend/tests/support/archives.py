@@ -23,8 +23,12 @@ def build_archive(account, **session_filter) -> str:
     return export_id
 
 
+def list_exports(account):
+    return account.get("/exports").json()["items"]
+
+
 def get_export(account, export_id):
-    return account.get(f"/exports/{export_id}").json()
+    return next(job for job in list_exports(account) if job["id"] == export_id)
 
 
 def download_archive(account, export_id):

@@ -11,6 +11,7 @@ from visitseal.modules.auth import repository as auth
 from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.deletion.models import DeletionNoticeRow, PurgedAccountRow
 from visitseal.modules.deletion.schemas import AccountDeletion, DeletionStatus
+from visitseal.modules.exports.maintenance import CLEAN_UP_TASK_NAME
 from visitseal.modules.notifications.publishing import Topic, notify_email, notify_users
 from visitseal.modules.providers.models import ProviderInvitationRow, ProviderRow
 from visitseal.modules.shares.models import ShareRow
@@ -43,6 +44,7 @@ def request_deletion(db: Transaction, queue: TaskQueue, user: UserRow) -> Accoun
     revoke_shares(db, user)
     _cancel_sent_invitations(db, user)
     queue.enqueue_task(NOTICE_TASK_NAME)
+    queue.enqueue_task(CLEAN_UP_TASK_NAME)
     return AccountDeletion(status=DeletionStatus.PENDING, purge_at=user.purge_at)
 
 

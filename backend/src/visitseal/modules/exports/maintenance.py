@@ -2,14 +2,16 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from visitseal.database import Transaction
 from visitseal.instants import get_current_time
 from visitseal.modules.exports.models import ExportJobRow
 from visitseal.modules.exports.schemas import UNFINISHED_STATUSES, ExportKind, ExportStatus
 from visitseal.modules.exports.storage import ArchiveStorage
+from visitseal.modules.sessions.filters import SessionScope
 
+CLEAN_UP_TASK_NAME = "delete_obsolete_archives"
 STALL_TIMEOUT = timedelta(minutes=2)
 MAX_ATTEMPT_COUNT = 3
 
@@ -28,6 +30,18 @@ def reset_stalled_jobs(db: Transaction) -> Sequence[UUID]:
     db.execute(update_stalled_jobs.where(has_no_attempts_left).values(status=ExportStatus.FAILED))
     reset = update_stalled_jobs.values(status=ExportStatus.QUEUED, heartbeat_at=now)
     return db.scalars(reset.returning(ExportJobRow.id)).all()
+
+
+def delete_shared_client_jobs(db: Transaction, viewer_id: UUID, client_id: UUID) -> None:
+    """Delete the viewer's jobs that cover the client. Their files are then obsolete."""
+    client_ids = ExportJobRow.session_filter["clientIds"]
+    db.execute(
+        delete(ExportJobRow).where(
+            ExportJobRow.user_id == viewer_id,
+            ExportJobRow.session_filter.contains({"scope": SessionScope.SHARED}),
+            client_ids.contains([str(client_id)]) | client_ids.contained_by([]),
+        )
+    )
 
 
 def delete_obsolete_archives(db: Transaction, archives: ArchiveStorage) -> None:

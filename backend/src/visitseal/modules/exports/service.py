@@ -53,8 +53,9 @@ def save_export(
     job = repository.get_own_job(db, user, job_id)
     if (job.kind, job.session_filter) != (request.kind, session_filter):
         raise ExportConflictError(f"Export {job_id} exists with another kind or filter.")
-    if is_new and is_archive:
+    if is_new:
         require_filter_access(db, user, request)
+    if is_new and is_archive:
         _enforce_archive_limits(db, user)
         task_queue.enqueue_task(BUILD_TASK_NAME, str(job_id))
     return _describe_job(job)

@@ -29,7 +29,7 @@ def requeue_stalled_exports() -> None:
         build_export_archive.delay(str(job_id))
 
 
-@shared_task(name="delete_obsolete_archives")
+@shared_task(name=maintenance.CLEAN_UP_TASK_NAME)
 def delete_obsolete_archives() -> None:
     settings = Settings()
     with begin_standalone_transaction(settings.database_url) as db:

@@ -33,9 +33,11 @@ def invite_viewer(
 
 
 @router.delete("/clients/{client_id}/shares/{share_id}", status_code=204)
-def revoke_share(client_id: UUID, share_id: UUID, user: CurrentUser, db: TransactionDep) -> None:
+def revoke_share(
+    client_id: UUID, share_id: UUID, user: CurrentUser, db: TransactionDep, queue: TaskQueueDep
+) -> None:
     """Takes effect on the viewer's next request. Idempotent, and needs no paid plan."""
-    service.revoke_share(db, user, client_id, share_id)
+    service.revoke_share(db, queue, user, client_id, share_id)
 
 
 @router.get("/shared-clients", response_model_exclude_none=True)

@@ -8,6 +8,7 @@ from visitseal.instants import get_current_time
 from visitseal.modules.clients import repository as clients
 from visitseal.modules.clients.access import build_manage_condition
 from visitseal.modules.clients.models import ClientRow
+from visitseal.modules.exports.maintenance import CLEAN_UP_TASK_NAME, delete_shared_client_jobs
 from visitseal.modules.invitation_emails.service import queue_invitation_email
 from visitseal.modules.notifications.publishing import Topic, notify_email, notify_users
 from visitseal.modules.plans.rules import Plan
@@ -59,15 +60,20 @@ def invite_viewer(
     return Share.model_validate(share)
 
 
-def revoke_share(db: Transaction, user: UserRow, client_id: UUID, share_id: UUID) -> None:
+def revoke_share(
+    db: Transaction, queue: TaskQueue, user: UserRow, client_id: UUID, share_id: UUID
+) -> None:
     shares = _lock_shares(db, user, client_id)
     share = next((share for share in shares if share.id == share_id), None)
     if share is None:
         raise NotFoundError(f"Client {client_id} has no share {share_id}.")
     mark_share_revoked(db, share)
+    queue.enqueue_task(CLEAN_UP_TASK_NAME)
 
 
 def mark_share_revoked(db: Transaction, share: ShareRow) -> None:
+    if share.status == ShareStatus.ACTIVE and share.viewer_user_id:
+        delete_shared_client_jobs(db, share.viewer_user_id, share.client_id)
     share.status = ShareStatus.REVOKED
     share.revoked_at = share.revoked_at or get_current_time()
     share.is_email_due = False
