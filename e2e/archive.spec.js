@@ -8,7 +8,9 @@ async function downloadArchive(api) {
   const url = `/exports/${randomUUID()}`;
   await api.put(url, { kind: 'archive' });
   await expect
-    .poll(async () => (await api.get(url)).data.status, { timeout: ARCHIVE_TIMEOUT_MS })
+    .poll(async () => (await api.get('/exports')).data.items[0].status, {
+      timeout: ARCHIVE_TIMEOUT_MS,
+    })
     .toBe('ready');
   return (await api.get(`${url}/archive`, { responseType: 'arraybuffer' })).data;
 }

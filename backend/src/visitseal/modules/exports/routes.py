@@ -36,11 +36,6 @@ def save_export(
     return service.save_export(db, task_queue, user, export_id, body)
 
 
-@router.get("/{export_id}", response_model_exclude_none=True)
-def get_export(export_id: UUID, user: CurrentUser, db: TransactionDep) -> ExportJob:
-    return service.get_export(db, user, export_id)
-
-
 @router.post("/{export_id}/cancel", response_model_exclude_none=True)
 def cancel_export(export_id: UUID, user: CurrentUser, db: TransactionDep) -> ExportJob:
     """Stops a queued or running job. A finished one is returned unchanged."""

@@ -66,10 +66,6 @@ def list_exports(db: Transaction, user: UserRow) -> ExportJobPage:
     return ExportJobPage(items=[_describe_job(job) for job in jobs])
 
 
-def get_export(db: Transaction, user: UserRow, job_id: UUID) -> ExportJob:
-    return _describe_job(repository.get_own_job(db, user, job_id))
-
-
 def cancel_export(db: Transaction, user: UserRow, job_id: UUID) -> ExportJob:
     job = repository.get_own_job(db, user, job_id, lock=True)
     if job.status in UNFINISHED_STATUSES:
