@@ -24,6 +24,7 @@ export function createSyncStatus({ profileStore, clientStore, sessionStore, inci
   const runExclusive = createLock();
   let progress = { isOnline: true, isSyncing: false, restore: null, damagedCount: 0 };
   let queuedItems = [];
+  let isAwaitingFirstPull = true;
   let status = buildStatus();
 
   function listProfileItems(syncErrorCode) {
@@ -38,7 +39,8 @@ export function createSyncStatus({ profileStore, clientStore, sessionStore, inci
       item.id === uploadingSessionId ? { ...item, syncState: 'syncing' } : item,
     );
     const failedCount = items.filter(({ syncState }) => syncState === 'failed').length;
-    const isAwaitingFirstPull = !isRestored && progress.isOnline && !progress.errorCode;
+    // It never turns true again, so that a skeleton cannot replace a form in use.
+    isAwaitingFirstPull &&= !isRestored && progress.isOnline && !progress.errorCode;
     return {
       ...publicProgress,
       items,

@@ -12,14 +12,12 @@ import { SearchListSkeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useAuth } from '@/context/AuthContext';
 import { useClients } from '@/context/useClients';
-import { useSyncStatus } from '@/context/useSyncStatus';
 import { ROUTES } from '@/navigation/routes';
 
 export function ClientsScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useAuth();
   const clientsQuery = useClients();
-  const { isAwaitingFirstPull } = useSyncStatus();
 
   const addAction = {
     label: t('clients.add'),
@@ -43,24 +41,20 @@ export function ClientsScreen({ navigation }) {
       isScrollable={false}
     >
       <QueryContent query={clientsQuery} skeleton={skeleton}>
-        {(clients) =>
-          clients.length === 0 && isAwaitingFirstPull ? (
-            skeleton
-          ) : (
-            <ClientList
-              clients={clients}
-              emptyState={
-                <EmptyState
-                  icon={Users}
-                  title={t(`${emptyTextKey}.title`)}
-                  message={t(`${emptyTextKey}.message`)}
-                  action={addAction}
-                />
-              }
-              onOpenClient={(clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
-            />
-          )
-        }
+        {(clients) => (
+          <ClientList
+            clients={clients}
+            emptyState={
+              <EmptyState
+                icon={Users}
+                title={t(`${emptyTextKey}.title`)}
+                message={t(`${emptyTextKey}.message`)}
+                action={addAction}
+              />
+            }
+            onOpenClient={(clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
+          />
+        )}
       </QueryContent>
     </Screen>
   );
