@@ -49,6 +49,7 @@ test('provider admin', async ({ page, device, captureScreen }) => {
   await openTab(page, 'Team');
   await submitInvitation(page, createUniqueEmail());
   await expect(page.getByText('1 invitation is waiting')).toBeVisible();
+  await page.getByText('Invitation sent').waitFor({ state: 'hidden' });
   await captureScreen('admin-dashboard');
 
   await getButton(page, 'Export all workers').click();
@@ -71,5 +72,6 @@ test('invited worker who chose to only view', async ({ page, device, stack, capt
   await getButton(page, 'Review invitation').click();
   await getButton(page, 'Join team').click();
   await openTab(page, 'Home');
+  await page.getByText('You joined').waitFor({ state: 'hidden' });
   await captureScreen('worker-home');
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 import { createThemedStyles, radius, spacing, useTheme } from '@/theme';
 
@@ -58,12 +59,13 @@ export function HeaderPill({ icon: Icon, label, onPress, ...containerProps }) {
 /** Figures on the gradient. Each of `stats` is `{value, label}`. */
 export function HeaderStats({ stats }) {
   const styles = useStyles();
+  const valueVariant = useIsNarrowWindow() ? 'subheading' : 'heading';
 
   return (
     <Row style={styles.stats}>
       {stats.map(({ value, label }, index) => (
         <View key={label} accessible style={[styles.stat, index > 0 && styles.dividedStat]}>
-          <Text variant="heading" color="onHeader" isCentred maxFontSizeMultiplier={1.3}>
+          <Text variant={valueVariant} color="onHeader" isCentred maxFontSizeMultiplier={1.3}>
             {value}
           </Text>
           <Text variant="small" color="onHeader" isCentred maxFontSizeMultiplier={1.3}>

@@ -31,7 +31,7 @@ function buildStats(t, { plan, usedCount }, home) {
 
   return [
     { value: totals?.sessionCount ?? noValue, label: t('home.stats.thisWeek') },
-    { value: hours ?? noValue, label: t('home.stats.hours') },
+    { value: hours ?? noValue, label: t('home.stats.hours', { count: hours ?? 0 }) },
     { value: totals?.averageScore ?? noValue, label: t('home.stats.averageScore') },
     plan === 'free'
       ? { value: usage, label: t('home.plans.free') }

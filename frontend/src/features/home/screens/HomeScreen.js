@@ -2,6 +2,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyHome } from '../components/EmptyHome';
 import { HomeContent } from '../components/HomeContent';
 import { HomeHeader } from '../components/HomeHeader';
 import { SharedWithMeRow } from '../components/SharedWithMeRow';
@@ -60,7 +61,9 @@ export function HomeScreen({ navigation }) {
       )}
       <InvitationCards />
       <TeamSetupCard />
-      <QueryContent query={query}>{() => <HomeContent home={home} today={today} />}</QueryContent>
+      <QueryContent query={query}>
+        {() => (home.isEmpty ? <EmptyHome /> : <HomeContent home={home} today={today} />)}
+      </QueryContent>
       <SharedWithMeRow />
     </Screen>
   );

@@ -59,6 +59,12 @@ it("totals this week's hours before rounding", async () => {
   expect(await screen.findByText('2.5')).toBeOnTheScreen();
 });
 
+it('labels a total of exactly one hour in the singular', async () => {
+  await renderHome({ sessions: [buildFinalisedSession(buildTimes('2027-01-12', 60))] });
+
+  expect(await screen.findByText('Hour')).toBeOnTheScreen();
+});
+
 it.each([
   ['7 of 10', 7],
   ['1 of 10', 0],
@@ -129,13 +135,17 @@ describe('on a new device', () => {
     return services;
   }
 
-  it.each([ROUTES.HOME, ROUTES.CLIENTS])(
+  it.each([
+    ['Home', { tab: ROUTES.HOME }],
+    ['Clients', { tab: ROUTES.CLIENTS }],
+    ['Start Session', { route: { name: ROUTES.START_SESSION } }],
+  ])(
     'does not present the account as empty on %s before the first pull',
-    async (tab) => {
+    async (_, destination) => {
       const services = await createNewDeviceServices();
       services.server.stubRoute('GET /clients', () => new Promise(() => {}));
 
-      await renderApp(services, { tab });
+      await renderApp(services, destination);
       await advanceTime(1000);
 
       expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();

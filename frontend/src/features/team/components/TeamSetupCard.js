@@ -2,23 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 
+import { useNeedsTeamSetup } from '../hooks/useNeedsTeamSetup';
+
 import { NoticeCard } from './NoticeCard';
 
-import { useAuth } from '@/context/AuthContext';
-import { usePlanLock } from '@/features/plans';
 import { ROUTES } from '@/navigation/routes';
 
-/** Shown to a worker who has the Provider plan and no provider yet. */
 export function TeamSetupCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useAuth();
-  const { isLocked } = usePlanLock('team');
+  const needsTeamSetup = useNeedsTeamSetup();
 
   return (
-    !isLocked &&
-    !user.provider &&
-    user.role === 'worker' && (
+    needsTeamSetup && (
       <NoticeCard
         icon={Building}
         title={t('team.setup.title')}
