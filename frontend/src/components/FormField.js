@@ -6,16 +6,18 @@ import { TextField } from './TextField';
 /**
  * Binds a field component to react-hook-form. A validation message is a locale key, or
  * `{key, values}` when its text has parameters. `onChanged(value)` runs after the form has the value.
+ * `deps` names the fields whose rules read this one; they are validated again with it.
  */
 export function FormField({
   control,
   name,
+  deps,
   component: Field = TextField,
   onChanged,
   ...fieldProps
 }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps } });
   const { ref, value, onChange, onBlur } = field;
   const message = fieldState.error?.message;
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { buildFinalisedNoShow, buildFinalisedPastVisit } from '@test/claims';
@@ -82,6 +82,16 @@ describe('a no-show', () => {
     await submitForm('Other');
 
     expect(await screen.findByText('Say what happened.')).toBeOnTheScreen();
+  });
+
+  it('stops asking for details once the reason is no longer Other', async () => {
+    await openForm(/^No-show/, 9, 11);
+    await submitForm('Other');
+    await screen.findByText('Say what happened.');
+
+    await pressByRole('radio', 'Health');
+
+    await waitFor(() => expect(screen.queryByText('Say what happened.')).toBeNull());
   });
 });
 

@@ -94,6 +94,7 @@ function NoShowForm({ clients, initialClient }) {
           <FormField
             control={control}
             name="reason"
+            deps="notes"
             component={ChipField}
             label={t('claims.noShow.reasonTitle')}
             options={NO_SHOW_REASONS.map((reason) => ({

@@ -23,6 +23,7 @@ export function ServiceTypeFields({ control }) {
       <FormField
         control={control}
         name="service"
+        deps="otherService"
         component={SelectField}
         label={t('sessions.start.service')}
         options={options}
