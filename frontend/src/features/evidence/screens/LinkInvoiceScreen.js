@@ -14,11 +14,19 @@ import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { listContentStyle, Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Skeleton } from '@/components/Skeleton';
+import { FormSkeleton, Placeholder } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useToast } from '@/components/ToastProvider';
 import { useScrollToFocusedField } from '@/components/useScrollToFocusedField';
 import { useAccount } from '@/context/AccountContext';
+
+function LinkInvoiceSkeleton() {
+  return (
+    <FormSkeleton fieldCount={2}>
+      <Placeholder height={160} corner="card" />
+    </FormSkeleton>
+  );
+}
 
 /** Links one invoice to finalised sessions of one client. See `openLinkInvoice` for the parameters. */
 export function LinkInvoiceScreen({ route }) {
@@ -37,6 +45,15 @@ export function LinkInvoiceScreen({ route }) {
   });
   const selectedIds = useWatch({ control: form.control, name: 'sessionIds' });
   const isAllSelected = summaries.every(({ id }) => selectedIds.includes(id));
+
+  // A link cannot be removed, so the form waits until it can show the sessions.
+  if (!query.data) {
+    return (
+      <Screen title={t('evidence.link.title')}>
+        <QueryContent query={query} skeleton={<LinkInvoiceSkeleton />} />
+      </Screen>
+    );
+  }
 
   function selectSessions(sessionIds) {
     form.setValue('sessionIds', sessionIds, { shouldDirty: true });
@@ -68,22 +85,16 @@ export function LinkInvoiceScreen({ route }) {
       )}
     </Column>
   );
-  const listFooter = (
-    <QueryContent query={query} skeleton={<Skeleton cardCount={2} hasBadges={false} />}>
-      {() =>
-        showOlderSessions && (
-          <Button label={t('evidence.link.showOlder')} variant="text" onPress={showOlderSessions} />
-        )
-      }
-    </QueryContent>
+  const listFooter = showOlderSessions && (
+    <Button label={t('evidence.link.showOlder')} variant="text" onPress={showOlderSessions} />
   );
   const footer = (
     <SaveFooter
       form={form}
+      isLongForm
       label={t('evidence.link.save', { count: selectedIds.length })}
       icon={Link}
-      // A link cannot be removed, so its sessions must be on screen first.
-      isDisabled={!query.data || selectedIds.length === 0 || form.pick.isPending}
+      isDisabled={selectedIds.length === 0 || form.pick.isPending}
     />
   );
 
