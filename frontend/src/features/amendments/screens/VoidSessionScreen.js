@@ -15,6 +15,7 @@ import { applyAmendments } from '@/domain/amendments';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
 import { formatSessionDate } from '@/features/sessions/sessionText';
+import { formatTimeRange } from '@/locales/format';
 
 const schema = object({ reason: reasonSchema });
 
@@ -23,9 +24,11 @@ function VoidForm({ session }) {
   const { recorder } = useAccount();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const names = {
+  const amended = applyAmendments(session);
+  const subject = {
     clientName: session.client.name,
-    date: formatSessionDate(applyAmendments(session)),
+    date: formatSessionDate(amended),
+    times: formatTimeRange(amended),
   };
 
   const form = useSaveForm({
@@ -34,7 +37,7 @@ function VoidForm({ session }) {
     confirmSave: () =>
       requestConfirmation({
         title: t('amendments.void.confirmTitle'),
-        message: t('amendments.void.confirmMessage', names),
+        message: t('amendments.void.confirmMessage', subject),
         confirmLabel: t('amendments.void.confirm'),
         isDestructive: true,
       }),
@@ -53,7 +56,7 @@ function VoidForm({ session }) {
     >
       <Banner
         tone="warning"
-        title={t('amendments.void.subject', names)}
+        title={t('amendments.void.subject', subject)}
         message={t('amendments.void.notice')}
       />
       <Card title={t('amendments.void.reasonTitle')}>
