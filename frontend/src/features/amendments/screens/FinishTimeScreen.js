@@ -12,6 +12,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { FormSkeleton } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
 import { useSaveForm } from '@/components/useSaveForm';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
@@ -62,13 +63,15 @@ function FinishTimeForm({ session, finish }) {
         message={t('amendments.finish.notice')}
       />
       <Card title={t('amendments.finish.question')}>
-        <TimeFields form={form} edge="end" />
-        <FormField
-          control={form.control}
-          name="reason"
-          component={ReasonField}
-          suggestionsKey="amendments.finish.reasons"
-        />
+        <Column gap="md">
+          <TimeFields form={form} edge="end" />
+          <FormField
+            control={form.control}
+            name="reason"
+            component={ReasonField}
+            suggestionsKey="amendments.finish.reasons"
+          />
+        </Column>
       </Card>
       {correction && (
         <Button

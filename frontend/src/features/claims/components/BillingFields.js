@@ -33,7 +33,7 @@ export function BillingFields({ form: { control, setValue }, session, history })
   }
 
   return (
-    <Column gap="md">
+    <Column gap="lg">
       <FormField
         control={control}
         name="itemNumber"

@@ -8,7 +8,7 @@ import { ZoomableImage } from '../components/ZoomableImage';
 
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
-import { Screen } from '@/components/Screen';
+import { listContentStyle, Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useEvidenceFileUri } from '@/features/sessions/hooks/useEvidenceFile';
@@ -31,7 +31,7 @@ function EvidenceImage({ sessionId, image, onSwipe }) {
 
   // At large text sizes, Retry is below the fold.
   return (
-    <ScrollView contentContainerStyle={styles.status}>
+    <ScrollView contentContainerStyle={listContentStyle}>
       <QueryContent query={query} skeleton={spinner} />
     </ScrollView>
   );
@@ -75,4 +75,4 @@ export function ImageViewerScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ flexible: { flex: 1 }, status: { flexGrow: 1 } });
+const styles = StyleSheet.create({ flexible: { flex: 1 } });

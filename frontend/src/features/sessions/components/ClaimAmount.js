@@ -27,6 +27,7 @@ export function ClaimAmount({ line }) {
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     minHeight: 48,
+    columnGap: spacing.md,
     justifyContent: 'space-between',
     padding: spacing.md,
     borderRadius: radius.control,
