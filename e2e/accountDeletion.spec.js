@@ -55,6 +55,7 @@ test('a phone that was offline erases the purged account once its user agrees', 
   expect(await listAccountKeys(device, account)).not.toEqual([]);
 
   await getButton(page, 'Erase from this phone').click();
+  await getButton(page, 'Yes, erase').click();
 
   await expect.poll(() => listAccountKeys(device, account)).toEqual([]);
 });

@@ -45,7 +45,7 @@ export function ProfileForm({ selfClient, hasOpenSessions }) {
   return (
     <Screen
       title={t('settings.profile.title')}
-      footer={<SaveFooter form={form} label={t('common.save')} />}
+      footer={<SaveFooter form={form} label={t('common.save')} isLongForm />}
     >
       <Card>
         <Column gap="md">

@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionEffects } from '../components/DeletionEffects';
@@ -75,7 +76,7 @@ export function DeleteAccountScreen({ navigation }) {
         <DownloadDataRow />
         {isProviderAdmin(user) && (
           <ListRow
-            icon={Archive}
+            icon={FileDown}
             title={t('settings.deletion.exportTeam.title')}
             subtitle={t('settings.deletion.exportTeam.message')}
             onPress={() => navigation.navigate(ROUTES.EXPORT_SESSIONS, { scope: 'provider' })}

@@ -140,10 +140,20 @@ describe('another phone of the account', () => {
     expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
   });
 
+  it('names the unsynced work before it erases anything', async () => {
+    const { keyValueStore } = await renderAfter(purgeAccount, UNSYNCED_WORK);
+
+    await pressButton('Erase from this phone');
+
+    expect(await screen.findByText(/1 record has not synced/)).toBeOnTheScreen();
+    expect([...keyValueStore.values].join()).toContain(UNSYNCED_WORK.sessions[0].id);
+  });
+
   it('erases unsynced work after the purge on request', async () => {
     const { keyValueStore } = await renderAfter(purgeAccount, UNSYNCED_WORK);
 
     await pressButton('Erase from this phone');
+    await pressButton('Yes, erase');
 
     await screen.findByText('Sign in or sign up');
     expect([...keyValueStore.values].join()).not.toContain(USER_ID);

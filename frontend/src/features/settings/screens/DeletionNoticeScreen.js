@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeScreen } from '../components/NoticeScreen';
+import { useEraseDeviceRecords } from '../hooks/useEraseDeviceRecords';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -13,10 +13,10 @@ import { formatDeviceDate } from '@/locales/format';
 
 const STATUS_ICONS = { pending: CalendarClock, purged: UserX };
 
-function ErasureChoice() {
+function ErasureChoice({ notice }) {
   const { t } = useTranslation();
-  const { postponeErasure, confirmErasure } = useDeletionMonitor();
-  const { mutate, error, isPending } = useMutation({ mutationFn: confirmErasure });
+  const { postponeErasure } = useDeletionMonitor();
+  const { eraseRecords, error, isPending } = useEraseDeviceRecords(notice);
 
   return (
     <>
@@ -25,7 +25,7 @@ function ErasureChoice() {
         variant="danger"
         label={t('settings.deletion.notice.erase')}
         isLoading={isPending}
-        onPress={mutate}
+        onPress={eraseRecords}
       />
       <Button
         variant="text"
@@ -61,7 +61,7 @@ export function DeletionNoticeScreen() {
       {isRequestedHere ? (
         <Button label={t('common.done')} onPress={dismissNotice} />
       ) : (
-        <ErasureChoice />
+        <ErasureChoice notice={notice} />
       )}
     </>
   );
@@ -69,6 +69,7 @@ export function DeletionNoticeScreen() {
   return (
     <NoticeScreen
       icon={STATUS_ICONS[status]}
+      tone="warning"
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`, { email, date: purgeAt && formatDeviceDate(purgeAt) })}
       footer={footer}

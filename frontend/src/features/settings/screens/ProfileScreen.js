@@ -4,6 +4,7 @@ import { ProfileForm } from '../components/ProfileForm';
 
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { useClients } from '@/context/useClients';
 import { useOpenSessions } from '@/context/useSessions';
 
@@ -18,7 +19,7 @@ export function ProfileScreen() {
   }
   return (
     <Screen title={t('settings.profile.title')}>
-      <QueryContent query={clientsQuery} />
+      <QueryContent query={clientsQuery} skeleton={<FormSkeleton fieldCount={3} />} />
     </Screen>
   );
 }
