@@ -117,7 +117,7 @@ test("an incident reaches the admin's open dashboard", async ({
 
   await recordIncident(page, { type: 'Other incident' });
 
-  await getButton(adminDevice.page, /^Other incident.*by Mei Chen/s).click();
+  await getButton(adminDevice.page, /^Other incident.*Recorded by Mei Chen/s).click();
   await expect(getShownText(adminDevice.page, DESCRIPTION)).toBeVisible();
   await expect(getShownText(adminDevice.page, VERIFIED)).toBeVisible();
 });

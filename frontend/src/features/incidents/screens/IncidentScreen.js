@@ -39,10 +39,10 @@ function IncidentGroup({ group }) {
         </Text>
       </Column>
       <DeadlineBanner record={latest} />
-      <NoReportBanner />
       {listRecords(group).map((record) => (
         <IncidentCard key={record.id} record={record} />
       ))}
+      <NoReportBanner />
     </>
   );
 }

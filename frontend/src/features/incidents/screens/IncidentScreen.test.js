@@ -116,6 +116,15 @@ it("shows the admin a worker's incident, read-only", async () => {
   expect(screen.queryByRole('button', { name: 'Add an update' })).toBeNull();
 });
 
+it('does not refer an admin to their provider', async () => {
+  await renderRemoteSession('provider');
+
+  await pressButton(/^Other incident/);
+
+  expect(await screen.findByText(/As the provider, you must tell/)).toBeOnTheScreen();
+  expect(screen.queryByText(/your provider/)).toBeNull();
+});
+
 it('tells an admin who goes offline that updates may be missing', async () => {
   const { network } = await renderRemoteSession('provider');
   await pressButton(/^Other incident/);

@@ -9,10 +9,11 @@ import { useIncidentSession } from '../hooks/useIncidentSession';
 import { buildIncidentSchema, buildIncidentValues, getOccurredTime } from '../incidentForm';
 
 import { Card } from '@/components/Card';
-import { DateTimeField } from '@/components/DateTimeField';
+import { DateTimeRow } from '@/components/DateTimeRow';
 import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/context/AccountContext';
@@ -46,10 +47,15 @@ function IncidentForm({ session, openedAtMs }) {
     >
       <NoReportBanner />
       <Card title={session.client.name}>
-        <Column gap="md">
+        <Column gap="lg">
           <FormField {...bindField('description')} multiline hint={t('incidents.form.factsHint')} />
-          <FormField {...bindField('occurredDate')} component={DateTimeField} />
-          <FormField {...bindField('occurredClock')} component={DateTimeField} mode="time" />
+          <DateTimeRow
+            control={form.control}
+            fields={[
+              { name: 'occurredDate', mode: 'date', label: t('incidents.fields.occurredDate') },
+              { name: 'occurredClock', mode: 'time', label: t('incidents.fields.occurredClock') },
+            ]}
+          />
         </Column>
       </Card>
       <ClassificationFields
@@ -76,7 +82,9 @@ export function RecordIncidentScreen({ route }) {
   if (query.data) return <IncidentForm session={query.data} openedAtMs={query.dataUpdatedAt} />;
   return (
     <Screen title={t('incidents.record.title')}>
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryContent query={query} skeleton={<FormSkeleton fieldCount={3} />}>
+        {() => null}
+      </QueryContent>
     </Screen>
   );
 }

@@ -20,8 +20,11 @@ export function IncidentRow({ record, scope, showsNames }) {
   const deadline = getReportingDeadline(record);
   const type = t(`incidents.types.${record.type}`);
   const lines = [
-    showsNames && t('incidents.row.names', { ...record, context: scope }),
+    showsNames && record.clientName,
     formatDateTime(record.occurredAt, record.occurredUtcOffsetMin),
+    showsNames &&
+      scope === 'provider' &&
+      t('incidents.row.recordedBy', { name: record.workerName }),
     deadline !== 'none' && t(`incidents.row.${deadline}`),
     record.syncState in SYNC_LABEL_KEYS && t(SYNC_LABEL_KEYS[record.syncState]),
   ];
