@@ -67,7 +67,8 @@ export function describeFix(t, session, edge) {
 export function describeLastSession(t, { lastSession }) {
   if (!lastSession) return t('sessions.noLastSession');
   const date = formatDate(lastSession.localDate, 'weekdayShort');
-  const { noShowKind } = lastSession;
+  const { noShowKind, isEnteredLater } = lastSession;
   const serviceType = noShowKind ? formatNoShowKind(noShowKind) : lastSession.serviceType;
-  return t('sessions.lastSession', { serviceType, date });
+  const description = t('sessions.lastSession', { serviceType, date });
+  return isEnteredLater ? `${description}\n${t('claims.pastVisit.label')}` : description;
 }
