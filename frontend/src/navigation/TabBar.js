@@ -4,7 +4,10 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createThemedStyles, fonts, radius, spacing, useTheme } from '@/theme';
 
-function TabButton({ label, renderIcon, isSelected, onPress }) {
+// With more, an equal share of 320 dp is too narrow for the longest label.
+const MAX_EQUAL_TAB_COUNT = 3;
+
+function TabButton({ label, renderIcon, isSelected, hasEqualWidth, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'secondaryText';
@@ -15,7 +18,7 @@ function TabButton({ label, renderIcon, isSelected, onPress }) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, hasEqualWidth && styles.equalTab]}
     >
       <View style={styles.icon}>
         {isSelected && <View style={styles.pill} />}
@@ -53,6 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           label={descriptors[route.key].options.title}
           renderIcon={descriptors[route.key].options.tabBarIcon}
           isSelected={index === state.index}
+          hasEqualWidth={state.routes.length <= MAX_EQUAL_TAB_COUNT}
           onPress={() => selectTab(route)}
         />
       ))}
@@ -70,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  equalTab: { flexBasis: 0 },
   // Narrower than the pill, to leave room between five labels at 320 dp.
   icon: { width: 40, height: 32, alignItems: 'center', justifyContent: 'center' },
   pill: {
