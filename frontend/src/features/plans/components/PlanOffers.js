@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { ChoiceField } from '@/components/ChoiceField';
+import { SectionHeader } from '@/components/SectionHeader';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { useServices } from '@/context/ServicesContext';
 
@@ -43,11 +44,14 @@ export function PlanOffers({ query, offers, selectedId, onSelect }) {
     description: t(`plans.offers.${id}`),
   }));
   return (
-    <ChoiceField
-      label={t('plans.offers.title')}
-      options={options}
-      value={selectedId}
-      onChange={onSelect}
-    />
+    <>
+      <SectionHeader title={t('plans.offers.title')} />
+      <ChoiceField
+        label={t('plans.offers.title')}
+        options={options}
+        value={selectedId}
+        onChange={onSelect}
+      />
+    </>
   );
 }

@@ -37,7 +37,7 @@ it('names the plans that include a feature', async () => {
 it('buys the selected plan for this account', async () => {
   const { billing } = await renderPlans();
 
-  await pressByRole('radio', /Provider, \$59\.99 a month/);
+  await pressByRole('radio', /Provider, \$59\.99\sa\smonth/);
   await pressButton('Upgrade to Provider');
 
   await expectText('Provider is active');

@@ -27,7 +27,6 @@ export function SharedClientCard({ client, onPress }) {
             </Text>
           </Column>
           <Row gap="xs" isWrapping>
-            <Badge tone="brand" label={t(`sharing.roles.${client.role}.label`)} />
             <Badge label={t(`common.fundingType.${client.fundingType}`)} />
             {client.archived && <Badge icon={Archive} label={t('shared.archived')} />}
           </Row>

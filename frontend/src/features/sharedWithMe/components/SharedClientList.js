@@ -44,10 +44,10 @@ export function SharedClientList({ clients, notices, onRefresh }) {
   const header = (
     <Column gap="md">
       {notices}
+      <Text color="secondaryText">{t('shared.readOnly')}</Text>
       {(clients.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
         <SearchField label={t('shared.search')} value={searchText} onChangeText={setSearchText} />
       )}
-      <Text color="secondaryText">{t('shared.readOnly')}</Text>
       {clients.length > 1 && searchText === '' && (
         <RowGroup>
           <ListRow

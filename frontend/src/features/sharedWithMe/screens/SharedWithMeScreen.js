@@ -1,6 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import LogIn from 'lucide-react-native/icons/log-in';
 import { useTranslation } from 'react-i18next';
 
 import { SharedClientList } from '../components/SharedClientList';
@@ -9,14 +8,13 @@ import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { useAuth } from '@/context/AuthContext';
+import { SignedOutScreen } from '@/features/sessions/remote/SignedOutScreen';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { useSharedClients } from '@/features/sessions/remote/useSharedClients';
 import { InvitationCards } from '@/features/team';
-import { ROUTES } from '@/navigation/routes';
 
-export function SharedWithMeScreen({ navigation }) {
+export function SharedWithMeScreen() {
   const { t } = useTranslation();
   const { user, needsSignIn } = useAuth();
   const query = useSharedClients();
@@ -36,20 +34,7 @@ export function SharedWithMeScreen({ navigation }) {
     </>
   );
 
-  if (needsSignIn) {
-    const openSignIn = () => navigation.navigate(ROUTES.SIGN_IN);
-    return (
-      <Screen title={t('shared.title')}>
-        <EmptyState
-          icon={LogIn}
-          tone="warning"
-          title={t('shared.signIn.title')}
-          message={t('shared.signIn.message')}
-          action={{ label: t('shared.signIn.action'), onPress: openSignIn }}
-        />
-      </Screen>
-    );
-  }
+  if (needsSignIn) return <SignedOutScreen title={t('shared.title')} scope="shared" />;
   if (clients.length > 0) {
     return (
       <Screen title={t('shared.title')} isScrollable={false}>
@@ -60,7 +45,7 @@ export function SharedWithMeScreen({ navigation }) {
   return (
     <Screen title={t('shared.title')} onRefresh={query.refetch}>
       {notices}
-      <QueryContent query={query} skeleton={<Skeleton hasBadges={false} />}>
+      <QueryContent query={query}>
         {() => (
           <EmptyState
             icon={HeartHandshake}

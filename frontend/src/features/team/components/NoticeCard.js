@@ -1,13 +1,16 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
 
 /** Asks for one next step. `action` holds the props of its Button. */
 export function NoticeCard({ icon, title, message, action }) {
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <IconTile icon={icon} />
         <Column isFlexible>
@@ -23,3 +26,5 @@ export function NoticeCard({ icon, title, message, action }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -54,5 +54,5 @@ export function SentInvitationCard({ invitation: { id, email, createdAt } }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
-  actions: { justifyContent: 'flex-end', rowGap: 0, marginVertical: -spacing.sm },
+  actions: { justifyContent: 'flex-end', rowGap: 0 },
 });

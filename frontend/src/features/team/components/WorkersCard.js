@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   labels: { justifyContent: 'space-between', rowGap: 0 },
   name: { flexShrink: 1 },

@@ -15,7 +15,7 @@ export function useTeamNavigation(week, worker) {
     navigation.navigate(ROUTES.REMOTE_SESSIONS, {
       scope: 'provider',
       title: t(`${textKey}.title`),
-      description: [worker?.name, t(`${textKey}.description`)].filter(Boolean).join(' · '),
+      description: [worker?.name, t(`${textKey}.description`)].filter(Boolean).join('\n'),
       fixedFilter: { ...workerFilter, compliance },
       initialFilters: week.range,
     });

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { DashboardContent } from '../components/DashboardContent';
 import { DashboardHeader } from '../components/DashboardHeader';
 import { DashboardSkeleton } from '../components/DashboardSkeleton';
@@ -8,15 +10,19 @@ import { useWeek } from '../hooks/useWeek';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { useAuth } from '@/context/AuthContext';
+import { SignedOutScreen } from '@/features/sessions/remote/SignedOutScreen';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 
 export function DashboardScreen() {
-  const { user } = useAuth();
+  const { t } = useTranslation();
+  const { user, needsSignIn } = useAuth();
   const week = useWeek();
   const providerQuery = useProvider();
   const query = useDashboard(week.range);
   const { data: provider } = providerQuery;
   const { data: dashboard } = query;
+
+  if (needsSignIn) return <SignedOutScreen title={t('team.title')} scope="provider" />;
 
   const header = (
     <DashboardHeader

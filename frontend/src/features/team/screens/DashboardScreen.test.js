@@ -117,6 +117,16 @@ it('offers Retry while offline', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
+it('asks to sign in when the token is revoked', async () => {
+  const { server, sockets } = await renderDashboard();
+  await screen.findByText('4 sessions, avg 71');
+  server.database.userIdByToken.clear();
+
+  await act(async () => sockets.at(-1).emitClose(4401));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 it('stays readable after the Provider plan has ended', async () => {
   await renderDashboard({ user: buildAdmin({ plan: 'free' }) });
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { removeWorker } from '../api/teamApi';
 import { WeekPicker } from '../components/WeekPicker';
 import { WeekStats } from '../components/WeekStats';
+import { WorkerSkeleton } from '../components/WorkerSkeleton';
 import { WorkerWeek } from '../components/WorkerWeek';
 import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
 import { useTeamNavigation } from '../hooks/useTeamNavigation';
@@ -18,7 +19,6 @@ import { GradientHeader } from '@/components/GradientHeader';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
-import { RowsSkeleton } from '@/components/Skeleton';
 import { StaleDataBanner } from '@/features/sessions/remote/StaleDataBanner';
 import { spacing } from '@/theme';
 
@@ -35,18 +35,19 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
   const isRemovable = useProvider().data?.workers.some(({ id }) => id === worker.id);
   const counts =
     query.data && (query.data.workers.find(({ id }) => id === worker.id) ?? NO_SESSIONS);
+  const hasFailed = !counts && query.isError;
 
   const header = (
     <GradientHeader
       topBar={<StackHeader title={worker.name} color="onHeader" />}
-      isOverlapped={counts ? hasVisits(counts) : !query.isError}
+      isOverlapped={counts ? hasVisits(counts) : !hasFailed}
       style={styles.header}
     >
       <WeekPicker week={week} style={styles.weekPicker} />
       <WeekStats counts={counts} />
     </GradientHeader>
   );
-  const footer = (
+  const footer = !hasFailed && (
     <>
       {removal.error && <ErrorBanner error={removal.error} />}
       <Button label={t('team.worker.export')} icon={FileDown} onPress={openExport} />
@@ -56,10 +57,10 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
   return (
     <Screen hero={header} footer={footer} onRefresh={query.refetch}>
       <StaleDataBanner query={query} />
-      <QueryContent query={query} skeleton={<RowsSkeleton rowCounts={[1, 5]} />}>
+      <QueryContent query={query} skeleton={<WorkerSkeleton />}>
         {() => <WorkerWeek counts={counts} onOpenSessions={openSessions} />}
       </QueryContent>
-      {isRemovable && (
+      {isRemovable && counts && (
         <Button
           variant="dangerText"
           label={t('team.removeWorker.action')}
@@ -72,6 +73,6 @@ export function WorkerScreen({ navigation, route: { params: worker } }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   weekPicker: { alignSelf: 'center' },
 });
