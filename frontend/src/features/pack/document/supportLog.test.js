@@ -19,6 +19,16 @@ describe('the support log', () => {
     expect(documents.at(-1)).toContain('9:00\u00a0–\u00a011:00\u00a0am');
   });
 
+  it('names the end date of a session that crosses midnight', async () => {
+    const times = { startAt: '2027-04-03T11:00:00.000Z', endAt: '2027-04-03T20:00:00.000Z' };
+
+    const { frontText } = await printTestPack([
+      buildFinalisedSession({ ...times, endUtcOffsetMin: 600 }),
+    ]);
+
+    expect(frontText).toContain('3 Apr 2027 10:00 pm – 4 Apr, 6:00 am');
+  });
+
   it('totals amended times and leaves out a void session', async () => {
     const sessions = [
       { field: 'endAt', newValue: '2027-01-12T10:15:00.000+11:00' },

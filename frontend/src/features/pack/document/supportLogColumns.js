@@ -3,18 +3,30 @@ import { translate } from './wording';
 
 import { METRES_PER_KILOMETRE } from '@/domain/distance';
 import { formatCents } from '@/domain/money';
+import { getLocalDate } from '@/domain/time';
 import { formatClaimType } from '@/locales/claimText';
 import {
   formatDate,
   formatDuration,
+  formatRange,
+  formatTime,
   formatTimeRange,
+  preventWrapping,
   ZERO_WIDTH_NO_BREAK_SPACE,
 } from '@/locales/format';
 
-// Only a tampered record lacks an end. The column fits a range, and a zero-width character would
-// stop a search of the PDF from finding it.
+/** The row already names the start date, so a session that crosses midnight adds only the end's. */
 function describeTimes({ summary }) {
-  return summary.endAt && formatTimeRange(summary).replace(ZERO_WIDTH_NO_BREAK_SPACE, '');
+  const { localDate, startAt, startUtcOffsetMin, endAt, endUtcOffsetMin } = summary;
+  // Only a tampered record lacks an end.
+  if (!endAt) return null;
+
+  const endDate = getLocalDate(endAt, endUtcOffsetMin);
+  // The column fits a range, and a zero-width character would hide it from a search of the PDF.
+  if (endDate === localDate) return formatTimeRange(summary).replace(ZERO_WIDTH_NO_BREAK_SPACE, '');
+
+  const endText = `${formatDate(endDate, 'dayAndShortMonth')}, ${formatTime(endAt, endUtcOffsetMin)}`;
+  return formatRange(formatTime(startAt, startUtcOffsetMin), preventWrapping(endText));
 }
 
 function describeInvoice({ amended: { invoice } }) {
