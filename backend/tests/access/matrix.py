@@ -112,6 +112,7 @@ RULES = [
     Rule("PUT /files/{storage_key}", SIGNED_IN, None,
          lambda scenario: {"files": {"file": ("photo", scenario.image)}}),
     Rule(f"GET {SESSION}/files/{{storage_key}}", READERS, PRIVATE_READERS),
+    Rule(f"GET {SESSION}/files/{{storage_key}}/thumbnail", READERS, PRIVATE_READERS),
 
     Rule("GET /exports", SIGNED_IN, None, use_existing_export),
     Rule(f"PUT {EXPORT}", RECORDER, None, use_existing_export),

@@ -99,10 +99,10 @@ def build_fix(edge: str):
     }
 
 
-def build_image(image_format="JPEG", **save_options) -> bytes:
+def build_image(image_format="JPEG", size=(32, 24), **save_options) -> bytes:
     output = BytesIO()
     colour = tuple(secrets.token_bytes(3))
-    Image.new("RGB", (32, 24), colour).save(output, image_format, **save_options)
+    Image.new("RGB", size, colour).save(output, image_format, **save_options)
     return output.getvalue()
 
 

@@ -9,6 +9,7 @@ from visitseal.modules.files import service
 from visitseal.modules.files.dependencies import StorageDep
 from visitseal.modules.files.multipart import FILE_FORM_OPENAPI, receive_file
 from visitseal.modules.files.schemas import MEDIA_TYPES, StoredFile
+from visitseal.modules.files.thumbnails import create_thumbnail
 from visitseal.schemas import Sha256
 
 router = APIRouter(tags=["files"])
@@ -44,3 +45,20 @@ def download_file(
 ) -> FileResponse:
     path, media_type = service.locate_session_file(db, storage, user, session_id, storage_key)
     return FileResponse(path, media_type=media_type, headers={"X-Content-Type-Options": "nosniff"})
+
+
+@router.get(
+    "/sessions/{session_id}/files/{storage_key}/thumbnail",
+    response_class=Response,
+    responses={200: {"content": {"image/jpeg": {}}}},
+)
+def download_thumbnail(
+    session_id: UUID,
+    storage_key: Sha256,
+    user: CurrentUser,
+    db: TransactionDep,
+    storage: StorageDep,
+) -> Response:
+    """An upright JPEG of at most 640 px a side. A PDF gets 415 `unsupported_file_type`."""
+    path, _ = service.locate_session_file(db, storage, user, session_id, storage_key)
+    return Response(create_thumbnail(path), media_type="image/jpeg")
