@@ -116,6 +116,18 @@ describe.each([
   });
 });
 
+it('asks only for the client while the other fields are hidden', async () => {
+  await renderSignedInApp({
+    route: { name: ROUTES.PAST_VISIT, params: {} },
+    clients: [buildClient(), buildClient({ id: 'other-client', name: 'Arthur Bell' })],
+    isOnline: false,
+  });
+
+  await pressButton('Continue to review');
+
+  expect(await screen.findByText('Check 1 answer above to continue.')).toBeOnTheScreen();
+});
+
 it.each([
   ['No-show', buildFinalisedNoShow(), 0],
   ['Entered later', buildFinalisedPastVisit(), 1],

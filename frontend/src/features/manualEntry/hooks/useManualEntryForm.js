@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { lazy } from 'yup';
 
 import { buildTimeFieldSchemas } from '../typedTimes';
 
@@ -40,7 +41,8 @@ export function useManualEntryForm({
   });
 
   return useSaveForm({
-    schema,
+    // The other fields are hidden until a client is chosen, so they must not count as errors.
+    schema: lazy(({ clientId }) => (clientId ? schema : schema.pick(['clientId']))),
     defaultValues,
     saveValues: (rawValues) => {
       const values = schema.cast(rawValues);
