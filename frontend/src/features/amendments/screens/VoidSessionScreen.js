@@ -15,7 +15,7 @@ import { applyAmendments } from '@/domain/amendments';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
 import { SessionLoader } from '@/features/sessions/components/SessionLoader';
 import { formatSessionDate } from '@/features/sessions/sessionText';
-import { formatTimeRange } from '@/locales/format';
+import { formatTime } from '@/locales/format';
 
 const schema = object({ reason: reasonSchema });
 
@@ -28,7 +28,7 @@ function VoidForm({ session }) {
   const subject = {
     clientName: session.client.name,
     date: formatSessionDate(amended),
-    times: formatTimeRange(amended),
+    time: formatTime(amended.startAt, amended.startUtcOffsetMin),
   };
 
   const form = useSaveForm({

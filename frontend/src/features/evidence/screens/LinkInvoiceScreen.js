@@ -10,6 +10,7 @@ import { useLinkableSessions } from '../hooks/useLinkableSessions';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { listContentStyle, Screen } from '@/components/Screen';
@@ -23,7 +24,11 @@ import { useAccount } from '@/context/AccountContext';
 function LinkInvoiceSkeleton() {
   return (
     <FormSkeleton fieldCount={2}>
-      <Placeholder height={160} corner="card" />
+      <Card>
+        <Placeholder width="35%" height={18} />
+        <Placeholder height={54} corner="control" />
+        <Placeholder width="80%" />
+      </Card>
     </FormSkeleton>
   );
 }

@@ -13,8 +13,8 @@ export function ClaimAmount({ line }) {
   const hasAmount = line.amountCents !== undefined;
 
   return (
-    <Row accessible aria-live="polite" gap="xs" isWrapping style={styles.panel}>
-      <Text variant="caption" tone="brand">
+    <Row accessible aria-live="polite" style={styles.panel}>
+      <Text variant="caption" tone="brand" style={styles.quantity}>
         {describeQuantity(line)}
       </Text>
       <Text variant={hasAmount ? 'subheading' : 'captionStrong'} tone="brand" isTabular>
@@ -27,10 +27,9 @@ export function ClaimAmount({ line }) {
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     minHeight: 48,
-    columnGap: spacing.md,
-    justifyContent: 'space-between',
     padding: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.tones.brand.fill,
   },
+  quantity: { flex: 1 },
 }));
