@@ -1,3 +1,4 @@
+import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { expect, test } from '../support/fixtures';
 import { failRequests } from '../support/interception';
 
@@ -37,4 +38,11 @@ test('sign-in and onboarding', async ({ page, device, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Continue' }).click();
   await captureScreen('onboarding-invalid');
+});
+
+test('resent code', async ({ page, device, captureScreen }) => {
+  await device.requestCode(createUniqueEmail());
+  await page.getByRole('button', { name: 'Resend code' }).click();
+  await expect(page.getByText('We sent a new code')).toBeVisible();
+  await captureScreen('code-resent');
 });

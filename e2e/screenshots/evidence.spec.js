@@ -8,7 +8,7 @@ import {
   takePhoto,
 } from '../support/evidence';
 import { test } from '../support/fixtures';
-import { captureLoadStates } from '../support/interception';
+import { captureLoadStates, getSkeleton, holdRequests } from '../support/interception';
 import {
   endSession,
   getButton,
@@ -140,6 +140,15 @@ test('link invoice', async ({ page, device, signInAs, captureScreen }) => {
     keyPart: `index/day/${getDateDaysAgo(invoicedSession.daysAgo)}`,
     open: () => getButton(page, '3 sessions have no invoice').click(),
   });
+});
+
+test('photo still downloading', async ({ page, signInAs, captureScreen }) => {
+  await holdRequests(page, '**/sessions/*/files/*');
+  await signInAs({ clients, sessions: [{ photos: ['meal'] }] });
+  await openNewestSession(page);
+  await getButton(page, 'View photo 1').click();
+  await getSkeleton(page).waitFor();
+  await captureScreen('viewer-loading');
 });
 
 test('detail', async ({ page, device, signInAs, captureScreen }) => {
