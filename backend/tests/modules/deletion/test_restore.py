@@ -16,9 +16,9 @@ from visitseal.modules.deletion.tasks import purge_due_accounts, send_deletion_n
 @pytest.mark.parametrize(("age_days", "expected_status"), [(21, "pending"), (22, "purged")])
 def test_restore_postpones_the_purge_to_day_22(owner, sql, age_days, expected_status):
     request_deletion(owner)
-    backdate_request(sql, owner, days=age_days)
 
     run_cli("rotate-sync-epoch")
+    backdate_request(sql, owner, days=age_days)
     purge_due_accounts()
 
     assert get_deletion_status(owner) == expected_status
@@ -27,12 +27,25 @@ def test_restore_postpones_the_purge_to_day_22(owner, sql, age_days, expected_st
 def test_second_restore_does_not_postpone_the_purge_again(owner, sql):
     request_deletion(owner)
     run_cli("rotate-sync-epoch")
-    backdate_request(sql, owner, days=22)
+    backdate_request(sql, owner, days=20)
 
     run_cli("rotate-sync-epoch")
+    backdate_request(sql, owner, days=2)
     purge_due_accounts()
 
     assert get_deletion_status(owner) == "purged"
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_status"), [(0, "pending"), (1, "purged")])
+def test_restore_after_day_22_leaves_one_day_to_cancel(owner, sql, elapsed_days, expected_status):
+    request_deletion(owner)
+    backdate_request(sql, owner, days=23)
+
+    run_cli("rotate-sync-epoch")
+    backdate_request(sql, owner, days=elapsed_days)
+    purge_due_accounts()
+
+    assert get_deletion_status(owner) == expected_status
 
 
 def test_owner_is_emailed_after_each_restore(owner, mailbox):

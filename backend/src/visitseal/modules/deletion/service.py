@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import delete, func, or_, select, update
 
 from visitseal.database import Transaction
 from visitseal.errors import ApiError
@@ -28,6 +28,8 @@ PURGE_DELAY = timedelta(days=14)
 # Backups are kept for 7 days. So one that holds a pending deletion is restored by day 21, and
 # those made before a purge on day 22 expire within the 30 days that the app promises.
 PURGE_DELAY_AFTER_RESTORE = timedelta(days=22)
+# A second restore can come after day 21. The owner must still have time to cancel again.
+MIN_NOTICE_AFTER_RESTORE = timedelta(days=1)
 NOTICE_TASK_NAME = "send_deletion_notices"
 
 
@@ -72,7 +74,10 @@ def is_account_purged(db: Transaction, user_id: UUID) -> bool:
 def reschedule_pending_deletions(db: Transaction) -> None:
     """A restored backup lacks later cancellations. Give each owner time to repeat theirs."""
     is_pending = UserRow.purge_at.is_not(None)
-    purge_at = UserRow.deletion_requested_at + PURGE_DELAY_AFTER_RESTORE
+    purge_at = func.greatest(
+        UserRow.deletion_requested_at + PURGE_DELAY_AFTER_RESTORE,
+        get_current_time() + MIN_NOTICE_AFTER_RESTORE,
+    )
     db.execute(update(UserRow).where(is_pending).values(purge_at=purge_at))
     # Makes every email due again, also when a second restore leaves `purge_at` unchanged.
     pending_ids = select(UserRow.id).where(is_pending)
