@@ -4,6 +4,7 @@ from tests.support.account import get_error, read_json
 from tests.support.factories import (
     build_active_session,
     build_amendment,
+    build_client,
     build_finalised_session,
     build_fix,
     build_signature,
@@ -122,6 +123,31 @@ def test_query_matches_the_amended_notes(owner, viewer):
     matches = {query: search_ids(viewer, "shared", query=query) for query in ("garden", "shop")}
 
     assert matches == {"garden": [], "shop": [session["id"]]}
+
+
+@pytest.mark.parametrize("query", ["nguyen", "margaret", "Nguyen garden"])
+def test_query_matches_the_current_and_the_recorded_client_name(owner, viewer, query):
+    client = {"name": "Margaret Wilson", "fundingType": "ndis"}
+    session = save_on_day(owner, 1, client=client, notes="Gardening")
+    read_json(owner.put_client(owner.client_id, build_client(name="Peggy Nguyễn")))
+
+    assert search_ids(viewer, "shared", query=query) == [session["id"]]
+
+
+def test_current_client_name_matches_only_that_clients_sessions(team, worker):
+    renamed_id = add_client(team.admin, providerId=team.id, name="Peggy Nguyen")
+    expected = save_on_day(worker, 1, clientId=renamed_id)
+    save_on_day(worker, 2, clientId=team.client_id)
+
+    assert search_ids(team.admin, "provider", query="peggy") == [expected["id"]]
+
+
+def test_former_member_cannot_search_by_a_clients_current_name(team, worker):
+    save_on_day(worker, 1, clientId=team.client_id)
+    team.remove_worker(worker)
+    read_json(team.admin.put_client(team.client_id, build_client(name="Peggy Nguyen")))
+
+    assert search_ids(worker, "own", query="peggy") == []
 
 
 def test_discarded_session_is_not_listed(owner):

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, bindparam, func, select
 
 from visitseal.database import Transaction
 from visitseal.errors import ForbiddenError
-from visitseal.modules.clients.access import build_record_condition
+from visitseal.modules.clients.access import build_record_condition, select_shared_client_ids
 from visitseal.modules.clients.models import ClientRow
 from visitseal.modules.users.models import UserRow
 
@@ -27,6 +27,16 @@ _LOCK_OWNERSHIP = (
 def list_clients(db: Transaction, user: UserRow) -> Sequence[ClientRow]:
     query = select(ClientRow).where(build_record_condition(user))
     return db.scalars(query.order_by(ClientRow.name, ClientRow.id)).all()
+
+
+def list_visible_names(db: Transaction, user: UserRow) -> Sequence[tuple[UUID, str]]:
+    """List the id and name of each client that `user` records for or views."""
+    names = select(ClientRow.id, ClientRow.name)
+    # A union, because an OR with a subquery would scan every account's clients.
+    query = names.where(build_record_condition(user)).union(
+        names.where(ClientRow.id.in_(select_shared_client_ids(user.id)))
+    )
+    return db.execute(query).tuples().all()
 
 
 def lock_client(

@@ -15,7 +15,8 @@ class SessionSearch(SessionFilter):
     bands: list[ScoreBand] = Field(default=[], max_length=len(ScoreBand))
     compliance: Compliance | None = None
     query: Annotated[str, limit_text(200)] = Field(
-        default="", description="Words that the client's name or the amended notes must contain."
+        default="",
+        description="Each word must be in the notes, or the client's current or recorded name.",
     )
 
 
