@@ -146,6 +146,25 @@ describe('renewing the token', () => {
     expect(server.listRequests(RENEW)).toHaveLength(1);
   });
 
+  it('does not fail the sync when the secure store fails', async () => {
+    const { syncEngine, services } = await createDeviceWithOldToken();
+    jest.spyOn(services.secureStore, 'setItem').mockRejectedValue(new Error('Keystore failure'));
+
+    await syncEngine.syncNow();
+
+    expect(syncEngine.getStatus().errorCode).toBeUndefined();
+  });
+
+  it('tries again on the next sync after a failure', async () => {
+    const { syncEngine, server } = await createDeviceWithOldToken();
+    server.stubRoute(RENEW, { status: 500 });
+
+    await syncEngine.syncNow();
+    await syncEngine.syncNow();
+
+    expect(server.listRequests(RENEW)).toHaveLength(2);
+  });
+
   it("keeps the token of another person's sign-in made meanwhile", async () => {
     const { authStore, syncEngine, server, services } = await createDeviceWithOldToken();
     runDuringRequest(server, RENEW, () => authStore.verifyCode('tom@example.com', SIGN_IN_CODE));

@@ -89,7 +89,8 @@ export function createSyncPass(dependencies) {
       recordErrors = await pushChanges();
     }
     await pdfExportLog.reportPendingJobs();
-    await identity.renewTokenIfDue();
+    // The token stays valid, and the next pass tries again. A backoff would delay the uploads.
+    await identity.renewTokenIfDue().catch(() => {});
     if (recordErrors.length > 0) throw recordErrors[0];
     onProgress({ lastSyncedAt: new Date().toISOString() });
   }
