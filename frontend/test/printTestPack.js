@@ -1,16 +1,9 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
-
 import { buildUser } from './factories';
+import { createStubPdf } from './pdf';
 import { collapseWhitespace } from './text';
 
 import { createPack } from '@/features/pack/createPack';
 import { applySectorTerminology } from '@/locales';
-
-async function createBlankPdf() {
-  const pdf = await PDFDocument.create();
-  pdf.addPage();
-  return pdf.save();
-}
 
 function extractText(document) {
   const body = document.slice(document.indexOf('<body>'));
@@ -35,7 +28,7 @@ export async function printTestPack(sessions, overrides = {}) {
         async printToPdf(document, pageSetup) {
           documents.push(document);
           await onPrint?.(pageSetup);
-          return createBlankPdf();
+          return createStubPdf();
         },
       },
       evidenceSource: {

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { computeSha256 } from '../factories';
+import { createStubPdf } from '../pdf';
 
 import { createFakeBilling } from './fakeBilling';
 import { createFakeViewfinder, DateTimeDialog, PinMap, SignaturePad } from './fakeComponents';
@@ -24,13 +25,6 @@ export function createJpegBytes() {
 async function getCurrentFix() {
   const position = { lat: -33.883, lng: 151.157, accuracyM: 8 };
   return { ...position, timestampMs: Date.now(), isMocked: false, isApproximate: false };
-}
-
-async function printToPdf() {
-  const { PDFDocument } = require('@cantoo/pdf-lib');
-  const document = await PDFDocument.create();
-  document.addPage().drawLine({ start: { x: 0, y: 0 }, end: { x: 1, y: 1 } });
-  return document.save({ objectsPerTick: Infinity });
 }
 
 /**
@@ -75,7 +69,7 @@ export function createFakeServices({
       requestPermission: jest.fn(async () => true),
       getCurrentFix: jest.fn(getCurrentFix),
     },
-    printer: { printToPdf: jest.fn(printToPdf) },
+    printer: { printToPdf: jest.fn(createStubPdf) },
     sharing: { shareBytes: jest.fn(async () => {}), shareDownload: jest.fn(shareDownload) },
     notifications: createFakeNotifications(),
     haptics: { signalImpact: jest.fn(), signalSuccess: jest.fn() },
