@@ -1,3 +1,4 @@
+import { grantPlan } from '../../dev/seed/createAccount';
 import { test } from '../support/fixtures';
 import { getSkeleton } from '../support/interception';
 import {
@@ -16,7 +17,7 @@ const OUTCOME_TEXTS = {
 
 async function openPlans(page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await getButton(page, /Free plan/).click();
+  await getButton(page, /^(Free|Pro) plan/).click();
 }
 
 test('purchase', async ({ page, device, signInAs, captureScreen }) => {
@@ -88,4 +89,21 @@ test('store prices', async ({ page, signInAs, captureScreen }) => {
   await page.evaluate(() => window.rejectPlans());
   await getButton(page, 'Retry').waitFor();
   await captureScreen('prices-error');
+});
+
+test('a paid plan that lapses', async ({ page, stack, signInAs, captureScreen }) => {
+  const { email } = await signInAs({ clients: [CLIENT], sessions: [{ daysAgo: 1 }] });
+  await openPlans(page);
+  await getButton(page, 'Upgrade to Provider').waitFor();
+  await captureScreen('pro');
+
+  await grantPlan(stack, email, 'free');
+  await page.reload();
+  await openPlans(page);
+  await page.getByText('Your paid plan ended').waitFor();
+  await captureScreen('lapsed');
+
+  await getButton(page, 'Restore purchases').click();
+  await page.getByText('No purchase to restore').waitFor();
+  await captureScreen('nothing-to-restore');
 });

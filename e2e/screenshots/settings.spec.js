@@ -1,6 +1,8 @@
+import { createTeam } from '../../dev/seed/createTeam';
 import { confirmDeletion, openDeleteAccount, purgeAccount } from '../support/deletion';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/visits';
+import { captureLoadStates } from '../support/interception';
+import { getButton, openTab } from '../support/visits';
 
 const SUBSCREENS = {
   sector: /^Sector/,
@@ -11,7 +13,7 @@ const SUBSCREENS = {
 
 async function renameOffline({ page, device }) {
   await device.updateSettings({ network: 'offline' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: /Priya Sharma/ }).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill('Priya Raman');
   await getButton(page, 'Save').click();
@@ -19,7 +21,7 @@ async function renameOffline({ page, device }) {
 
 test('settings', async ({ page, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await captureScreen('settings');
 
   for (const [screenName, name] of Object.entries(SUBSCREENS)) {
@@ -39,6 +41,14 @@ test('settings', async ({ page, signInAs, captureScreen }) => {
   await page.getByRole('textbox', { name: 'ABN' }).fill('51 824 753 557');
   await page.getByRole('radio', { name: /^I receive support/ }).click();
   await captureScreen('profile');
+
+  await captureLoadStates({ page, captureScreen }, 'profile', {
+    keyPart: 'index/clientIds',
+    async open() {
+      await openTab(page, 'Settings');
+      await getButton(page, /Priya Sharma/).click();
+    },
+  });
 });
 
 test('deletion', async ({ page, device, signInAs, captureScreen }) => {
@@ -55,12 +65,45 @@ test('deletion', async ({ page, device, signInAs, captureScreen }) => {
 test('deletion with unsynced work', async ({ page, device, stack, signInAs, captureScreen }) => {
   const account = await signInAs({ plan: 'free' });
   await renameOffline({ page, device });
+  await getButton(page, /^Sign out$/).click();
+  await captureScreen('sign-out-unsynced');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete account').click();
   await captureScreen('delete-offline');
 
   await account.api.post('/me/deletion');
-  await purgeAccount(stack, account);
   await device.updateSettings({ network: 'online' });
   await getButton(page, 'Erase from this phone').waitFor();
+  await captureScreen('delete-elsewhere-unsynced');
+
+  await purgeAccount(stack, account);
+  await page.reload();
+  await page.getByText('This account has been deleted').waitFor();
+  await captureScreen('delete-purged-unsynced');
+
+  await getButton(page, 'Erase from this phone').click();
+  await captureScreen('erase');
+});
+
+test('an admin’s deletion', async ({ page, device, stack, captureScreen }) => {
+  const { admin } = await createTeam(stack);
+  await device.signIn(admin.email);
+  await openDeleteAccount(page);
+  await captureScreen('delete-admin');
+
+  await getButton(page, 'Delete my account').click();
+  await captureScreen('delete-admin-confirmation');
+});
+
+test('deletion on another phone', async ({ page, stack, signInAs, captureScreen }) => {
+  const account = await signInAs({ plan: 'free' });
+  await account.api.post('/me/deletion');
+  await page.reload();
+  await getButton(page, 'Erase from this phone').waitFor();
+  await captureScreen('delete-elsewhere');
+
+  await purgeAccount(stack, account);
+  await page.reload();
+  await page.getByText('This account has been deleted').waitFor();
   await captureScreen('delete-purged');
 });

@@ -3,7 +3,7 @@ import { addShare, revokeShare } from '../../dev/seed/addShare';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
 import { openSharing, submitInvitation, VIEWER } from '../support/sharing';
-import { getButton, getShownText } from '../support/visits';
+import { getButton, getShownText, openTab } from '../support/visits';
 
 const MARGARET = { name: 'Margaret O’Connell' };
 const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh van der Merwe';
@@ -63,6 +63,11 @@ test('shared with me', async ({ page, device, signInAs, createAccount, captureSc
   const { email: viewerEmail } = await signInAs(VIEWER);
   await expect(getShownText(page, 'Nothing is shared with you')).toBeVisible();
   await captureScreen('viewer-empty');
+
+  await openTab(page, 'Export');
+  await expect(getShownText(page, 'Nothing to export yet')).toBeVisible();
+  await captureScreen('viewer-export-empty');
+  await openTab(page, 'Shared With Me');
 
   const share = await addShare(owner, { viewerEmail, role: 'coordinator' });
   await addShare(owner, { viewerEmail, client: owner.clients[1] });
@@ -133,4 +138,53 @@ test('viewer loading and errors', async ({ page, signInAs, createAccount, captur
       await getButton(page, /Finalised/).click();
     },
   });
+});
+
+test('a coordinator', async ({ page, signInAs, createAccount, captureScreen }) => {
+  const names = [
+    'Aroha Ngata',
+    'Dimitri Pappas',
+    'Joan Fitzgerald',
+    'Kirra Walker',
+    'Thanh Nguyễn',
+  ];
+  const enteredLater = { reason: 'Phone battery was flat', recordedAt: new Date().toISOString() };
+  const owner = await createAccount({
+    clients: names.map((name) => ({ name })),
+    sessions: [{ daysAgo: 2, location: null, enteredLater }],
+  });
+  const viewer = await signInAs(VIEWER);
+  for (const client of owner.clients) {
+    await addShare(owner, { viewerEmail: viewer.email, role: 'coordinator', client });
+  }
+  await expect(getButton(page, names.at(-1))).toBeVisible();
+  await captureScreen('viewer-many-clients');
+
+  await getButton(page, names[1]).click();
+  await expect(getShownText(page, 'No sessions here yet')).toBeVisible();
+  await captureScreen('viewer-sessions-empty');
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('searchbox').fill('Wilson');
+  await captureScreen('viewer-clients-no-results');
+
+  await viewer.api.post('/auth/sign-out-others');
+  await page.reload();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await captureScreen('viewer-signed-out');
+});
+
+test('a discarded session', async ({ page, signInAs, createAccount, captureScreen }) => {
+  const owner = await createAccount({ clients: [MARGARET], sessions: [{ status: 'ended' }] });
+  const { email: viewerEmail } = await signInAs(VIEWER);
+  await addShare(owner, { viewerEmail });
+  await getButton(page, MARGARET.name).click();
+  await getButton(page, /Personal care/).click();
+  await expect(getShownText(page, 'Not finalised yet')).toBeVisible();
+  await captureScreen('viewer-ended-session');
+
+  const [session] = owner.sessions;
+  await owner.api.put(`/sessions/${session.id}`, { ...session, status: 'discarded', revision: 2 });
+  await expect(getShownText(page, 'This session was discarded')).toBeVisible();
+  await captureScreen('viewer-discarded-session');
 });
