@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createThemedStyles, fonts, radius, spacing, useTheme } from '@/theme';
 
-// With more, an equal share of 320 dp is too narrow for the longest label.
+// With more tabs, or larger text, an equal share of 320 dp is too narrow for the longest label.
 const MAX_EQUAL_TAB_COUNT = 3;
 
 function TabButton({ label, renderIcon, isSelected, hasEqualWidth, onPress }) {
@@ -39,6 +39,8 @@ function TabButton({ label, renderIcon, isSelected, hasEqualWidth, onPress }) {
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const hasEqualTabs = state.routes.length <= MAX_EQUAL_TAB_COUNT && fontScale <= 1;
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -56,7 +58,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           label={descriptors[route.key].options.title}
           renderIcon={descriptors[route.key].options.tabBarIcon}
           isSelected={index === state.index}
-          hasEqualWidth={state.routes.length <= MAX_EQUAL_TAB_COUNT}
+          hasEqualWidth={hasEqualTabs}
           onPress={() => selectTab(route)}
         />
       ))}
