@@ -68,7 +68,7 @@ function IncidentForm({ session, openedAtMs }) {
         ))}
       </Card>
       <Text variant="caption" color="secondaryText" isCentred>
-        {t('incidents.audience', { context: user.provider && 'member' })}
+        {t('incidents.audience', { context: user.provider && !user.provider.isAdmin && 'member' })}
       </Text>
     </Screen>
   );
