@@ -10,16 +10,20 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
 import { AccessEndedScreen } from '@/features/sessions/remote/AccessEndedScreen';
+import { SignedOutScreen } from '@/features/sessions/remote/SignedOutScreen';
 import { useSharedClients } from '@/features/sessions/remote/useSharedClients';
 
 /** Exports the sessions that others share with the account. */
 export function SharedExport({ initialFilter }) {
   const { t } = useTranslation();
   const account = useAccount();
+  const { needsSignIn } = useAuth();
   const query = useSharedClients();
   const sharedIds = query.data?.clients.map(({ id }) => id);
 
+  if (needsSignIn) return <SignedOutScreen title={t('export.title')} scope="shared" />;
   if (sharedIds && initialFilter.clientIds?.some((id) => !sharedIds.includes(id))) {
     return <AccessEndedScreen scope="shared" />;
   }

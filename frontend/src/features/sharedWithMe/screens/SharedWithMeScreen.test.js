@@ -93,15 +93,19 @@ it('marks the list as possibly outdated while offline', async () => {
   expect(await screen.findByText('This may be out of date')).toBeOnTheScreen();
 });
 
-it('asks to sign in when the token is revoked', async () => {
-  const { server, sockets } = await renderViewer();
-  await screen.findByText('Margaret Wilson');
-  server.stubRoute('GET /shared-clients', respondWithError(401, 'invalid_token'));
+it.each(['Shared With Me', 'Export'])(
+  'asks to sign in on %s when the token is revoked',
+  async (tab) => {
+    const { server, sockets } = await renderViewer();
+    await screen.findByText('Margaret Wilson');
+    await pressByRole('tab', tab);
+    server.stubRoute('GET /shared-clients', respondWithError(401, 'invalid_token'));
 
-  await act(async () => sockets.at(-1).emitClose(4401));
+    await act(async () => sockets.at(-1).emitClose(4401));
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  },
+);
 
 it('opens from Home for an account that also records', async () => {
   await renderViewer({ user: buildViewer({ role: 'worker', hasSharedClients: true }) });
