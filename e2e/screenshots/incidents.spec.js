@@ -134,6 +134,17 @@ test('loading and errors', async ({ page, signInAs, captureScreen }) => {
   });
 });
 
+test('a worker’s incident that is gone', async ({ page, device, stack, captureScreen }) => {
+  const { admin, worker } = await createTeamWithIncident(stack);
+  await device.signIn(admin.email);
+  await openDashboard(page);
+  await getButton(page, /^Other incident/).waitFor();
+  await stack.runSql('DELETE FROM incidents WHERE worker_id = $1', [worker.user.id]);
+  await getButton(page, /^Other incident/).click();
+  await getShownText(page, "This incident can't be found").waitFor();
+  await captureScreen('incident-absent');
+});
+
 test('an incident that the server lacks', async ({ page, device, stack, captureScreen }) => {
   const { admin, worker } = await createTeamWithIncident(stack);
   await device.signIn(worker.email);
