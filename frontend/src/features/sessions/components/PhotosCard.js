@@ -56,7 +56,11 @@ export function PhotosCard({ session, onRemove }) {
                 aria-label={t('evidence.photos.view', { number, time })}
                 onPress={() => openViewer(index)}
               >
-                <EvidenceThumbnail sessionId={sessionId} storageKey={photo.storageKey} />
+                <EvidenceThumbnail
+                  sessionId={sessionId}
+                  storageKey={photo.storageKey}
+                  style={styles.thumbnail}
+                />
                 <View style={styles.timestamp}>
                   <Text variant="smallStrong" color="onHeader" maxFontSizeMultiplier={1.2}>
                     {time}
@@ -80,6 +84,8 @@ export function PhotosCard({ session, onRemove }) {
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
+  // Centres the spinner or error icon in the space above the timestamp.
+  thumbnail: { paddingBottom: spacing.lg },
   timestamp: {
     position: 'absolute',
     left: spacing.xs,
