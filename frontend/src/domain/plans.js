@@ -1,4 +1,5 @@
 import { getRecordedAt } from './entryMode';
+import { canHaveTeam } from './providers';
 import { DAY_MS } from './time';
 
 export const FREE_SESSION_LIMIT = 10;
@@ -42,7 +43,9 @@ export function hasReachedSessionLimit(plan, usedCount) {
   return plan === 'free' && usedCount >= FREE_SESSION_LIMIT;
 }
 
-/** A member's plan is their provider's to change. */
-export function listUpgrades(plan, { isPlanFromProvider }) {
-  return plan !== 'free' && isPlanFromProvider ? [] : PLANS.slice(PLANS.indexOf(plan) + 1);
+/** A member's plan is their provider's to change, and Provider adds nothing without a team. */
+export function listUpgrades(plan, user) {
+  if (plan !== 'free' && user.isPlanFromProvider) return [];
+  const upgrades = PLANS.slice(PLANS.indexOf(plan) + 1);
+  return upgrades.filter((upgrade) => upgrade !== 'provider' || canHaveTeam(user));
 }

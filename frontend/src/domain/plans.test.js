@@ -57,6 +57,9 @@ it.each([
   [{ plan: 'pro' }, ['provider']],
   [{ plan: 'provider' }, []],
   [{ plan: 'pro', isPlanFromProvider: true }, []],
+  [{ plan: 'free', role: 'recipient' }, ['pro']],
+  [{ plan: 'free', role: 'viewer' }, ['pro']],
+  [{ plan: 'pro', role: 'recipient', provider: { isAdmin: true } }, ['provider']],
 ])('offers %j the upgrades %j', (user, expectedPlans) => {
-  expect(listUpgrades(user.plan, user)).toEqual(expectedPlans);
+  expect(listUpgrades(user.plan, { role: 'worker', ...user })).toEqual(expectedPlans);
 });

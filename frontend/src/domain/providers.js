@@ -4,6 +4,11 @@ export function isProviderAdmin(user) {
   return Boolean(user.provider?.isAdmin);
 }
 
+/** Whether `user` is in a team, or has the role that can set one up. */
+export function canHaveTeam(user) {
+  return Boolean(user.provider) || user.role === 'worker';
+}
+
 /** Any member edits a provider's client. A former member's device may still hold a stub of one. */
 export function canEditClient(user, client) {
   return !client.providerId || client.providerId === user.providerId;
