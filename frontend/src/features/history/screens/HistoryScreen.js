@@ -13,8 +13,10 @@ import { Screen } from '@/components/Screen';
 import { SearchListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { useAccount } from '@/context/AccountContext';
+import { useAuth } from '@/context/AuthContext';
 import { useSessionCount } from '@/context/useSessions';
 import { useSyncStatus } from '@/context/useSyncStatus';
+import { isProviderAdmin } from '@/domain/providers';
 import { IncidentsButton } from '@/features/incidents';
 import { useOpenStartSession } from '@/features/plans';
 import { RestoreProgress } from '@/features/sessions/components/RestoreProgress';
@@ -24,6 +26,7 @@ const NO_FILTERS = {};
 
 function EmptyHistory({ onStart }) {
   const { t } = useTranslation();
+  const { user } = useAuth();
   const { restore } = useSyncStatus();
 
   return restore ? (
@@ -35,7 +38,7 @@ function EmptyHistory({ onStart }) {
     <EmptyState
       icon={History}
       title={t('history.empty.title')}
-      message={t('history.empty.message')}
+      message={t('history.empty.message', { context: isProviderAdmin(user) && 'admin' })}
       action={{ label: t('sessions.start.title'), icon: Play, onPress: onStart }}
     />
   );

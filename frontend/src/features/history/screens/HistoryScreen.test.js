@@ -12,6 +12,7 @@ import {
   buildSignature,
 } from '@test/factories';
 import { fillField, pressButton, pressByRole, renderSignedInApp } from '@test/renderApp';
+import { buildAdmin } from '@test/teams';
 import { collapseWhitespace } from '@test/text';
 
 const thanh = buildClient({ id: randomUUID(), name: 'Thanh Nguyễn', fundingType: 'ndis' });
@@ -60,6 +61,12 @@ it('offers to start the first session', async () => {
 
   await screen.findByText('No sessions yet');
   expect(screen.getByRole('button', { name: 'Start Session' })).toBeOnTheScreen();
+});
+
+it("tells an admin without sessions where their workers' sessions are", async () => {
+  await renderHistory({ sessions: [], user: buildAdmin() });
+
+  expect(await screen.findByText(/visits are in the Team tab/)).toBeOnTheScreen();
 });
 
 it('lists the latest day first', async () => {

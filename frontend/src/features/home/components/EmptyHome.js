@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { useAuth } from '@/context/AuthContext';
 import { useSyncStatus } from '@/context/useSyncStatus';
 import { useNeedsTeamSetup } from '@/features/team';
 import { ROUTES } from '@/navigation/routes';
@@ -13,7 +14,8 @@ export function EmptyHome() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { restore } = useSyncStatus();
-  const needsTeamSetup = useNeedsTeamSetup();
+  const { invitations = [] } = useAuth().user;
+  const isTeamPending = useNeedsTeamSetup() || invitations.length > 0;
 
   return (
     <EmptyState
@@ -24,7 +26,7 @@ export function EmptyHome() {
         label: t('sessions.addClient'),
         icon: Plus,
         // The team comes first, because a client added before it stays private for good.
-        variant: needsTeamSetup ? 'text' : 'primary',
+        variant: isTeamPending ? 'text' : 'primary',
         onPress: () => navigation.navigate(ROUTES.CLIENT_FORM),
       }}
     />
