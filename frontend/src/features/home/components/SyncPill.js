@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,10 @@ function describeStatus(status) {
   if (isOnline && isSyncing && (unsyncedCount > 0 || restore)) {
     return { key: 'syncing', icon: RefreshCw };
   }
-  if (unsyncedCount > 0) return { key: 'waiting', count: unsyncedCount, icon: CloudOff };
+  if (unsyncedCount > 0) {
+    const icon = isOnline && !errorCode ? CloudUpload : CloudOff;
+    return { key: 'waiting', count: unsyncedCount, icon };
+  }
   if (!isOnline) return { key: 'offline', icon: CloudOff };
   if (errorCode) return { key: 'stalled', icon: CloudOff };
   if (damagedCount > 0) return { key: 'damaged', count: damagedCount, icon: CircleAlert };
