@@ -28,6 +28,11 @@ export function describeEntryMode(t, { noShowKind, isEnteredLater }) {
   return isEnteredLater ? t('claims.pastVisit.label') : undefined;
 }
 
+/** Adds the line "Entered later" below a visit's `description`, if `isEnteredLater`. */
+export function appendEnteredLater(t, description, isEnteredLater) {
+  return isEnteredLater ? `${description}\n${t('claims.pastVisit.label')}` : description;
+}
+
 /** "2 h 3 min", or "2 h booked" for a no-show. */
 export function describeDuration(t, session) {
   const time = formatSessionDuration(session);
@@ -69,6 +74,5 @@ export function describeLastSession(t, { lastSession }) {
   const date = formatDate(lastSession.localDate, 'weekdayShort');
   const { noShowKind, isEnteredLater } = lastSession;
   const serviceType = noShowKind ? formatNoShowKind(noShowKind) : lastSession.serviceType;
-  const description = t('sessions.lastSession', { serviceType, date });
-  return isEnteredLater ? `${description}\n${t('claims.pastVisit.label')}` : description;
+  return appendEnteredLater(t, t('sessions.lastSession', { serviceType, date }), isEnteredLater);
 }

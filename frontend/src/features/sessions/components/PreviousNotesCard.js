@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePreviousVisit } from '../hooks/usePreviousVisit';
-import { formatSessionDate } from '../sessionText';
+import { appendEnteredLater, formatSessionDate } from '../sessionText';
 
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
@@ -30,7 +30,7 @@ export function PreviousNotesCard({ session }) {
         icon={History}
         tone="info"
         title={t('sessions.notes.previous')}
-        subtitle={visit.enteredLater ? `${details}\n${t('claims.pastVisit.label')}` : details}
+        subtitle={appendEnteredLater(t, details, visit.enteredLater)}
         trailing={<Chevron size={20} color={colors.secondaryText} />}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
