@@ -11,7 +11,7 @@ import { FormField } from '@/components/FormField';
 import { QueryContent } from '@/components/QueryContent';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
-import { FormSkeleton } from '@/components/Skeleton';
+import { FormSkeleton, Placeholder } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useSaveForm } from '@/components/useSaveForm';
 import { ReasonField, reasonSchema } from '@/features/sessions/components/ReasonField';
@@ -84,6 +84,14 @@ function FinishTimeForm({ session, finish }) {
   );
 }
 
+function FinishTimeSkeleton() {
+  return (
+    <FormSkeleton fieldCount={3}>
+      <Placeholder height={96} corner="control" />
+    </FormSkeleton>
+  );
+}
+
 function FinishTimeLoader({ session }) {
   const { t } = useTranslation();
   const finish = useFinishCorrection(session);
@@ -91,7 +99,7 @@ function FinishTimeLoader({ session }) {
   if (finish.query.data !== undefined) return <FinishTimeForm session={session} finish={finish} />;
   return (
     <Screen title={t('amendments.finish.title')}>
-      <QueryContent query={finish.query} skeleton={<FormSkeleton fieldCount={2} />} />
+      <QueryContent query={finish.query} skeleton={<FinishTimeSkeleton />} />
     </Screen>
   );
 }
