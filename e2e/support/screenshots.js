@@ -31,6 +31,16 @@ function measureOverflowPx(page) {
   });
 }
 
+/** Captures `height` pixels. The app still reads `viewport.height`, which selects its layout. */
+async function captureFullHeight(page, viewport, { height, filePath }) {
+  await page.evaluate((value) => {
+    Object.defineProperty(visualViewport, 'height', { value, configurable: true });
+  }, viewport.height);
+  await applyViewport(page, { ...viewport, height });
+  await page.screenshot({ path: filePath });
+  await page.evaluate(() => delete visualViewport.height);
+}
+
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -62,8 +72,7 @@ export async function captureScreen(page, testInfo, name) {
       const overflowPx = await measureOverflowPx(page);
       if (overflowPx > 1) {
         const height = Math.min(viewport.height + overflowPx, MAX_FULL_HEIGHT_PX);
-        await applyViewport(page, { ...viewport, height });
-        await page.screenshot({ path: `${basePath}-full.png` });
+        await captureFullHeight(page, viewport, { height, filePath: `${basePath}-full.png` });
       }
     }
     expect.soft(await listSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
