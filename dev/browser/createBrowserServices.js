@@ -40,7 +40,7 @@ export function createBrowserServices() {
     imageProcessor,
     documentPicker,
     camera: {
-      requestPermission: async () => getDeviceSetting('camera') === 'allowed',
+      requestPermission: async () => getDeviceSetting('camera') !== 'denied',
       Viewfinder,
     },
     notifications,

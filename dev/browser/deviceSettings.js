@@ -4,7 +4,7 @@ const STORAGE_KEY = 'visitseal.dev.deviceSettings';
 export const DEVICE_SETTING_OPTIONS = {
   location: ['accurate', 'inaccurate', 'denied', 'timeout', 'services_off', 'mocked'],
   network: ['online', 'offline'],
-  camera: ['allowed', 'denied'],
+  camera: ['allowed', 'denied', 'unavailable'],
   purchase: ['success', 'cancel', 'failure', 'pending', 'unavailable'],
 };
 

@@ -1,6 +1,7 @@
 import { getDateDaysAgo, getInstant } from '../../dev/seed/localTime';
 import { openNewestSession, pickTime } from '../support/evidence';
 import { test } from '../support/fixtures';
+import { captureLoadStates } from '../support/interception';
 import { endSession, getButton, getNotesField, NOTES, startSession } from '../support/visits';
 
 const clients = [{ name: 'Margaret O’Connell' }];
@@ -52,4 +53,12 @@ test('finished earlier', async ({ page, signInAs, captureScreen }) => {
   await getButton(page, 'Save finish time').click();
   await getButton(page, /^Finished /).waitFor();
   await captureScreen('review-corrected');
+
+  await captureLoadStates({ page, captureScreen }, 'finish-time', {
+    keyPart: 'finishCorrection/',
+    async open() {
+      await getButton(page, /Ready to finalise/).click();
+      await getButton(page, 'I finished earlier').click();
+    },
+  });
 });

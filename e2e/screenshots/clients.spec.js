@@ -35,6 +35,13 @@ test('offline', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('list-offline');
 });
 
+test('every client archived', async ({ page, signInAs, captureScreen }) => {
+  await signInAs({ plan: 'free', clients: CLIENTS.filter(({ archived }) => archived) });
+  await openTab(page, 'Clients');
+  await page.getByText('No current clients').waitFor();
+  await captureScreen('list-all-archived');
+});
+
 test('client list', async ({ page, signInAs, captureScreen }) => {
   await signInAs({ plan: 'free', clients: CLIENTS });
   await page.getByRole('tab', { name: 'Clients' }).click();

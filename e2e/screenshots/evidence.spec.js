@@ -43,8 +43,13 @@ test('photos', async ({ page, device, signInAs, captureScreen }) => {
   await captureScreen('camera-denied');
 
   await getButton(page, 'Back').click();
-  await device.updateSettings({ camera: 'allowed' });
+  await device.updateSettings({ camera: 'unavailable' });
   await getButton(page, 'Add Photo').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen('camera-unavailable');
+
+  await device.updateSettings({ camera: 'allowed' });
+  await getButton(page, 'Retry').click();
   await takePhoto(page);
   await captureScreen('camera');
 
@@ -56,6 +61,10 @@ test('photos', async ({ page, device, signInAs, captureScreen }) => {
   await getButton(page, 'Done').click();
   await captureScreen('live');
 
+  await getButton(page, 'Remove photo 2').click();
+  await captureScreen('photo-remove');
+
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'View photo 2').click();
   await captureScreen('viewer');
 
@@ -120,6 +129,9 @@ test('invoice', async ({ page, device, signInAs, captureScreen }) => {
   await getButton(page, 'Save invoice').click();
   await getButton(page, 'Attach Invoice, Attached').click();
   await captureScreen('invoice-attached');
+
+  await getButton(page, 'Remove invoice').click();
+  await captureScreen('invoice-remove');
 });
 
 test('link invoice', async ({ page, device, signInAs, captureScreen }) => {

@@ -2,10 +2,12 @@ import { expect, test } from '../support/fixtures';
 import { captureLoadStates, failRequests } from '../support/interception';
 import {
   CLIENT,
+  endSession,
   getButton,
   getNotesField,
   openFinalisedSession,
   startSession,
+  waitForServerSession,
 } from '../support/visits';
 
 const NOTES =
@@ -136,6 +138,32 @@ test('session of another phone', async ({ page, signInAs, captureScreen }) => {
   await expectText(page, 'This visit');
   await pressButton(page, 'Start Session');
   await captureScreen('start-end-current');
+});
+
+test('session discarded on another phone', async ({
+  page,
+  device,
+  openDevice,
+  signInAs,
+  captureScreen,
+}) => {
+  const account = await signInAs({ plan: 'free', clients: [MARGARET] });
+  const otherDevice = await openDevice();
+  await otherDevice.signIn(account.email);
+  await startSession(otherDevice.page);
+  await endSession(otherDevice.page);
+  await waitForServerSession(account, { status: 'ended' });
+  await page.reload();
+  await getButton(page, /Ready to finalise/).click();
+  await captureScreen('review-other-phone');
+
+  await device.updateSettings({ network: 'offline' });
+  await pressButton(otherDevice.page, 'Discard session');
+  await pressButton(otherDevice.page, 'Discard');
+  await waitForServerSession(account, { status: 'discarded' });
+  await device.updateSettings({ network: 'online' });
+  await expectText(page, 'This session is no longer here');
+  await captureScreen('removed');
 });
 
 test('session detail', async ({ page, stack, signInAs, captureScreen }) => {

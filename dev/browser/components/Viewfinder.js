@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import gardenPhoto from '../../demo/photos/garden.jpg';
 import loungePhoto from '../../demo/photos/lounge.jpg';
 import mealPhoto from '../../demo/photos/meal.jpg';
+import { getDeviceSetting } from '../deviceSettings';
 
 const PHOTOS = [mealPhoto, loungePhoto, gardenPhoto];
 
 let photoCount = 0;
 
-export function Viewfinder({ ref, style, onReady }) {
+export function Viewfinder({ ref, style, onReady, onError }) {
   const imageRef = useRef(null);
   const [photoIndex, setPhotoIndex] = useState(photoCount);
 
@@ -33,7 +34,7 @@ export function Viewfinder({ ref, style, onReady }) {
         ref={imageRef}
         alt=""
         src={PHOTOS[photoIndex % PHOTOS.length].uri}
-        onLoad={onReady}
+        onLoad={getDeviceSetting('camera') === 'unavailable' ? onError : onReady}
         style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
       />
     </View>
