@@ -1,6 +1,6 @@
 import { confirmDeletion, openDeleteAccount, purgeAccount } from './support/deletion';
 import { expect, test } from './support/fixtures';
-import { getButton, openTab } from './support/visits';
+import { getButton, openTab } from './support/locators';
 
 const RECORDS = {
   clients: [{ name: 'Kirra Walker' }],

@@ -1,6 +1,8 @@
 import { fillVisit, openManualEntry, PARTICIPANT } from './support/claims';
 import { expect, test } from './support/fixtures';
-import { finaliseSession, getButton, waitForServerSession } from './support/visits';
+import { getButton } from './support/locators';
+import { waitForServerSession } from './support/serverSessions';
+import { finaliseSession } from './support/visits';
 
 const WORKER = { sector: 'ndis', plan: 'free', clients: [PARTICIPANT] };
 const SLEEPOVER = {

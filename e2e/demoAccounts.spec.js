@@ -3,7 +3,7 @@ import { signInThroughApi } from '../dev/seed/apiClient';
 
 import { expect, test } from './support/fixtures';
 import { listServerIncidents } from './support/incidents';
-import { listServerSessions } from './support/visits';
+import { listServerSessions } from './support/serverSessions';
 
 test('seeding the demo accounts again adds no session', async ({ stack }) => {
   await seedDemoAccounts(stack);

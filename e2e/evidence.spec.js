@@ -4,23 +4,20 @@ import {
   captureSignature,
   createInvoiceFile,
   createOversizedPdf,
-  openNewestSession,
   pickInvoice,
-  pickTime,
 } from './support/evidence';
 import { expect, test } from './support/fixtures';
+import { getButton, getNotesField, getShownText } from './support/locators';
+import { pickTime } from './support/pickers';
+import { listServerSessions, waitForServerSession } from './support/serverSessions';
 import {
   CLIENT,
   endSession,
   finaliseSession,
-  getButton,
-  getNotesField,
-  getShownText,
-  listServerSessions,
   NOTES,
   openFinalisedSession,
+  openNewestSession,
   startSession,
-  waitForServerSession,
 } from './support/visits';
 
 import { listStorageKeys } from '@/domain/sessionFiles';

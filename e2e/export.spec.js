@@ -2,7 +2,8 @@ import { getDateDaysAgo } from '../dev/seed/localTime';
 
 import { exportArchive, listExportJobs } from './support/archives';
 import { expect, test } from './support/fixtures';
-import { exportPdf, getButton, openTab } from './support/visits';
+import { getButton, openTab } from './support/locators';
+import { exportPdf } from './support/visits';
 
 import { addDays, getMonthRange } from '@/domain/dateRanges';
 import { computeSha256 } from '@test/factories';

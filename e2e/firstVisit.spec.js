@@ -2,8 +2,9 @@ import { createUniqueEmail, grantPlan } from '../dev/seed/createAccount';
 
 import { addClient } from './support/clients';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { submitOnboarding } from './support/onboarding';
-import { CLIENT, exportPdf, getButton, getShownText, NOTES, recordVisit } from './support/visits';
+import { CLIENT, exportPdf, NOTES, recordVisit } from './support/visits';
 
 /** Signs up, and has an operator grant Pro, which exporting a PDF needs. */
 async function signUpOnProPlan(device, stack) {

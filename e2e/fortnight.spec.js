@@ -4,26 +4,13 @@ import { getDateDaysAgo, getInstant } from '../dev/seed/localTime';
 
 import { exportArchive } from './support/archives';
 import { addBilling, fillVisit, openManualEntry, PARTICIPANT } from './support/claims';
-import {
-  captureSignature,
-  createInvoiceFile,
-  openNewestSession,
-  pickInvoice,
-  pickTime,
-} from './support/evidence';
+import { captureSignature, createInvoiceFile, pickInvoice } from './support/evidence';
 import { expect, test } from './support/fixtures';
 import { listServerIncidents, recordIncident } from './support/incidents';
+import { getButton, getNotesField, getShownText, openTab } from './support/locators';
+import { pickTime } from './support/pickers';
 import { readSessionsCsv, sumColumn } from './support/sessionsCsv';
-import {
-  endSession,
-  exportPdf,
-  finaliseSession,
-  getButton,
-  getNotesField,
-  getShownText,
-  NOTES,
-  openTab,
-} from './support/visits';
+import { endSession, exportPdf, finaliseSession, NOTES, openNewestSession } from './support/visits';
 
 import { addDays, getWeekRange } from '@/domain/dateRanges';
 

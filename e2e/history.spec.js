@@ -1,6 +1,6 @@
-import { pickDate } from './support/evidence';
 import { expect, test } from './support/fixtures';
-import { openTab } from './support/visits';
+import { openTab } from './support/locators';
+import { pickDate } from './support/pickers';
 
 const ACCOUNT = {
   plan: 'free',

@@ -7,16 +7,9 @@ import {
   listServerIncidents,
   recordIncident,
 } from './support/incidents';
+import { getButton, getShownText, openTab } from './support/locators';
 import { openDashboard } from './support/teams';
-import {
-  CLIENT,
-  getButton,
-  getShownText,
-  openFinalisedSession,
-  openTab,
-  startSession,
-  TODAY,
-} from './support/visits';
+import { CLIENT, openFinalisedSession, startSession, TODAY } from './support/visits';
 
 const NEGLECT = { type: 'Neglect' };
 const VERIFIED = 'Unchanged since it was saved';

@@ -1,14 +1,7 @@
 import { expect, test } from './support/fixtures';
-import {
-  CLIENT,
-  getButton,
-  getShownText,
-  listServerSessions,
-  NOTES,
-  openTab,
-  recordVisit,
-  waitForServerSession,
-} from './support/visits';
+import { getButton, getShownText, openTab } from './support/locators';
+import { listServerSessions, waitForServerSession } from './support/serverSessions';
+import { CLIENT, NOTES, recordVisit } from './support/visits';
 
 import { MINUTE_MS } from '@/domain/time';
 

@@ -1,14 +1,9 @@
 import { addSession } from '../dev/seed/addSession';
 
 import { expect, test } from './support/fixtures';
-import {
-  CLIENT,
-  getButton,
-  getShownText,
-  listServerSessions,
-  recordVisit,
-  startSession,
-} from './support/visits';
+import { getButton, getShownText } from './support/locators';
+import { listServerSessions } from './support/serverSessions';
+import { CLIENT, recordVisit, startSession } from './support/visits';
 
 const LIMIT_HEADING = "You've used your 10 free sessions";
 

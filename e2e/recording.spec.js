@@ -1,17 +1,14 @@
 import { expect, test } from './support/fixtures';
+import { getButton, getNotesField, getShownText } from './support/locators';
+import { listServerSessions, waitForServerSession } from './support/serverSessions';
 import {
   CLIENT,
   endSession,
   finaliseSession,
-  getButton,
-  getNotesField,
-  getShownText,
   NOTES,
   recordVisit,
   startSession,
   submitStartForm,
-  listServerSessions,
-  waitForServerSession,
 } from './support/visits';
 
 import { MINUTE_MS } from '@/domain/time';

@@ -7,16 +7,9 @@ import { createDatabaseIfMissing, dropDatabase } from '../dev/stack/database';
 
 import { addPhotos } from './support/evidence';
 import { expect, test } from './support/fixtures';
-import {
-  CLIENT,
-  endSession,
-  finaliseSession,
-  getButton,
-  listServerSessions,
-  recordVisit,
-  startSession,
-  waitForServerSession,
-} from './support/visits';
+import { getButton } from './support/locators';
+import { listServerSessions, waitForServerSession } from './support/serverSessions';
+import { CLIENT, endSession, finaliseSession, recordVisit, startSession } from './support/visits';
 
 const execFileAsync = promisify(execFile);
 

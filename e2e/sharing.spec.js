@@ -4,8 +4,9 @@ import { createUniqueEmail } from '../dev/seed/createAccount';
 
 import { exportArchive } from './support/archives';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { getSessionCards, openSharing, submitInvitation, VIEWER } from './support/sharing';
-import { CLIENT, exportPdf, getButton, getShownText } from './support/visits';
+import { CLIENT, exportPdf } from './support/visits';
 
 const OTHER_CLIENT = { name: 'Thanh Nguyen' };
 

@@ -2,7 +2,7 @@ import { createApiClient } from '../dev/seed/apiClient';
 import { createUniqueEmail } from '../dev/seed/createAccount';
 
 import { expect, test } from './support/fixtures';
-import { getButton, openTab } from './support/visits';
+import { getButton, openTab } from './support/locators';
 
 const CODES_PER_EMAIL_PER_HOUR = 6;
 

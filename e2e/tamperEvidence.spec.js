@@ -1,11 +1,7 @@
 import { expect, test } from './support/fixtures';
-import {
-  CLIENT,
-  getShownText,
-  openFinalisedSession,
-  recordVisit,
-  waitForServerSession,
-} from './support/visits';
+import { getShownText } from './support/locators';
+import { waitForServerSession } from './support/serverSessions';
+import { CLIENT, openFinalisedSession, recordVisit } from './support/visits';
 
 import { serialiseEvidenceRecord } from '@/domain/evidenceRecord';
 import { computeSha256 } from '@test/factories';

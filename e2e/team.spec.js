@@ -3,15 +3,10 @@ import { addTeamSession, createTeam } from '../dev/seed/createTeam';
 
 import { addClient } from './support/clients';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText, openTab } from './support/locators';
+import { waitForServerSession } from './support/serverSessions';
 import { openTeam, submitInvitation } from './support/teams';
-import {
-  CLIENT,
-  getButton,
-  getShownText,
-  openTab,
-  recordVisit,
-  waitForServerSession,
-} from './support/visits';
+import { CLIENT, recordVisit } from './support/visits';
 
 const ADDRESS = '14 Wattle Street, Haberfield';
 const ONE_WORKER_TEAM = { clients: [{ ...CLIENT, address: ADDRESS }], workers: [{}] };

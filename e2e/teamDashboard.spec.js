@@ -2,8 +2,9 @@ import { addTeamSession, createTeam } from '../dev/seed/createTeam';
 
 import { exportArchive, listExportJobs, prepareArchive } from './support/archives';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openDashboard } from './support/teams';
-import { exportPdf, getButton, getShownText, TODAY } from './support/visits';
+import { exportPdf, TODAY } from './support/visits';
 
 import { computeSha256 } from '@test/factories';
 

@@ -1,8 +1,9 @@
 import { getDateDaysAgo, getInstant } from '../../dev/seed/localTime';
-import { openNewestSession, pickTime } from '../support/evidence';
 import { test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
-import { endSession, getButton, getNotesField, NOTES, startSession } from '../support/visits';
+import { getButton, getNotesField } from '../support/locators';
+import { pickTime } from '../support/pickers';
+import { endSession, NOTES, openNewestSession, startSession } from '../support/visits';
 
 const clients = [{ name: 'Margaret O’Connell' }];
 

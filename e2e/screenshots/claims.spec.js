@@ -6,18 +6,11 @@ import {
   openManualEntry,
   PARTICIPANT,
 } from '../support/claims';
-import { openNewestSession } from '../support/evidence';
 import { test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
-import {
-  finaliseSession,
-  getButton,
-  getNotesField,
-  listServerSessions,
-  NOTES,
-  openTab,
-  startSession,
-} from '../support/visits';
+import { getButton, getNotesField, openTab } from '../support/locators';
+import { listServerSessions } from '../support/serverSessions';
+import { finaliseSession, NOTES, openNewestSession, startSession } from '../support/visits';
 
 const WORKER = { sector: 'ndis', clients: [PARTICIPANT] };
 const VISIT = { serviceType: 'Self-care', startTime: '09:00', endTime: '11:00' };

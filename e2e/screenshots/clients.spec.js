@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
-import { getButton, openTab } from '../support/visits';
+import { getButton, openTab } from '../support/locators';
 
 const CLIENTS = [
   { name: 'Kirra Walker', fundingType: 'ndis', address: '12 Wattle Street, Marrickville NSW' },

@@ -3,20 +3,13 @@ import {
   createInvoiceFile,
   createOversizedPdf,
   fillInvoiceDetails,
-  openNewestSession,
   pickInvoice,
   takePhoto,
 } from '../support/evidence';
 import { test } from '../support/fixtures';
 import { captureLoadStates, getSkeleton, holdRequests } from '../support/interception';
-import {
-  endSession,
-  getButton,
-  getNotesField,
-  NOTES,
-  openTab,
-  startSession,
-} from '../support/visits';
+import { getButton, getNotesField, openTab } from '../support/locators';
+import { endSession, NOTES, openNewestSession, startSession } from '../support/visits';
 
 import { MAX_PHOTO_COUNT } from '@/domain/limits';
 

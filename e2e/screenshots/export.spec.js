@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, failRequests, holdRequests } from '../support/interception';
-import { getButton, getShownText, openTab, recordVisit } from '../support/visits';
+import { getButton, getShownText, openTab } from '../support/locators';
+import { recordVisit } from '../support/visits';
 
 import { DAY_MS, toInstant } from '@/domain/time';
 

@@ -2,9 +2,10 @@ import { addShare } from '../../dev/seed/addShare';
 import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { createTeam, inviteWorker } from '../../dev/seed/createTeam';
 import { expect, test } from '../support/fixtures';
+import { getButton, getShownText, openTab } from '../support/locators';
 import { submitOnboarding } from '../support/onboarding';
 import { submitInvitation } from '../support/teams';
-import { CLIENT, getButton, getShownText, openTab } from '../support/visits';
+import { CLIENT } from '../support/visits';
 
 test('invited viewer', async ({ page, device, createAccount, captureScreen }) => {
   const owner = await createAccount({ clients: [CLIENT] });

@@ -1,8 +1,9 @@
 import { createUniqueEmail } from '../../dev/seed/createAccount';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, failRequests } from '../support/interception';
+import { getButton } from '../support/locators';
 import { submitOnboarding } from '../support/onboarding';
-import { CLIENT, endSession, finaliseSession, getButton, startSession } from '../support/visits';
+import { CLIENT, endSession, finaliseSession, startSession } from '../support/visits';
 
 const CLIENTS = ['Margaret O’Connell', 'Thanh Nguyễn', 'Kirra Walker'].map((name) => ({ name }));
 const FINALISED_SESSION = {

@@ -6,15 +6,9 @@ import { purgeAccount } from '../support/deletion';
 import { test } from '../support/fixtures';
 import { answerIncidentForm, recordIncident } from '../support/incidents';
 import { captureLoadStates, failRequests } from '../support/interception';
+import { getButton, getShownText, openTab } from '../support/locators';
 import { openDashboard } from '../support/teams';
-import {
-  CLIENT,
-  getButton,
-  getShownText,
-  openFinalisedSession,
-  openTab,
-  startSession,
-} from '../support/visits';
+import { CLIENT, openFinalisedSession, startSession } from '../support/visits';
 
 const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 1 };
 const LAST_NOTES =

@@ -1,14 +1,8 @@
 import { grantPlan } from '../../dev/seed/createAccount';
 import { test } from '../support/fixtures';
 import { getSkeleton } from '../support/interception';
-import {
-  CLIENT,
-  endSession,
-  finaliseSession,
-  getButton,
-  getShownText,
-  startSession,
-} from '../support/visits';
+import { getButton, getShownText } from '../support/locators';
+import { CLIENT, endSession, finaliseSession, startSession } from '../support/visits';
 
 const OUTCOME_TEXTS = {
   cancel: 'Purchase cancelled',

@@ -1,14 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, failRequests } from '../support/interception';
-import {
-  CLIENT,
-  endSession,
-  getButton,
-  getNotesField,
-  openFinalisedSession,
-  startSession,
-  waitForServerSession,
-} from '../support/visits';
+import { getButton, getNotesField } from '../support/locators';
+import { waitForServerSession } from '../support/serverSessions';
+import { CLIENT, endSession, openFinalisedSession, startSession } from '../support/visits';
 
 const NOTES =
   'Assisted with shower and dressing. Steady with the walking frame today. Breakfast eaten in full.';

@@ -2,7 +2,7 @@ import { createTeam } from '../../dev/seed/createTeam';
 import { confirmDeletion, openDeleteAccount, purgeAccount } from '../support/deletion';
 import { test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
-import { getButton, openTab } from '../support/visits';
+import { getButton, openTab } from '../support/locators';
 
 const SUBSCREENS = {
   sector: /^Sector/,

@@ -2,8 +2,8 @@ import { addSession } from '../../dev/seed/addSession';
 import { addShare, revokeShare } from '../../dev/seed/addShare';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
+import { getButton, getShownText, openTab } from '../support/locators';
 import { openSharing, submitInvitation, VIEWER } from '../support/sharing';
-import { getButton, getShownText, openTab } from '../support/visits';
 
 const MARGARET = { name: 'Margaret O’Connell' };
 const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh van der Merwe';

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { failRequests, holdRequests } from '../support/interception';
-import { getButton, getShownText, openTab, startSession } from '../support/visits';
+import { getButton, getShownText, openTab } from '../support/locators';
+import { startSession } from '../support/visits';
 
 const CLIENTS = [{ name: 'Margaret O’Connell' }];
 const UPLOAD_URL = '**/sessions/*';

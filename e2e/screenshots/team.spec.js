@@ -3,8 +3,9 @@ import { createUniqueEmail, grantPlan } from '../../dev/seed/createAccount';
 import { addTeamSession, createTeam, inviteWorker } from '../../dev/seed/createTeam';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/interception';
+import { getButton, getShownText, openTab } from '../support/locators';
 import { openDashboard, openTeam, submitInvitation } from '../support/teams';
-import { CLIENT, getButton, getShownText, openTab } from '../support/visits';
+import { CLIENT } from '../support/visits';
 
 const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh van der Merwe';
 const LONG_PROVIDER = { name: 'Inner West Community Disability and Aged Care Supports Pty Ltd' };

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getShownText } from './visits';
+import { getButton, getShownText } from './locators';
 
 export const ARCHIVE_TIMEOUT_MS = 60_000;
 

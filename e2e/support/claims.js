@@ -1,5 +1,5 @@
-import { pickDate, pickTime } from './evidence';
-import { getButton } from './visits';
+import { getButton } from './locators';
+import { pickDate, pickTime } from './pickers';
 
 export const PARTICIPANT = { name: 'Kirra Walker', fundingType: 'ndis', fundingRef: '430123456' };
 

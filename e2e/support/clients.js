@@ -1,4 +1,4 @@
-import { getButton } from './visits';
+import { getButton } from './locators';
 
 /** From any screen with Add Client. `isPrivate` is for a member of a provider. */
 export async function addClient(page, { name, isPrivate = false }) {

@@ -1,4 +1,4 @@
-import { getButton, openTab } from './visits';
+import { getButton, openTab } from './locators';
 
 export async function openDeleteAccount(page) {
   await openTab(page, 'Settings');

@@ -1,6 +1,6 @@
 import { createInvoicePdf } from '../../dev/seed/evidenceFiles';
 
-import { getButton, openTab } from './visits';
+import { getButton } from './locators';
 
 export async function createInvoiceFile() {
   return { name: 'INV-1042.pdf', mimeType: 'application/pdf', buffer: await createInvoicePdf() };
@@ -52,29 +52,4 @@ export async function attachInvoice(device) {
   await getButton(device.page, 'Save invoice').click();
   await getButton(device.page, 'Attach Invoice, Attached').waitFor();
   return file;
-}
-
-async function submitPicker(page, { fieldLabel, inputLabel, value }) {
-  await getButton(page, new RegExp(`^${fieldLabel},`)).click();
-  await page.getByLabel(inputLabel, { exact: true }).fill(value);
-  await getButton(page, /^OK$/).click();
-}
-
-/** `time` is `HH:mm`. */
-export function pickTime(page, fieldLabel, time) {
-  return submitPicker(page, { fieldLabel, inputLabel: 'Time', value: time });
-}
-
-/** `date` is `YYYY-MM-DD`. */
-export function pickDate(page, fieldLabel, date) {
-  return submitPicker(page, { fieldLabel, inputLabel: 'Date', value: date });
-}
-
-/** From Home to the detail of the newest session in History. */
-export async function openNewestSession(page) {
-  await openTab(page, 'History');
-  await getButton(page, /Finalised|Void/)
-    .first()
-    .click();
-  await getButton(page, 'Export PDF').waitFor();
 }

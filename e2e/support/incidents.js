@@ -1,4 +1,4 @@
-import { getButton } from './visits';
+import { getButton } from './locators';
 
 export const DESCRIPTION = 'Slipped getting out of the shower and hit her left arm on the rail.';
 

@@ -1,4 +1,4 @@
-import { getButton } from './visits';
+import { getButton } from './locators';
 
 export function getSkeleton(page) {
   return page.getByRole('progressbar', { name: 'Loading' }).first();

@@ -1,4 +1,4 @@
-import { getButton } from './visits';
+import { getButton } from './locators';
 
 /** Answers the Welcome screen of a new account, in the aged care sector. */
 export async function submitOnboarding(page, { name, role }) {

@@ -1,4 +1,4 @@
-import { getButton, openTab } from './visits';
+import { getButton, openTab } from './locators';
 
 export const VIEWER = { name: 'Amira Haddad', role: 'viewer', plan: 'free' };
 

@@ -1,4 +1,4 @@
-import { getButton, openTab } from './visits';
+import { getButton, openTab } from './locators';
 
 /** From any tab of an admin. */
 export async function openDashboard(page) {

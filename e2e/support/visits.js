@@ -1,26 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { getButton, getNotesField, openTab } from './locators';
+
 export const CLIENT = { name: 'Margaret Wilson' };
 export const NOTES = 'Helped with showering and made lunch together.';
 /** Fields for `addSession`: a session that has ended and is on Home, at any time of day. */
 export const TODAY = { daysAgo: 0, startTime: '00:00', durationMin: 1 };
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
-
-/** Screens lower in the stack stay in the page, so text is matched only where it is shown. */
-export function getShownText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-export function getNotesField(page) {
-  return page.getByRole('textbox', { name: 'Notes' });
-}
 
 /** From Home, for an account with one client. */
 export async function submitStartForm(page, { visitingWorkerName } = {}) {
@@ -65,14 +50,13 @@ export function openFinalisedSession(page) {
   return getButton(page, new RegExp(`${CLIENT.name}.*Finalised`)).click();
 }
 
-export async function listServerSessions(account) {
-  return (await account.api.get('/sessions')).data.items;
-}
-
-/** Waits until the server's copy of the account's only session matches, and returns it. */
-export async function waitForServerSession(account, expectedFields = { status: 'finalised' }) {
-  await expect.poll(() => listServerSessions(account)).toMatchObject([expectedFields]);
-  return (await listServerSessions(account))[0];
+/** From Home to the detail of the newest session in History. */
+export async function openNewestSession(page) {
+  await openTab(page, 'History');
+  await getButton(page, /Finalised|Void/)
+    .first()
+    .click();
+  await getButton(page, 'Export PDF').waitFor();
 }
 
 export function exportPdf(device) {
