@@ -6,6 +6,9 @@ import { omitSyncState } from '@/services/storage/syncState';
 
 export function createIncidentRoutes(database) {
   function putIncident({ body }) {
+    if (!database.clients.has(body.clientId) && !database.sessions.has(body.sessionId)) {
+      return respondWithError(409, 'client_missing');
+    }
     const stored = database.incidents.get(body.id) ?? omitSyncState(attestIncident(body));
     if (stored.contentHash !== body.contentHash) return respondWithError(409, 'incident_conflict');
     database.incidents.set(body.id, stored);

@@ -6,7 +6,9 @@ import { listIncidentChanges, putIncident } from './incidentsApi';
 const CHECKPOINT_KEY = 'incidentCheckpoint';
 
 /** An incident never changes, so a pull only adds and a push only gains an attestation. */
-export function createIncidentSync({ api, storage, incidentStore, incidentVerifier }) {
+export function createIncidentSync({ api, storage, incidentStore, ...dependencies }) {
+  const { incidentVerifier, sessionStore, clientSync } = dependencies;
+
   function requeueIncident(id) {
     return incidentStore.mergeIncident(id, markLocal);
   }
@@ -20,10 +22,23 @@ export function createIncidentSync({ api, storage, incidentStore, incidentVerifi
     await requeueIncidents(incidents.filter(({ syncState }) => syncState === 'failed'));
   }
 
+  /** A session that was refused has not restored its client, which another device can delete. */
+  async function putWithClient(upload) {
+    try {
+      return await putIncident(api, upload);
+    } catch (error) {
+      if (error.code !== 'client_missing') throw error;
+      const session = await sessionStore.getSession(upload.sessionId);
+      if (!session?.client) throw error;
+      await clientSync.resendClient(session);
+      return putIncident(api, upload);
+    }
+  }
+
   async function sendIncident(incident) {
     const { attestation: _previousAttestation, ...upload } = omitSyncState(incident);
     try {
-      const { attestation } = await putIncident(api, upload);
+      const { attestation } = await putWithClient(upload);
       const attested = markSynced({ ...incident, attestation });
       const { status } = await incidentVerifier.verifyLocalCopy(attested);
       if (status === 'unchecked') return incident;

@@ -53,6 +53,16 @@ it('sends an incident whose session was refused', async () => {
   expect(await readSyncState(account, incident)).toBe('synced');
 });
 
+it('sends an incident whose session was refused and whose client was deleted', async () => {
+  const { account, incident, server } = await createScenario();
+  server.stubRoute('PUT /sessions/:id', respondWithError(409, 'active_session_exists'));
+  server.database.clients.clear();
+
+  await account.syncEngine.start();
+
+  expect(await readSyncState(account, incident)).toBe('synced');
+});
+
 it('keeps a refused incident until a retry succeeds', async () => {
   const { account, incident, server } = await createScenario();
   const removeStub = server.stubRoute(PUT_INCIDENT, respondWithError(403, 'membership_ended'));

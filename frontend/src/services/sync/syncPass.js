@@ -24,7 +24,7 @@ export function createSyncPass(dependencies) {
   const clientSync = createClientSync(dependencies);
   const merger = createSessionMerger(dependencies);
   const sessionPush = createSessionPush({ ...dependencies, clientSync, merger });
-  const incidentSync = createIncidentSync(dependencies);
+  const incidentSync = createIncidentSync({ ...dependencies, clientSync });
   const pushChanges = createPush({ ...dependencies, clientSync, sessionPush, incidentSync });
   const pull = createPull({ ...dependencies, clientSync, merger });
   let nextPullAtMs = -Infinity;
