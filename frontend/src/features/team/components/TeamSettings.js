@@ -7,6 +7,7 @@ import { InvitationCards } from './InvitationCards';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useAuth } from '@/context/AuthContext';
+import { canHaveTeam } from '@/domain/providers';
 import { usePlanLock } from '@/features/plans';
 import { ROUTES } from '@/navigation/routes';
 
@@ -30,7 +31,7 @@ export function TeamSettings() {
   return (
     <>
       <InvitationCards />
-      {(user.provider || user.role === 'worker') && (
+      {canHaveTeam(user) && (
         <RowGroup>
           <ListRow
             icon={Building}
