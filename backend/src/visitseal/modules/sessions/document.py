@@ -59,9 +59,12 @@ DOCUMENT_TEXT = literal_column(
 
 def build_page_json(document_texts: Iterable[str], fields: JsonObject) -> bytes:
     """Return a list response, without parsing its `items`."""
-    # Encoded one by one: a single emoji would make a joined string four times as large.
-    items = b",".join(text.encode() for text in document_texts)
-    return b'{"items":[%b],%b' % (items, json.dumps(fields).removeprefix("{").encode())
+    # Large copies are the main cost of a page, so each document is encoded alone and copied once.
+    parts = [b'{"items":[']
+    for index, text in enumerate(document_texts):
+        parts += [b"," if index else b"", text.encode()]
+    parts += [b"],", json.dumps(fields).removeprefix("{").encode()]
+    return b"".join(parts)
 
 
 def parse_document(document_text: str) -> JsonObject:
