@@ -6,8 +6,8 @@ import { omitSyncState } from '../storage/syncState';
 import { isJsonObject, isList } from './apiErrors';
 import { createTransport } from './createTransport';
 
-export const SESSION_PAGE_SIZE = 500;
-const SESSION_PAGE_TIMEOUT_MS = 150_000;
+export const SESSION_PAGE_SIZE = 400;
+const SESSION_PAGE_TIMEOUT_MS = 120_000;
 
 function isNoContent(body, status) {
   return status === 204;
