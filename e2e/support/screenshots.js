@@ -5,6 +5,8 @@ import { expect } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '../../dev/stack/paths';
 
+import { darkColors, lightColors } from '@/theme/colors';
+
 const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const VIEWPORTS = [
   { width: 320, height: 640 },
@@ -13,11 +15,34 @@ const VIEWPORTS = [
 const MAX_FULL_HEIGHT_PX = 4000;
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 const SETTLE_TIME_MS = 200;
+const BACKGROUNDS = { light: lightColors.background, dark: darkColors.background };
 
 // Layout follows a resize through ResizeObserver and React renders, which raise no event.
 async function applyViewport(page, viewport) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(SETTLE_TIME_MS);
+}
+
+function hasBackground(page, hexColor) {
+  const channels = hexColor.match(/\w\w/g).map((digits) => parseInt(digits, 16));
+  return page.evaluate(
+    (color) =>
+      [...document.querySelectorAll('body, div')].some(
+        (element) => getComputedStyle(element).backgroundColor === color,
+      ),
+    `rgb(${channels.join(', ')})`,
+  );
+}
+
+/** Chromium drops the change event if a render reads the media query first, so this repeats it. */
+async function applyColorScheme(page, colorScheme) {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    expect(await hasBackground(page, BACKGROUNDS[colorScheme])).toBe(true);
+  }).toPass({ timeout: 15_000 });
 }
 
 /** How many pixels of content the scroll views on screen cannot show at once. */
@@ -61,9 +86,7 @@ export async function captureScreen(page, testInfo, name) {
   const directory = path.join(SCREENSHOT_DIRECTORY, path.basename(testInfo.file, '.spec.js'));
 
   for (const colorScheme of ['dark', 'light']) {
-    // Chromium drops the change event if a render reads the media query first, so let renders end.
-    await page.waitForTimeout(SETTLE_TIME_MS);
-    await page.emulateMedia({ colorScheme });
+    await applyColorScheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       const basePath = path.join(directory, `${name}-${colorScheme}-${viewport.width}`);
       await applyViewport(page, viewport);
